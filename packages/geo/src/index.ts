@@ -1,0 +1,11 @@
+export * from './angles';
+export * from './bounds';
+export type { CoordinateError } from './coordinate-text/coordinate-error';
+export * from './coordinate-text/format-coordinate';
+export * from './coordinate-text/parse-coordinate';
+export * from './lat-lon';
+export * from './north-reference';
+export * from './scale-bar';
+export * from './sphere';
+export * from './units';
+export * from './web-mercator';

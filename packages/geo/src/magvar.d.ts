@@ -1,0 +1,9 @@
+declare module 'magvar' {
+  /** Returns the WMM2025 declination in degrees, positive east. */
+  export function magvar(
+    latitude: number,
+    longitude: number,
+    altitudeKm: number,
+    when: Date
+  ): number;
+}
