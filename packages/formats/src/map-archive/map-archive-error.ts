@@ -1,0 +1,13 @@
+export interface MapArchiveError {
+  readonly code:
+    | 'empty'
+    | 'too-many-entries'
+    | 'unsafe-path'
+    | 'no-tiles'
+    | 'multiple-tile-sets'
+    | 'unsupported-projection'
+    | 'invalid-metadata'
+    | 'invalid-tile';
+  /** Quotes no entry path, because a tile path is a position. */
+  readonly message: string;
+}
