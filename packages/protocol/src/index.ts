@@ -1,0 +1,7 @@
+export * from './account';
+export * from './errors';
+export * from './group';
+export * from './map-object';
+export * from './position';
+export * from './primitives';
+export * from './socket-events';
