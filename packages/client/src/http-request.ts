@@ -1,0 +1,86 @@
+import {
+  errorBodySchema,
+  isServerErrorCode,
+  type ServerErrorCode,
+} from '@northing/protocol';
+import { err, fromThrowable, type Result } from 'neverthrow';
+import type { z } from 'zod';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ApiError {
+  readonly code:
+    ServerErrorCode | 'timeout' | 'unreachable' | 'invalid-response';
+  readonly message: string;
+}
+
+export type ApiResult<T> = Promise<Result<T, ApiError>>;
+
+export interface ServerEndpoint {
+  readonly baseUrl: string;
+  /** `null` before sign-in. */
+  readonly token: string | null;
+}
+
+export interface HttpTransport extends ServerEndpoint {
+  readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
+}
+
+interface HttpRequest<T> {
+  readonly method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  readonly path: string;
+  readonly body?: object;
+  readonly responseSchema: z.ZodType<T>;
+}
+
+/** Sends one JSON request, aborting it after {@link REQUEST_TIMEOUT_MS}. */
+export async function sendHttpRequest<T>(
+  { baseUrl, token, fetch }: HttpTransport,
+  { method, path, body, responseSchema }: HttpRequest<T>
+): ApiResult<T> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(baseUrl + path, {
+      method,
+      headers: {
+        ...(token !== null && { Authorization: `Bearer ${token}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal: controller.signal,
+    });
+    const text = await response.text();
+    return response.ok
+      ? parseBody(text, responseSchema)
+      : err(parseErrorBody(text, response.status));
+  } catch (error) {
+    // Expo's fetch throws no AbortError, so the signal identifies a timeout.
+    const code = controller.signal.aborted ? 'timeout' : 'unreachable';
+    return err({ code, message: `${method} ${path}: ${String(error)}` });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function parseBody<T>(text: string, schema: z.ZodType<T>): Result<T, ApiError> {
+  return fromThrowable(
+    () => schema.parse(text === '' ? undefined : JSON.parse(text)),
+    (): ApiError => ({
+      code: 'invalid-response',
+      message: 'the response body does not match its schema',
+    })
+  )();
+}
+
+/** A status alone is not trusted: a proxy's 401 must not end the session. */
+function parseErrorBody(text: string, status: number): ApiError {
+  const body = parseBody(text, errorBodySchema).unwrapOr(null);
+  if (body !== null && isServerErrorCode(body.code)) {
+    return { code: body.code, message: body.message };
+  }
+  return {
+    code: status >= 500 ? 'unreachable' : 'invalid-response',
+    message: `unexpected response with HTTP status ${status}`,
+  };
+}
