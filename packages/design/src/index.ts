@@ -1,0 +1,3 @@
+export * from './initials';
+export * from './metrics';
+export * from './palettes';

@@ -1,0 +1,53 @@
+/** Every length on this page is in dp, or CSS pixels on the web. */
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const radius = {
+  control: 14,
+  panel: 18,
+  sheet: 28,
+  round: 999,
+} as const;
+
+export const sizes = {
+  divider: 1,
+  outline: 2,
+  statusDot: 9,
+  smallIcon: 18,
+  icon: 22,
+  largeIcon: 32,
+  marker: 34,
+  badge: 44,
+  touchTarget: 48,
+  mapButton: 52,
+  listRow: 64,
+  illustration: 72,
+  drawerWidth: 320,
+  mapPanelWidth: 440,
+  contentWidth: 640,
+} as const;
+
+export const typeScale = {
+  title: { fontSize: 28, lineHeight: 34, fontWeight: 600 },
+  readout: { fontSize: 24, lineHeight: 30, fontWeight: 600 },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: 600 },
+  body: { fontSize: 17, lineHeight: 23, fontWeight: 400 },
+  secondary: { fontSize: 14, lineHeight: 19, fontWeight: 400 },
+  secondaryStrong: { fontSize: 14, lineHeight: 19, fontWeight: 600 },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: 600 },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: 400 },
+} as const;
+
+export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
+
+export const durationsMs = {
+  transition: 220,
+  camera: 350,
+  toast: 6000,
+} as const;
