@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+
+import { describeError } from './core/errors/describe-error';
+import { createGrantSubscriptionCommand } from './features/groups/grant-subscription-command';
+
+const program = new Command('npm run admin --')
+  .description('Administers a Northing server.')
+  .addCommand(createGrantSubscriptionCommand());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(`error: ${describeError(error)}`);
+}

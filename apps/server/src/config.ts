@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+export const databaseConfigSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+});
+
+export const serverConfigSchema = databaseConfigSchema.extend({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp:// or smtps:// URL',
+  }),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  PUBLIC_URL: z.url({
+    protocol: /^https?$/,
+    error: 'must be an http:// or https:// URL',
+  }),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be an integer from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
+  TRUST_PROXY: z.string().default('loopback'),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type ServerConfig = Readonly<z.infer<typeof serverConfigSchema>>;
+
+/**
+ * Reads the variables of `schema` from `environment`. A blank variable counts
+ * as unset.
+ *
+ * @throws {Error} Names every missing or invalid variable, but not its value.
+ */
+export function parseConfig<T>(
+  schema: z.ZodType<T>,
+  environment: Readonly<Record<string, string | undefined>>
+): T {
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ])
+  );
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `${name}: ${variables[name] === undefined ? 'must be set' : message}`;
+  });
+  throw new Error(['invalid configuration', ...lines].join('\n  '));
+}

@@ -1,0 +1,92 @@
+import { EventEmitter } from 'node:events';
+
+import { sql } from 'drizzle-orm';
+import pg from 'pg';
+import { z } from 'zod';
+
+import { CONNECTION_TIMEOUT_MS, type Database } from './database/open-database';
+import { describeError } from './errors/describe-error';
+import type { Logger } from './logger';
+
+const CHANNEL = 'northing_events';
+const RECONNECT_DELAY_MS = 1000;
+
+const busEventSchema = z.discriminatedUnion('type', [
+  /** The name, sessions or membership of a user changed. */
+  z.object({ type: z.literal('user-changed'), userId: z.string() }),
+  z.object({ type: z.literal('subscription-changed'), groupId: z.string() }),
+]);
+export type BusEvent = Readonly<z.infer<typeof busEventSchema>>;
+
+/** Sends `event` to every server process. In a transaction, on commit. */
+export async function publishBusEvent(
+  database: Database,
+  event: BusEvent
+): Promise<void> {
+  await database.execute(
+    sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`
+  );
+}
+
+/**
+ * Receives bus events through PostgreSQL `LISTEN`. After `disconnect`, events
+ * are missed until `isConnected` is true again.
+ */
+export class EventBus extends EventEmitter<{
+  event: [BusEvent];
+  disconnect: [];
+}> {
+  isConnected = false;
+  private client: pg.Client | null = null;
+  private reconnectTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly logger: Logger
+  ) {
+    super();
+  }
+
+  /** Connects, and reconnects after every failure until `close()`. */
+  async connect(): Promise<void> {
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    });
+    this.client = client;
+    client.on('error', (error) => this.handleFailure(client, error));
+    client.on('notification', ({ payload = 'null' }) => {
+      const event = busEventSchema.safeParse(JSON.parse(payload));
+      if (event.success) this.emit('event', event.data);
+    });
+
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+      this.isConnected = true;
+    } catch (error) {
+      this.handleFailure(client, error);
+    }
+  }
+
+  async close(): Promise<void> {
+    const { client } = this;
+    this.client = null;
+    this.isConnected = false;
+    clearTimeout(this.reconnectTimer);
+    await client?.end();
+  }
+
+  private handleFailure(client: pg.Client, error: unknown): void {
+    if (client !== this.client) return;
+
+    this.logger.error({ error: describeError(error) }, 'LISTEN failed');
+    void this.close();
+    this.emit('disconnect');
+    this.reconnectTimer = setTimeout(
+      () => void this.connect(),
+      RECONNECT_DELAY_MS
+    );
+  }
+}

@@ -1,0 +1,69 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { MAX_MESSAGE_SIZE_BYTES } from '@northing/protocol';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import type { ServerConfig } from '../../config';
+import { RequestError } from '../errors/request-error';
+import { handleError } from './handle-error';
+
+export type HttpServer = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Creates Fastify with the plugins and error format that all routes share. */
+export async function createHttpServer(
+  config: ServerConfig
+): Promise<HttpServer> {
+  const server = Fastify({
+    trustProxy: config.TRUST_PROXY,
+    bodyLimit: MAX_MESSAGE_SIZE_BYTES,
+    logger: {
+      level: config.LOG_LEVEL,
+      serializers: {
+        // The route pattern replaces the URL, which can contain coordinates.
+        req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }),
+      },
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler<FastifyError>((error, _request, reply) =>
+    handleError(error, reply)
+  );
+  server.setNotFoundHandler(() => {
+    throw new RequestError('not-found', 'no route matches the request');
+  });
+
+  await server.register(helmet);
+  await server.register(rateLimit, { global: false });
+  await server.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_SIZE_BYTES },
+  });
+  await server.register(swagger, {
+    openapi: { info: { title: 'Northing', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  server.get('/openapi.json', () => server.swagger());
+  return server;
+}

@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+
+import type { ServerConfig } from './config';
+import { openDatabase } from './core/database/open-database';
+import { EventBus } from './core/event-bus';
+import { createHttpServer, type HttpServer } from './core/http/http-server';
+import { createMailer } from './core/mailer';
+import { registerAccountRoutes } from './features/auth/account-routes';
+import { requireAuthentication } from './features/auth/authentication';
+import { registerSignInRoutes } from './features/auth/sign-in-routes';
+import { registerGroupRoutes } from './features/groups/group-routes';
+import { PositionWriter } from './features/positions/position-writer';
+import { RealtimeHub } from './features/realtime/realtime-hub';
+import { registerSocketRoute } from './features/realtime/socket-route';
+
+/**
+ * The composition root. Migrates the database and returns a server that is not
+ * listening yet. Closing the server flushes and releases everything.
+ */
+export async function createServer(config: ServerConfig): Promise<HttpServer> {
+  const server = await createHttpServer(config);
+  const logger = server.log;
+  const database = await openDatabase(config.DATABASE_URL, logger);
+  const mailer = createMailer(config);
+  const eventBus = new EventBus(config.DATABASE_URL, logger);
+  const positionWriter = new PositionWriter(database, logger);
+  const hub = new RealtimeHub({ database, eventBus, positionWriter, logger });
+  await eventBus.connect();
+
+  server.get('/health', async () => {
+    await database.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
+  registerSignInRoutes(server, { database, mailer, config });
+
+  await server.register(async (authenticatedScope: HttpServer) => {
+    requireAuthentication(authenticatedScope, database);
+    registerAccountRoutes(authenticatedScope, database);
+    registerGroupRoutes(authenticatedScope, database);
+    registerSocketRoute(authenticatedScope, hub);
+  });
+
+  server.addHook('onClose', async () => {
+    hub.close();
+    await positionWriter.close();
+    await eventBus.close();
+    await database.$client.end();
+  });
+  return server;
+}

@@ -1,0 +1,40 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { Database } from '../../core/database/open-database';
+import { RequestError } from '../../core/errors/request-error';
+import type { HttpServer } from '../../core/http/http-server';
+import { createRateLimiter } from '../../core/http/rate-limiter';
+import type { Caller } from './caller';
+import { hashSecret } from './hash-secret';
+import { findCaller } from './sessions';
+
+const MAX_REQUESTS_PER_USER_MINUTE = 300;
+
+/** Returns the caller of a route under {@link requireAuthentication}. */
+export function getCaller(request: FastifyRequest): Caller {
+  return request.getDecorator<Caller>('caller');
+}
+
+/** Requires a valid session for every route of `scope`, and limits its rate. */
+export function requireAuthentication(
+  scope: HttpServer,
+  database: Database
+): void {
+  const limitUserRequests = createRateLimiter(scope, {
+    maxCount: MAX_REQUESTS_PER_USER_MINUTE,
+    windowMinutes: 1,
+    getKey: (request) => getCaller(request).userId,
+  });
+
+  scope.decorateRequest('caller');
+  scope.addHook('onRequest', async (request) => {
+    const { authorization = '' } = request.headers;
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const caller = token && (await findCaller(database, hashSecret(token)));
+    if (!caller) {
+      throw new RequestError('unauthorized', 'token is missing or expired');
+    }
+    request.setDecorator('caller', caller);
+    await limitUserRequests(request);
+  });
+}

@@ -1,0 +1,92 @@
+import {
+  codeRequestSchema,
+  verifyRequestSchema,
+  verifyResponseSchema,
+} from '@northing/protocol';
+
+import type { ServerConfig } from '../../config';
+import type { Database } from '../../core/database/open-database';
+import { describeError } from '../../core/errors/describe-error';
+import { RequestError } from '../../core/errors/request-error';
+import type { HttpServer } from '../../core/http/http-server';
+import {
+  createFailedAttemptLimiter,
+  createRateLimiter,
+} from '../../core/http/rate-limiter';
+import type { Mailer } from '../../core/mailer';
+import { createSession } from './sessions';
+import {
+  CODE_LIFETIME_MINUTES,
+  issueSignInCode,
+  redeemSignInCode,
+} from './sign-in-codes';
+import { findOrCreateUser } from './users';
+
+const MAX_CODES_PER_EMAIL = 5;
+
+interface SignInDependencies {
+  readonly database: Database;
+  readonly mailer: Mailer;
+  readonly config: ServerConfig;
+}
+
+export function registerSignInRoutes(
+  server: HttpServer,
+  { database, mailer, config }: SignInDependencies
+): void {
+  const limitFailedAttempts = createFailedAttemptLimiter(server);
+  const limitCodeRequests = createRateLimiter(server, {
+    maxCount: MAX_CODES_PER_EMAIL,
+    windowMinutes: CODE_LIFETIME_MINUTES,
+    getKey: (request) => codeRequestSchema.parse(request.body).email,
+  });
+
+  server.post(
+    '/auth/code',
+    { schema: { body: codeRequestSchema } },
+    async (request, reply) => {
+      await limitCodeRequests(request);
+      const code = await issueSignInCode(database, request.body.email);
+      try {
+        await mailer.sendMail({
+          to: request.body.email,
+          subject: 'Your Northing sign-in code',
+          text: formatCodeMail(code, new URL(config.PUBLIC_URL).host),
+        });
+      } catch (error) {
+        request.log.error({ error: describeError(error) }, 'SMTP failed');
+        throw new RequestError('mail-unavailable', 'SMTP delivery failed');
+      }
+      return reply.code(204).send();
+    }
+  );
+
+  server.post(
+    '/auth/verify',
+    {
+      schema: {
+        body: verifyRequestSchema,
+        response: { 200: verifyResponseSchema },
+      },
+    },
+    async (request) => {
+      await limitFailedAttempts(request, async () => {
+        if (!(await redeemSignInCode(database, request.body))) {
+          throw new RequestError('invalid-code', 'code is wrong or expired');
+        }
+      });
+
+      const userId = await findOrCreateUser(database, request.body.email);
+      return { token: await createSession(database, userId) };
+    }
+  );
+}
+
+function formatCodeMail(code: string, host: string): string {
+  return [
+    `Your Northing sign-in code is ${code}`,
+    '',
+    `Enter it within ${CODE_LIFETIME_MINUTES} minutes to sign in to ${host}.`,
+    'If you did not ask for it, you can ignore this message.',
+  ].join('\n');
+}

@@ -1,0 +1,63 @@
+import {
+  groupCreationSchema,
+  groupSchema,
+  groupSummarySchema,
+  inviteSchema,
+  joinRequestSchema,
+} from '@northing/protocol';
+
+import type { Database } from '../../core/database/open-database';
+import type { HttpServer } from '../../core/http/http-server';
+import { createFailedAttemptLimiter } from '../../core/http/rate-limiter';
+import { getCaller } from '../auth/authentication';
+import { requireGroup, requireLeader } from '../auth/caller';
+import { createInvite } from './invites';
+import { createGroup, joinGroup, listMembers } from './membership';
+
+export function registerGroupRoutes(
+  server: HttpServer,
+  database: Database
+): void {
+  const limitFailedAttempts = createFailedAttemptLimiter(server);
+
+  server.post(
+    '/group',
+    {
+      schema: {
+        body: groupCreationSchema,
+        response: { 200: groupSummarySchema },
+      },
+    },
+    (request) =>
+      createGroup(database, { caller: getCaller(request), ...request.body })
+  );
+
+  server.get(
+    '/group',
+    { schema: { response: { 200: groupSchema } } },
+    async (request) => {
+      const { id, name } = requireGroup(getCaller(request));
+      return { id, name, members: await listMembers(database, id) };
+    }
+  );
+
+  server.post(
+    '/group/invites',
+    { schema: { response: { 200: inviteSchema } } },
+    (request) => createInvite(database, requireLeader(getCaller(request)).id)
+  );
+
+  server.post(
+    '/group/join',
+    {
+      schema: {
+        body: joinRequestSchema,
+        response: { 200: groupSummarySchema },
+      },
+    },
+    (request) =>
+      limitFailedAttempts(request, () =>
+        joinGroup(database, { caller: getCaller(request), ...request.body })
+      )
+  );
+}

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type GroupSummary,
+  MAX_GROUP_MEMBER_COUNT,
+  type Member,
+  type Role,
+} from '@northing/protocol';
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../../core/database/open-database';
+import { RequestError } from '../../core/errors/request-error';
+import { users } from '../auth/auth-tables';
+import type { Caller } from '../auth/caller';
+import { latestPositions } from '../positions/position-tables';
+import { groups, members } from './group-tables';
+import { lockInvitingGroup } from './invites';
+
+export function createGroup(
+  database: Database,
+  { caller, name }: { caller: Caller; name: string }
+): Promise<GroupSummary> {
+  return database.transaction(async (transaction) => {
+    const group = { id: randomUUID(), name };
+    await transaction.insert(groups).values(group);
+    await insertMember(transaction, {
+      userId: caller.userId,
+      groupId: group.id,
+      role: 'leader',
+    });
+    return group;
+  });
+}
+
+/** Idempotent, so that a client can retry after a lost response. */
+export function joinGroup(
+  database: Database,
+  { caller, code }: { caller: Caller; code: string }
+): Promise<GroupSummary> {
+  return database.transaction(async (transaction) => {
+    const group = await lockInvitingGroup(transaction, code);
+    if (caller.group?.id === group.id) return group;
+
+    const memberCount = await transaction.$count(
+      members,
+      eq(members.groupId, group.id)
+    );
+    if (memberCount >= MAX_GROUP_MEMBER_COUNT) {
+      throw new RequestError(
+        'group-full',
+        `a group has at most ${MAX_GROUP_MEMBER_COUNT} members`
+      );
+    }
+    await insertMember(transaction, {
+      userId: caller.userId,
+      groupId: group.id,
+      role: 'member',
+    });
+    return group;
+  });
+}
+
+export async function listMembers(
+  database: Database,
+  groupId: string
+): Promise<Member[]> {
+  const rows = await database
+    .select({
+      userId: users.id,
+      name: users.name,
+      role: members.role,
+      lastSeenAt: latestPositions.at,
+    })
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .leftJoin(
+      latestPositions,
+      and(
+        eq(latestPositions.groupId, members.groupId),
+        eq(latestPositions.entityId, members.userId)
+      )
+    )
+    .where(eq(members.groupId, groupId))
+    .orderBy(users.name);
+
+  return rows.map((row) => ({
+    ...row,
+    lastSeenAt: row.lastSeenAt?.toISOString() ?? null,
+  }));
+}
+
+async function insertMember(
+  transaction: Database,
+  member: { userId: string; groupId: string; role: Role }
+): Promise<void> {
+  const { rowCount } = await transaction
+    .insert(members)
+    .values({ ...member, joinedAt: new Date() })
+    .onConflictDoNothing();
+
+  if (rowCount === 0) {
+    throw new RequestError('already-in-group', 'the caller is in a group');
+  }
+}

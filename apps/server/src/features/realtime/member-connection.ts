@@ -1,0 +1,76 @@
+import type { Socket } from 'node:net';
+
+import { type ServerEvent, SOCKET_CLOSE_CODES } from '@northing/protocol';
+import { WebSocket } from 'ws';
+
+import {
+  type Caller,
+  hasActiveSubscription,
+  requireGroup,
+} from '../auth/caller';
+import { encodeFrames } from './encode-frames';
+
+/** A client this far behind is disconnected, and catches up on reconnect. */
+const MAX_BUFFERED_BYTES = 2 * 1024 * 1024;
+
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
+
+interface Sockets {
+  readonly webSocket: WebSocket;
+  /** The TCP socket beneath `webSocket`. */
+  readonly tcpSocket: Socket;
+}
+
+/** One open socket of a group member. */
+export class MemberConnection {
+  readonly groupId: string;
+
+  constructor(
+    private readonly sockets: Sockets,
+    public caller: Caller
+  ) {
+    this.groupId = requireGroup(caller).id;
+  }
+
+  get isOpen(): boolean {
+    return this.sockets.webSocket.readyState === WebSocket.OPEN;
+  }
+
+  sendEvents(events: readonly ServerEvent[]): void {
+    this.writeFrames(encodeFrames(events));
+  }
+
+  /**
+   * Writes the result of {@link encodeFrames}. Without compression `ws` writes
+   * its control frames synchronously, so the two never interleave.
+   */
+  writeFrames(frames: Buffer): void {
+    if (!this.isOpen) return;
+
+    const { webSocket, tcpSocket } = this.sockets;
+    if (tcpSocket.writableLength > MAX_BUFFERED_BYTES) webSocket.terminate();
+    else tcpSocket.write(frames);
+  }
+
+  /** Adopts the current `caller`, or closes the socket if access has ended. */
+  updateCaller(caller: Caller | null): void {
+    const { webSocket } = this.sockets;
+    if (caller === null) {
+      webSocket.close(SOCKET_CLOSE_CODES.signedOut, 'signed out');
+    } else if (caller.group?.id !== this.groupId) {
+      webSocket.close(SOCKET_CLOSE_CODES.removedFromGroup, 'removed');
+    } else if (!hasActiveSubscription(caller)) {
+      webSocket.close(
+        SOCKET_CLOSE_CODES.subscriptionExpired,
+        'subscription expired'
+      );
+    } else {
+      this.caller = caller;
+    }
+  }
+
+  /** Closes the socket so that the client reconnects and catches up. */
+  requestReconnect(): void {
+    this.sockets.webSocket.close(TRY_AGAIN_LATER_CLOSE_CODE);
+  }
+}
