@@ -36,6 +36,10 @@ export default defineConfig([
     },
   },
   {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
     files: TYPESCRIPT_FILES,
     rules: {
       ...strictRules,

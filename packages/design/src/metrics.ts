@@ -30,6 +30,7 @@ export const sizes = {
   illustration: 72,
   drawerWidth: 320,
   mapPanelWidth: 440,
+  sheetWidth: 480,
   contentWidth: 640,
 } as const;
 
@@ -42,6 +43,7 @@ export const typeScale = {
   secondaryStrong: { fontSize: 14, lineHeight: 19, fontWeight: 600 },
   label: { fontSize: 12, lineHeight: 16, fontWeight: 600 },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: 400 },
+  fine: { fontSize: 10, lineHeight: 14, fontWeight: 400 },
 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
@@ -50,4 +52,5 @@ export const durationsMs = {
   transition: 220,
   camera: 350,
   toast: 6000,
+  errorToast: 12_000,
 } as const;

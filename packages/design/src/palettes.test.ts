@@ -28,7 +28,7 @@ describe.each(Object.entries(palettes))('%s palette', (_name, palette) => {
     ['danger', 'card'],
     ['onAccent', 'primary'],
     ['onAccent', 'team'],
-    ['onAccent', 'stale'],
+    ['onStale', 'stale'],
     ['onAccent', 'danger'],
   ])('gives %s on %s a contrast of 4.5', (foreground, background) => {
     const contrast = calculateContrast(

@@ -8,10 +8,11 @@ const light = {
   divider: '#DDE3DE',
   fieldFill: '#111A160F',
   primary: '#0E5A47',
-  /** Text and icons on `primary`, `team`, `stale`, `route` and `danger`. */
+  /** Text and icons on `primary`, `team`, `route` and `danger`. */
   onAccent: '#FFFFFF',
   team: '#1560D4',
   stale: '#6B7671',
+  onStale: '#FFFFFF',
   route: '#B3167F',
   track: '#D9480F',
   success: '#177A3E',
@@ -21,6 +22,7 @@ const light = {
   shadow: '#111A1626',
   /** Lines drawn directly on map tiles, which are light in every theme. */
   mapLine: '#111A16',
+  mapHalo: '#FFFFFF8C',
 };
 
 export type ColorName = keyof typeof light;
@@ -38,6 +40,7 @@ const dark: Palette = {
   onAccent: '#07130F',
   team: '#6FA8FF',
   stale: '#97A29D',
+  onStale: '#07130F',
   route: '#F06BC0',
   track: '#FF8A50',
   success: '#58C981',
@@ -46,6 +49,7 @@ const dark: Palette = {
   scrim: '#00000099',
   shadow: '#00000059',
   mapLine: '#111A16',
+  mapHalo: '#FFFFFF8C',
 };
 
 const NIGHT_RED = '#FF5A48';
@@ -63,7 +67,8 @@ const night: Palette = {
   primary: NIGHT_RED,
   onAccent: '#000000',
   team: NIGHT_RED,
-  stale: '#D2463A',
+  stale: '#3A0C08',
+  onStale: NIGHT_RED,
   route: NIGHT_RED,
   track: DIM_NIGHT_RED,
   success: NIGHT_RED,
@@ -72,6 +77,7 @@ const night: Palette = {
   scrim: '#000000B3',
   shadow: '#00000000',
   mapLine: NIGHT_RED,
+  mapHalo: '#0000008C',
 };
 
 export const palettes = { light, dark, night } satisfies Record<

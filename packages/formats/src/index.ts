@@ -1,4 +1,7 @@
 export * from './map-archive/inspect-map-archive';
 export type { MapArchiveError } from './map-archive/map-archive-error';
 export { flipBoundsRows, type RowOrder } from './map-archive/tile-bounds';
-export type { ArchiveEntry, TileRename } from './map-archive/tile-listing';
+export {
+  type ArchiveEntry,
+  normalizeEntryPath,
+} from './map-archive/tile-listing';

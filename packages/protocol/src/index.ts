@@ -5,3 +5,4 @@ export * from './map-object';
 export * from './position';
 export * from './primitives';
 export * from './socket-events';
+export * from './licence-key';

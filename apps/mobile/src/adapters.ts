@@ -1,0 +1,25 @@
+import type { HttpTransport, OpenSocket } from '@northing/client';
+
+import type { Clock } from '@/core/clock/clock';
+import type { SqlConnection } from '@/core/database/database';
+import type { KeyValueStorage } from '@/core/storage/stored-value';
+import type { TokenStorage } from '@/features/account/domain/session';
+import type { LicenceStore } from '@/features/licence/domain/licence-store';
+import type { LocationProvider } from '@/features/location/domain/location-provider';
+import type { MapEngine } from '@/features/map/map-engine';
+import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
+
+/** Everything that touches the device. An entry point supplies all of it. */
+export interface Adapters {
+  readonly clock: Clock;
+  readonly defaultServerUrl: string | null;
+  readonly fetch: HttpTransport['fetch'];
+  readonly keyValueStorage: KeyValueStorage;
+  readonly licenceStore: LicenceStore;
+  readonly locationProvider: LocationProvider;
+  readonly mapArchiveStorage: MapArchiveStorage;
+  readonly mapEngine: MapEngine;
+  readonly openSocket: OpenSocket;
+  readonly sqlConnection: SqlConnection;
+  readonly tokenStorage: TokenStorage;
+}

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { CoreContext } from '@/core/core-context';
+import { AccountContext } from '@/features/account/presentation/account-context';
+import { GroupContext } from '@/features/group/presentation/group-context';
+import { LicenceContext } from '@/features/licence/presentation/licence-context';
+import { LocationContext } from '@/features/location/presentation/location-context';
+import { MapContext } from '@/features/map/presentation/map-context';
+import { ObjectsContext } from '@/features/objects/presentation/objects-context';
+import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline-maps-context';
+import { SettingsContext } from '@/features/settings/presentation/settings-context';
+import { SettingsThemeProvider } from '@/features/settings/presentation/settings-theme-provider';
+
+import type { Services } from './create-services';
+
+interface AppProvidersProps {
+  readonly services: Services;
+  readonly children: ReactNode;
+}
+
+export function AppProviders({
+  services,
+  children,
+}: AppProvidersProps): ReactNode {
+  const providers = [
+    bindContext(CoreContext, services.core),
+    bindContext(SettingsContext, services.settings),
+    bindContext(LicenceContext, services.licence),
+    bindContext(LocationContext, services.location),
+    bindContext(AccountContext, services.account),
+    bindContext(OfflineMapsContext, services.offlineMaps),
+    bindContext(ObjectsContext, services.objects),
+    bindContext(GroupContext, services.group),
+    bindContext(MapContext, services.map),
+  ];
+
+  return providers.reduceRight<ReactNode>(
+    (content, wrapInProvider) => wrapInProvider(content),
+    <QueryClientProvider client={services.core.queryClient}>
+      <SettingsThemeProvider>{children}</SettingsThemeProvider>
+    </QueryClientProvider>
+  );
+}
+
+function bindContext<T>(
+  Context: React.Context<T | null>,
+  value: T
+): (children: ReactNode) => ReactNode {
+  return function wrapInProvider(children) {
+    return <Context value={value}>{children}</Context>;
+  };
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { RootNavigator } from '@/core/navigation/root-navigator';
+import { useSessionRefresh } from '@/features/account/presentation/use-session-refresh';
+import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
+
+/** Puts the map beneath a screen that a link opens. */
+export const unstable_settings = { anchor: 'index' };
+
+export default function RootLayout(): ReactNode {
+  useForegroundLocation();
+  useSessionRefresh();
+
+  return <RootNavigator />;
+}

@@ -1,0 +1,82 @@
+import { radius, sizes, spacing } from '@northing/design';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { t } from '../i18n/translate';
+import { Button } from './button';
+import { Card } from './card';
+import { Scrim } from './scrim';
+import { Text } from './text';
+
+interface ConfirmDialogProps {
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly isDestructive?: boolean;
+  /** Called after `onClose` if the user confirms. */
+  readonly onConfirm: () => void;
+  readonly onClose: () => void;
+}
+
+/** A modal question. It is open while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View style={styles.container}>
+        <Scrim onPress={onClose} />
+        <Card style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" variant="readout">
+              {title}
+            </Text>
+            <Text color="secondaryText" style={styles.message}>
+              {message}
+            </Text>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={() => {
+                onClose();
+                onConfirm();
+              }}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+          </ScrollView>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.mapPanelWidth,
+    maxHeight: '90%',
+    borderRadius: radius.sheet,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  message: { marginBottom: spacing.md },
+});

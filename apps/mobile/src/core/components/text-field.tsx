@@ -1,0 +1,115 @@
+import { radius, sizes, spacing } from '@northing/design';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import type { AppError } from '../errors/app-error';
+import { t } from '../i18n/translate';
+import { getTextStyle } from '../theme/fonts';
+import { usePalette, useThemeName } from '../theme/theme-context';
+import { Text } from './text';
+
+export interface TextFieldProps extends TextInputProps {
+  readonly label: string;
+  /** Shown below the field while there is no `error`. */
+  readonly hint?: string;
+  readonly error?: AppError | null;
+  readonly trailing?: ReactNode;
+  /** Inside a `Sheet`, pass `BottomSheetTextInput`. */
+  readonly Input?: ComponentType<TextInputProps>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  trailing,
+  Input = TextInput,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const palette = usePalette();
+  const keyboardAppearance = useThemeName() === 'light' ? 'light' : 'dark';
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = getTextStyle('body');
+  const footnote = error ? t(error.textKey, error.values) : hint;
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.field,
+          { backgroundColor: palette.fieldFill },
+          isFocused && { borderColor: palette.primary },
+          error && { borderColor: palette.danger },
+        ]}
+      >
+        <View style={styles.content}>
+          <Text
+            aria-hidden
+            variant="label"
+            color="secondaryText"
+            style={styles.label}
+          >
+            {label}
+          </Text>
+          <Input
+            aria-label={label}
+            keyboardAppearance={keyboardAppearance}
+            placeholderTextColor={palette.secondaryText}
+            cursorColor={palette.primary}
+            style={[
+              styles.input,
+              { fontFamily, fontSize, color: palette.text },
+            ]}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              inputProps.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              inputProps.onBlur?.(event);
+            }}
+          />
+        </View>
+        {trailing}
+      </View>
+      {footnote !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="secondary"
+          color={error ? 'danger' : 'secondaryText'}
+          style={styles.footnote}
+        >
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: sizes.outline,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  content: { flex: 1 },
+  label: {
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.md,
+    textTransform: 'uppercase',
+  },
+  // The input extends over the label, so the whole field is its touch target.
+  input: {
+    marginTop: -spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  footnote: { marginHorizontal: spacing.xs },
+});

@@ -1,0 +1,33 @@
+/** Entry N upgrades `user_version` N to N + 1. Never edit a released entry. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE objects (
+    id TEXT PRIMARY KEY NOT NULL,
+    kind TEXT NOT NULL,
+    name TEXT NOT NULL,
+    symbol TEXT NOT NULL,
+    colour TEXT NOT NULL,
+    note TEXT NOT NULL,
+    coords TEXT NOT NULL,
+    source TEXT NOT NULL,
+    groupId TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL
+  )`,
+
+  `CREATE TABLE offlineMaps (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    path TEXT NOT NULL,
+    minZoom INTEGER NOT NULL,
+    maxZoom INTEGER NOT NULL,
+    bounds TEXT NOT NULL,
+    sizeBytes INTEGER NOT NULL,
+    active INTEGER NOT NULL,
+    attribution TEXT,
+    tileExtension TEXT NOT NULL,
+    tileSize INTEGER NOT NULL,
+    rowOrder TEXT NOT NULL,
+    isRowOrderStated INTEGER NOT NULL
+  )`,
+];

@@ -1,0 +1,22 @@
+import { account } from './account';
+import { common } from './common';
+import { group } from './group';
+import { licence } from './licence';
+import { location } from './location';
+import { map } from './map';
+import { menu } from './menu';
+import { objects } from './objects';
+import { offlineMaps } from './offline-maps';
+
+/** Every text that a user sees. */
+export const en = {
+  ...account,
+  ...common,
+  ...group,
+  ...licence,
+  ...location,
+  ...map,
+  ...menu,
+  ...objects,
+  ...offlineMaps,
+};

@@ -1,0 +1,22 @@
+export const map = {
+  'map.layers': 'Layers',
+  'map.center': 'Centre on my position',
+  'map.myPosition': 'My position',
+  'map.oldPosition': 'OLD POSITION · {age} ago',
+  'map.mapCenter': 'Map centre',
+  'map.noFix': 'No GPS fix yet. Move to open sky.',
+  'map.noFixShort': 'No GPS fix',
+  'map.scale': 'Scale: {length}',
+  'map.northUp': 'Turn the map north up',
+  'map.entity.member': 'Teammate · {age} ago',
+  'map.entity.tracker': 'Tracker · {age} ago',
+  'map.onlineMap': 'Online map',
+  'map.baseLayer.terrain': 'Terrain',
+  'map.baseLayer.satellite': 'Satellite',
+  'map.baseLayer.none': 'Off',
+  'map.offlineMap': 'Offline map',
+  'map.manageOfflineMaps': 'Manage offline maps',
+  'map.missingKey.title': 'This build cannot show maps',
+  'map.missingKey.message':
+    'It was made without a Google Maps key. Ask whoever built it for a new one.',
+};

@@ -1,0 +1,3 @@
+export const menu = {
+  'menu.title': 'Menu',
+};

@@ -1,0 +1,7 @@
+export const objects = {
+  'objects.kind.point': 'Point',
+  'objects.kind.line': 'Line',
+  'objects.kind.area': 'Area',
+  'objects.defaultPointName': 'Point {number}',
+  'objects.added': '{name} added',
+};

@@ -1,0 +1,33 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { usePalette, useThemeName } from '../theme/theme-context';
+import { ToastHost } from '../toasts/toast-host';
+
+export function RootNavigator(): ReactNode {
+  const themeName = useThemeName();
+  const { background } = usePalette();
+
+  // The window background is visible during transitions and rotation.
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={themeName === 'light' ? 'dark' : 'light'} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          // Android's map keeps ghost markers that change while it is detached.
+          freezeOnBlur: true,
+          contentStyle: { backgroundColor: background },
+        }}
+      />
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}

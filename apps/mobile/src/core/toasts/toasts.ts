@@ -1,0 +1,46 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AppError, AppResult } from '../errors/app-error';
+import { t } from '../i18n/translate';
+
+export interface LabeledAction {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+interface Toast {
+  readonly text: string;
+  readonly tone: 'info' | 'error';
+  readonly action?: LabeledAction;
+}
+
+/** The one channel for messages. A new toast replaces the current one. */
+export interface Toasts {
+  readonly store: StoreApi<{ readonly toast: Toast | null }>;
+  readonly showMessage: (text: string, action?: LabeledAction) => void;
+  readonly showError: (error: AppError, action?: LabeledAction) => void;
+  /** Shows the error of `result`, if it has one. */
+  readonly reportFailure: (result: AppResult<unknown>) => void;
+  readonly dismissToast: () => void;
+}
+
+export function createToasts(): Toasts {
+  const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+
+  const showError: Toasts['showError'] = ({ textKey, values }, action) =>
+    store.setState({
+      toast: { text: t(textKey, values), tone: 'error', action },
+    });
+
+  return {
+    store,
+    showError,
+    showMessage: (text, action) =>
+      store.setState({ toast: { text, tone: 'info', action } }),
+    reportFailure: async (pendingResult) => {
+      const result = await pendingResult;
+      if (result.isErr()) showError(result.error);
+    },
+    dismissToast: () => store.setState({ toast: null }),
+  };
+}

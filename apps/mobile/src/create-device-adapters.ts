@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { readBuildConfig } from '@/core/build-config';
+import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
+import { secureTokenStorage } from '@/features/account/data/secure-token-storage';
+import { openNativeSocket } from '@/features/group/data/open-native-socket';
+import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
+import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
+import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
+import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
+
+import type { Adapters } from './adapters';
+
+export async function createDeviceAdapters(): Promise<Adapters> {
+  const buildConfig = readBuildConfig();
+  return {
+    clock: Date,
+    defaultServerUrl: buildConfig.defaultServerUrl,
+    fetch,
+    keyValueStorage: AsyncStorage,
+    licenceStore: new SignedLicenceStore(
+      AsyncStorage,
+      buildConfig.licencePublicKey
+    ),
+    locationProvider: expoLocationProvider,
+    mapArchiveStorage: deviceMapArchiveStorage,
+    mapEngine: createGoogleMapEngine(buildConfig),
+    openSocket: openNativeSocket,
+    sqlConnection: await openSqliteConnection(),
+    tokenStorage: secureTokenStorage,
+  };
+}

@@ -1,0 +1,82 @@
+import { type CoreServices, createCore } from '@/core/create-core';
+import {
+  type AccountFeature,
+  createAccountFeature,
+} from '@/features/account/create-account-feature';
+import {
+  createGroupFeature,
+  type GroupFeature,
+} from '@/features/group/create-group-feature';
+import {
+  createLicenceFeature,
+  type LicenceFeature,
+} from '@/features/licence/create-licence-feature';
+import {
+  createLocationFeature,
+  type LocationFeature,
+} from '@/features/location/create-location-feature';
+import {
+  createMapFeature,
+  type MapFeature,
+} from '@/features/map/create-map-feature';
+import {
+  createObjectsFeature,
+  type ObjectsFeature,
+} from '@/features/objects/create-objects-feature';
+import {
+  createOfflineMapsFeature,
+  type OfflineMapsFeature,
+} from '@/features/offline-maps/create-offline-maps-feature';
+import {
+  createSettingsFeature,
+  type SettingsFeature,
+} from '@/features/settings/create-settings-feature';
+
+import type { Adapters } from './adapters';
+
+export interface Services {
+  readonly core: CoreServices;
+  readonly settings: SettingsFeature;
+  readonly licence: LicenceFeature;
+  readonly location: LocationFeature;
+  readonly account: AccountFeature;
+  readonly offlineMaps: OfflineMapsFeature;
+  readonly objects: ObjectsFeature;
+  readonly group: GroupFeature;
+  readonly map: MapFeature;
+}
+
+/**
+ * The composition root. Creates the features in import order, with their stored
+ * state loaded. It needs no React tree.
+ */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const core = await createCore(adapters);
+  const base = { ...adapters, ...core };
+
+  const settings = await createSettingsFeature(base);
+  const licence = await createLicenceFeature(base);
+  const location = createLocationFeature(base);
+  const account = await createAccountFeature(base);
+  const offlineMaps = await createOfflineMapsFeature(base);
+  const objects = await createObjectsFeature(base);
+  const group = await createGroupFeature({
+    ...base,
+    settings,
+    location,
+    account,
+  });
+  const map = await createMapFeature({ ...base, location });
+
+  return {
+    core,
+    settings,
+    licence,
+    location,
+    account,
+    offlineMaps,
+    objects,
+    group,
+    map,
+  };
+}

@@ -1,0 +1,16 @@
+import type { ApiError } from '@northing/client';
+
+import type { AppError } from '@/core/errors/app-error';
+
+const TRANSIENT_CODES: readonly ApiError['code'][] = [
+  'timeout',
+  'unreachable',
+  'internal-error',
+];
+
+export function convertApiError({ code }: ApiError): AppError {
+  return {
+    textKey: `serverError.${code}`,
+    isTransient: TRANSIENT_CODES.includes(code),
+  };
+}

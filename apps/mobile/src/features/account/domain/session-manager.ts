@@ -1,0 +1,112 @@
+import type { ApiClient, ApiResult, ServerEndpoint } from '@northing/client';
+import { type Account, nameSchema } from '@northing/protocol';
+import { err } from 'neverthrow';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createTaskQueue } from '@/core/create-task-queue';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
+
+import { convertApiError } from './convert-api-error';
+import type { AccountState, Session, SessionRepository } from './session';
+
+type ServerCall<T> = (api: ApiClient) => ApiResult<T>;
+
+export interface SessionManager {
+  /** Loads the stored session if there is none yet. A failure deletes nothing. */
+  readonly restoreSession: () => AppResult;
+  readonly startSession: (session: Session) => AppResult;
+  /** Calls the server as the signed-in user. A 401 ends the session. */
+  readonly callServer: <T>(call: ServerCall<T>) => AppResult<T>;
+  readonly refreshAccount: () => AppResult<Account>;
+  readonly renameAccount: (text: string) => AppResult<Account>;
+  /** Ends the session on this phone, and on the server if it is reachable. */
+  readonly signOut: () => AppResult;
+  /** Ends a session that the server no longer accepts. */
+  readonly discardRevokedSession: () => AppResult;
+}
+
+interface SessionDependencies {
+  readonly store: StoreApi<AccountState>;
+  readonly repository: SessionRepository;
+  readonly createApiClient: (endpoint: ServerEndpoint) => ApiClient;
+}
+
+export function createSessionManager({
+  store,
+  repository,
+  createApiClient,
+}: SessionDependencies): SessionManager {
+  const enqueue = createTaskQueue();
+
+  function getSession(): Session | null {
+    const { session } = store.getState();
+    return session.status === 'signed-in' ? session : null;
+  }
+
+  function setSession(session: Session): void {
+    store.setState({ session: { ...session, status: 'signed-in' } });
+  }
+
+  function runWrite(write: () => Promise<void>): AppResult {
+    return catchAsError('error.saveFailed', () => enqueue(write));
+  }
+
+  function endSession({ wasRevoked }: { wasRevoked: boolean }): AppResult {
+    store.setState({ session: { status: 'signed-out', wasRevoked } });
+    return runWrite(() => repository.deleteSession());
+  }
+
+  async function callServer<T>(call: ServerCall<T>): AppResult<T> {
+    const session = getSession();
+    const result = session && (await call(createApiClient(session)));
+    // The response to an ended session must not affect its successor.
+    if (result === null || getSession()?.token !== session?.token) {
+      return err({ textKey: 'serverError.unauthorized' });
+    }
+    if (result.isErr() && result.error.code === 'unauthorized') {
+      await endSession({ wasRevoked: true });
+    }
+    return result.mapErr(convertApiError);
+  }
+
+  async function updateAccount(call: ServerCall<Account>): AppResult<Account> {
+    const result = await callServer(call);
+    const session = getSession();
+    if (result.isErr() || session === null) return result;
+
+    const updatedSession = { ...session, account: result.value };
+    setSession(updatedSession);
+    const writeResult = await runWrite(() =>
+      repository.writeAccount(updatedSession)
+    );
+    return writeResult.andThen(() => result);
+  }
+
+  return {
+    callServer,
+    restoreSession: () =>
+      catchAsError('account.error.tokenUnreadable', () =>
+        enqueue(async () => {
+          if (getSession() !== null) return;
+          const session = await repository.readSession();
+          if (session !== null) setSession(session);
+        })
+      ),
+    startSession: (session) =>
+      runWrite(async () => {
+        await repository.writeSession(session);
+        setSession(session);
+      }),
+    refreshAccount: () => updateAccount((api) => api.getAccount()),
+    renameAccount: async (text) => {
+      const name = nameSchema.safeParse(text);
+      if (!name.success) return err({ textKey: 'account.error.invalidName' });
+      return updateAccount((api) => api.renameAccount(name.data));
+    },
+    signOut: () => {
+      void callServer((api) => api.signOut());
+      return endSession({ wasRevoked: false });
+    },
+    discardRevokedSession: () => endSession({ wasRevoked: true }),
+  };
+}

@@ -1,0 +1,86 @@
+import {
+  type ApiClient,
+  parseServerAddress,
+  type ServerEndpoint,
+} from '@northing/client';
+import { emailSchema, signInCodeSchema } from '@northing/protocol';
+import { err } from 'neverthrow';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import type { StoredValue } from '@/core/storage/stored-value';
+
+import { convertApiError } from './convert-api-error';
+import type { AccountState, Session } from './session';
+
+/** Identifies a code that was requested. */
+export interface CodeRequest {
+  readonly baseUrl: string;
+  readonly email: string;
+}
+
+export interface SignIn {
+  /** Selects the server of the next sign-in from a typed address. */
+  readonly selectServer: (text: string) => AppResult;
+  /** Validates `email` as typed, and resolves with the normalized request. */
+  readonly requestCode: (request: CodeRequest) => AppResult<CodeRequest>;
+  readonly verifyCode: (request: CodeRequest, text: string) => AppResult;
+}
+
+interface SignInDependencies {
+  readonly store: StoreApi<AccountState>;
+  readonly defaultServerUrl: string | null;
+  /** `null` follows the default server of the installed build. */
+  readonly storedServerUrl: StoredValue<string | null>;
+  readonly createApiClient: (endpoint: ServerEndpoint) => ApiClient;
+  readonly startSession: (session: Session) => AppResult;
+}
+
+export function createSignIn({
+  store,
+  defaultServerUrl,
+  storedServerUrl,
+  createApiClient,
+  startSession,
+}: SignInDependencies): SignIn {
+  return {
+    selectServer: async (text) => {
+      const address = parseServerAddress(text);
+      if (address.isErr()) {
+        return err({ textKey: `account.error.${address.error.code}` });
+      }
+      const serverUrl = address.value;
+      return catchAsError('error.saveFailed', async () => {
+        await storedServerUrl.write(
+          serverUrl === defaultServerUrl ? null : serverUrl
+        );
+        store.setState({ serverUrl });
+      });
+    },
+
+    requestCode: async ({ baseUrl, email: text }) => {
+      const email = emailSchema.safeParse(text).data;
+      if (email === undefined)
+        return err({ textKey: 'account.error.invalidEmail' });
+
+      const api = createApiClient({ baseUrl, token: null });
+      const result = await api.requestSignInCode(email);
+      return result.map(() => ({ baseUrl, email })).mapErr(convertApiError);
+    },
+
+    verifyCode: async ({ baseUrl, email }, text) => {
+      const code = signInCodeSchema.safeParse(text).data;
+      if (code === undefined)
+        return err({ textKey: 'account.error.codeFormat' });
+
+      const api = createApiClient({ baseUrl, token: null });
+      const verification = await api.verifySignInCode({ email, code });
+      if (verification.isErr()) return err(convertApiError(verification.error));
+
+      const endpoint = { baseUrl, token: verification.value.token };
+      const account = await createApiClient(endpoint).getAccount();
+      if (account.isErr()) return err(convertApiError(account.error));
+      return startSession({ ...endpoint, account: account.value });
+    },
+  };
+}

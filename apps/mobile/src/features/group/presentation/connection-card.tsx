@@ -1,0 +1,49 @@
+import { spacing } from '@northing/design';
+import type { ReactNode } from 'react';
+
+import { IconBadge } from '@/core/components/badge';
+import { Button } from '@/core/components/button';
+import { Card } from '@/core/components/card';
+import { ListRow } from '@/core/components/list-row';
+import { t } from '@/core/i18n/translate';
+import { useAccount } from '@/features/account/presentation/account-context';
+
+import { CONNECTION_APPEARANCE } from './connection-appearance';
+import { useGroupFeature, useGroupState } from './group-context';
+
+/** The connection's status with its reason. */
+export function ConnectionCard(): ReactNode {
+  const { connection } = useGroupFeature();
+  const state = useGroupState((groupState) => groupState.connection);
+  const account = useAccount();
+
+  const detail = state.status === 'disconnected' ? state.reason : state.status;
+  const isNeverSubscribed =
+    detail === 'subscription-expired' && account?.subscriptionEndsAt === null;
+  const isAwaitingUser = detail === 'signed-out' || detail === 'no-group';
+  const { icon, color } = CONNECTION_APPEARANCE[state.status];
+
+  return (
+    <Card style={{ paddingVertical: spacing.xs }}>
+      <ListRow
+        leading={
+          <IconBadge
+            icon={icon}
+            color={isAwaitingUser ? 'secondaryText' : color}
+          />
+        }
+        title={t(`connection.status.${state.status}`)}
+        subtitle={t(
+          `connection.detail.${isNeverSubscribed ? 'no-subscription' : detail}`
+        )}
+      />
+      {state.status === 'disconnected' && !isAwaitingUser && (
+        <Button
+          variant="plain"
+          label={t('connection.retry')}
+          onPress={() => connection.reconnect()}
+        />
+      )}
+    </Card>
+  );
+}

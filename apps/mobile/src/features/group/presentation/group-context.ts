@@ -1,0 +1,23 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/core/use-required-context';
+import { useAccount } from '@/features/account/presentation/account-context';
+
+import type { GroupFeature } from '../create-group-feature';
+import type { GroupState } from '../domain/group-state';
+
+export const GroupContext = createContext<GroupFeature | null>(null);
+
+export function useGroupFeature(): GroupFeature {
+  return useRequiredContext(GroupContext);
+}
+
+export function useGroupState<T>(selector: (state: GroupState) => T): T {
+  return useStore(useGroupFeature().store, selector);
+}
+
+export function useIsSharing(): boolean {
+  const groupId = useAccount()?.group?.id;
+  return useGroupState((state) => state.sharingGroupId === groupId);
+}

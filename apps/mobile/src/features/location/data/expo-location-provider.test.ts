@@ -1,0 +1,65 @@
+import * as Location from 'expo-location';
+
+import { convertToCompassReading, convertToFix } from './convert-location';
+import { expoLocationProvider } from './expo-location-provider';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
+
+it.each([
+  [{ status: 'granted' }, true, 'granted'],
+  [{ status: 'granted' }, false, 'services-off'],
+  [{ status: 'denied' }, true, 'denied'],
+  [{ status: 'undetermined' }, true, 'undetermined'],
+  [{ status: 'granted', android: { accuracy: 'coarse' } }, true, 'approximate'],
+  [{ status: 'granted', ios: { accuracy: 'reduced' } }, true, 'approximate'],
+])(
+  'maps %j with services %s to %s',
+  async (permission, hasServices, expected) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+    Location.hasServicesEnabledAsync.mockResolvedValue(hasServices);
+
+    expect(await expoLocationProvider.getAccess()).toBe(expected);
+  }
+);
+
+it('watches without a distance filter or a settings dialog', async () => {
+  await expoLocationProvider.watchFixes(jest.fn());
+
+  expect(Location.watchPositionAsync.mock.lastCall[0]).toMatchObject({
+    distanceInterval: 0,
+    mayShowUserSettingsDialog: false,
+  });
+});
+
+it.each([-1, 0, null])('converts the unknown value %s to null', (value) => {
+  const fix = convertToFix({
+    timestamp: 1000,
+    coords: {
+      altitude: 0,
+      altitudeAccuracy: value,
+      accuracy: value,
+      heading: value,
+      speed: value,
+    },
+  });
+
+  expect(fix).toMatchObject({
+    accuracyM: null,
+    altitudeM: null,
+    courseDeg: null,
+  });
+});
+
+it.each([
+  [-1, { headingDeg: 10, northReference: 'magnetic' }],
+  [-2, { headingDeg: -2, northReference: 'true' }],
+])('converts trueHeading %d to %j', (trueHeading, expected) => {
+  expect(convertToCompassReading({ trueHeading, magHeading: 10 })).toEqual(
+    expected
+  );
+});

@@ -1,0 +1,29 @@
+import { calculateDeclinationDeg, normalizeAngleDeg } from '@northing/geo';
+
+import type { Fix } from './fix';
+import type { CompassReading, LocationAccess } from './location-provider';
+
+export interface LocationState {
+  /** `null` until the first check. */
+  readonly access: LocationAccess | null;
+  /** The latest fix, of any age. */
+  readonly fix: Fix | null;
+  /** The direction of the phone's top edge, in whole degrees from true north. */
+  readonly headingDeg: number | null;
+}
+
+/** Returns `null` for a magnetic `reading` while no `fix` gives a declination. */
+export function convertToTrueHeadingDeg(
+  { headingDeg, northReference }: CompassReading,
+  fix: Fix | null
+): number | null {
+  if (northReference === 'true')
+    return normalizeAngleDeg(Math.round(headingDeg));
+  if (fix === null) return null;
+
+  const declinationDeg = calculateDeclinationDeg({
+    position: fix,
+    timeMs: fix.timeMs,
+  });
+  return normalizeAngleDeg(Math.round(headingDeg + declinationDeg));
+}

@@ -1,0 +1,19 @@
+import type { MapEngine } from '../map-engine';
+import { GoogleMapCanvas } from './google-map-canvas';
+import { GoogleMarker } from './google-marker';
+import { GoogleCircle, GoogleLine } from './google-shapes';
+import { MissingKeyCanvas } from './missing-key-canvas';
+
+export function createGoogleMapEngine({
+  hasMapKey,
+}: {
+  hasMapKey: boolean;
+}): MapEngine {
+  return {
+    // Google's map view crashes the app when it is mounted without a key.
+    MapCanvas: hasMapKey ? GoogleMapCanvas : MissingKeyCanvas,
+    Marker: GoogleMarker,
+    Line: GoogleLine,
+    Circle: GoogleCircle,
+  };
+}

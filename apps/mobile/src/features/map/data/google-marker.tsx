@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { type MapMarker, Marker } from 'react-native-maps';
+
+import type { MarkerProps } from '../map-engine';
+import { convertToLatLng } from './convert-coordinates';
+
+/** Uses a child view, because iOS never loads a marker's `image` or `icon`. */
+export function GoogleMarker({
+  position,
+  label,
+  width,
+  height,
+  anchorY,
+  zIndex,
+  rotationDeg,
+  onPress,
+  children,
+}: MarkerProps): ReactNode {
+  const markerRef = useRef<MapMarker>(null);
+
+  // Android draws the child into a bitmap, and then stops tracking it.
+  useEffect(() => markerRef.current?.redraw(), [children]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      accessibilityLabel={label}
+      coordinate={convertToLatLng(position)}
+      anchor={{ x: 0.5, y: anchorY / height }}
+      zIndex={zIndex}
+      flat={rotationDeg !== undefined}
+      rotation={rotationDeg ?? 0}
+      stopPropagation
+      onPress={onPress}
+    >
+      <View collapsable={false} style={{ width, height }}>
+        {children}
+      </View>
+    </Marker>
+  );
+}

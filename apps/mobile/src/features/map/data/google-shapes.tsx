@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Circle, Polygon, Polyline } from 'react-native-maps';
+
+import type { CircleProps, LineProps } from '../map-engine';
+import { convertToLatLng } from './convert-coordinates';
+
+/** The tile overlay is at 0. Markers are above every shape. */
+const Z_INDEX = { tint: 1, circle: 2, line: 3 };
+
+/** Google draws each edge the short way round, so the world takes three. */
+const WORLD_SECTORS = [-180, -60, 60].map((west) => [
+  { latitude: 85, longitude: west },
+  { latitude: 85, longitude: west + 120 },
+  { latitude: -85, longitude: west + 120 },
+  { latitude: -85, longitude: west },
+]);
+
+export function GoogleTint({ color }: { readonly color: string }): ReactNode {
+  return WORLD_SECTORS.map((coordinates, index) => (
+    <Polygon
+      key={index}
+      coordinates={coordinates}
+      fillColor={color}
+      strokeColor="transparent"
+      zIndex={Z_INDEX.tint}
+    />
+  ));
+}
+
+export function GoogleLine({ positions, color, width }: LineProps): ReactNode {
+  // iOS ignores an update to empty coordinates and keeps the old line.
+  if (positions.length < 2) return null;
+  return (
+    <Polyline
+      coordinates={positions.map(convertToLatLng)}
+      strokeColor={color}
+      strokeWidth={width}
+      geodesic
+      zIndex={Z_INDEX.line}
+    />
+  );
+}
+
+export function GoogleCircle({
+  center,
+  radiusM,
+  fillColor,
+}: CircleProps): ReactNode {
+  return (
+    <Circle
+      center={convertToLatLng(center)}
+      radius={radiusM}
+      fillColor={fillColor}
+      strokeColor="transparent"
+      zIndex={Z_INDEX.circle}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const MARKER_Z_INDEX = { object: 1, entity: 2, ownPosition: 3 } as const;

@@ -1,0 +1,51 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/core/components/icon-button';
+import { Panel } from '@/core/components/panel';
+import { t } from '@/core/i18n/translate';
+
+import { useCameraState, useMapFeature } from '../map-context';
+import { useDisplayedFix } from './_use-displayed-fix';
+
+export function MapButtons(): ReactNode {
+  const { followPosition } = useMapFeature().cameraController;
+  const isCentered = useDisplayedFix() !== null;
+
+  return (
+    <Panel>
+      <NorthButton />
+      <IconButton
+        variant="map"
+        icon={isCentered ? LocateFixed : Locate}
+        color={isCentered ? 'team' : 'text'}
+        label={t('map.center')}
+        onPress={followPosition}
+      />
+    </Panel>
+  );
+}
+
+/** Points north while the map is rotated. */
+function NorthButton(): ReactNode {
+  const { resetHeading } = useMapFeature().cameraController;
+  const headingDeg = useCameraState(
+    ({ camera }) => Math.round(camera.headingDeg) % 360
+  );
+  if (headingDeg === 0) return null;
+
+  return (
+    <View style={{ transform: [{ rotate: `${-headingDeg}deg` }] }}>
+      <IconButton
+        variant="map"
+        icon={Navigation2}
+        color="danger"
+        label={t('map.northUp')}
+        onPress={resetHeading}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { NIGHT_MAP_TINT, sizes } from '@northing/design';
+import type { ViewportSize } from '@northing/geo';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+
+import { useMapFocusRequests } from '@/core/navigation/show-on-map';
+import { useThemeName } from '@/core/theme/theme-context';
+import { useIsForeground } from '@/core/use-is-foreground';
+import {
+  useActiveOfflineMap,
+  useOfflineMapsFeature,
+} from '@/features/offline-maps/presentation/offline-maps-context';
+import { useSetting } from '@/features/settings/presentation/settings-context';
+
+import type { MapCanvasHandle, MapCanvasProps } from '../../map-engine';
+import { EntityLayer } from '../layers/entity-layer';
+import { ObjectLayer } from '../layers/object-layer';
+import { OwnPositionLayer } from '../layers/own-position-layer';
+import { SelectionLine } from '../layers/selection-line';
+import { useMapFeature } from '../map-context';
+import { useAddPoint } from './_use-add-point';
+
+interface MapViewProps extends Pick<MapCanvasProps, 'padding'> {
+  readonly size: ViewportSize;
+}
+
+/** Each layer subscribes to its own state, so an update skips the others. */
+export function MapView({
+  padding,
+  size: { width, height },
+}: MapViewProps): ReactNode {
+  const { engine, cameraController, setSelection, saveCamera } =
+    useMapFeature();
+  const { getTileUrlTemplate } = useOfflineMapsFeature();
+  const offlineMap = useActiveOfflineMap();
+  const baseLayer = useSetting('baseLayer');
+  const isNight = useThemeName() === 'night';
+  const isForeground = useIsForeground();
+  const addPoint = useAddPoint();
+  const canvasRef = useRef<MapCanvasHandle>(null);
+  const [initialCamera] = useState(() => {
+    const { requestedCamera, camera } = cameraController.store.getState();
+    return requestedCamera ?? camera;
+  });
+
+  useEffect(
+    () =>
+      cameraController.store.subscribe(({ requestedCamera }, previous) => {
+        if (requestedCamera && requestedCamera !== previous.requestedCamera) {
+          canvasRef.current?.moveCamera(requestedCamera);
+        }
+      }),
+    [cameraController]
+  );
+
+  useEffect(() => {
+    if (!isForeground) void saveCamera();
+  }, [isForeground, saveCamera]);
+
+  useMapFocusRequests((focus) => {
+    setSelection(focus.selection ?? null);
+    cameraController.fitFocus(focus, {
+      width: width - sizes.mapButton,
+      height: Math.max(height / 3, height - padding.top - padding.bottom),
+    });
+  });
+
+  return (
+    <engine.MapCanvas
+      ref={canvasRef}
+      initialCamera={initialCamera}
+      baseLayer={baseLayer}
+      tileOverlay={
+        offlineMap && {
+          ...offlineMap,
+          urlTemplate: getTileUrlTemplate(offlineMap),
+        }
+      }
+      tintColor={isNight ? NIGHT_MAP_TINT : null}
+      padding={padding}
+      onPress={() => setSelection(null)}
+      onLongPress={addPoint}
+      onGestureStart={cameraController.handleGestureStart}
+      onCameraMove={cameraController.handleCameraMove}
+      onCameraIdle={cameraController.handleCameraIdle}
+    >
+      <SelectionLine />
+      <ObjectLayer />
+      <EntityLayer />
+      <OwnPositionLayer />
+    </engine.MapCanvas>
+  );
+}

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MapIcon from 'lucide-react-native/icons/map';
+import Server from 'lucide-react-native/icons/server';
+import Users from 'lucide-react-native/icons/users';
+
+import { t } from '@/core/i18n/translate';
+import { useAccount } from '@/features/account/presentation/account-context';
+import { useGroupState } from '@/features/group/presentation/group-context';
+import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
+
+interface MenuItem {
+  /** The route's path without its leading slash. */
+  readonly id: string;
+  readonly icon: LucideIcon;
+  readonly title: string;
+  readonly status: string;
+}
+
+export function useMenuItems(): MenuItem[] {
+  const activeMap = useActiveOfflineMap();
+  const group = useAccount()?.group;
+  const connectionStatus = useGroupState((state) => state.connection.status);
+
+  return [
+    {
+      id: 'offline-maps',
+      icon: MapIcon,
+      title: t('offlineMaps.title'),
+      status: activeMap?.name ?? t('offlineMaps.noneActive'),
+    },
+    {
+      id: 'group',
+      icon: Users,
+      title: t('group.title'),
+      status: group?.name ?? t('group.none'),
+    },
+    {
+      id: 'server',
+      icon: Server,
+      title: t('connection.title'),
+      status: t(`connection.status.${connectionStatus}`),
+    },
+  ];
+}

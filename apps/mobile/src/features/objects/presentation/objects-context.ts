@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/core/use-required-context';
+
+import type { ObjectsFeature } from '../create-objects-feature';
+import type { ObjectsState } from '../domain/objects-store';
+
+export const ObjectsContext = createContext<ObjectsFeature | null>(null);
+
+export function useObjectsFeature(): ObjectsFeature {
+  return useRequiredContext(ObjectsContext);
+}
+
+export function useObjectsState<T>(selector: (state: ObjectsState) => T): T {
+  return useStore(useObjectsFeature().store, selector);
+}

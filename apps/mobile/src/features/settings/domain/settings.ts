@@ -1,0 +1,23 @@
+import {
+  COORDINATE_FORMATS,
+  NORTH_REFERENCES,
+  UNIT_SYSTEMS,
+} from '@northing/geo';
+import { z } from 'zod';
+
+export const BASE_LAYERS = ['terrain', 'satellite', 'none'] as const;
+
+/** A missing or invalid field takes its default without affecting the others. */
+export const settingsSchema = z.object({
+  coordFormat: z.enum(COORDINATE_FORMATS).catch('mgrs'),
+  units: z.enum(UNIT_SYSTEMS).catch('metric'),
+  northReference: z.enum(NORTH_REFERENCES).catch('true'),
+  theme: z.enum(['system', 'light', 'dark', 'night']).catch('system'),
+  sendIntervalSec: z.int().min(5).max(300).catch(15),
+  menuStyle: z.enum(['drawer', 'grid']).catch('drawer'),
+  menuOrder: z.array(z.string()).readonly().catch([]),
+  baseLayer: z.enum(BASE_LAYERS).catch('terrain'),
+  hasSeenSecurityNotice: z.boolean().catch(false),
+});
+
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;

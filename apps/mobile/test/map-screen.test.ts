@@ -1,0 +1,174 @@
+import { screen } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+
+import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
+
+import { buildTileArchive } from './support/builders';
+import {
+  getMapCenter,
+  getMapProps,
+  longPressMap,
+  panMap,
+} from './support/map-actions';
+import {
+  advanceTime,
+  emitFix,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAction,
+} from './support/render-app';
+import { createTestDevice } from './support/test-device';
+
+const OSLO = { lat: 59.91273, lon: 10.74609 };
+const ONE_KM_EAST = { lat: 59.912729, lon: 10.764029 };
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+describe('with a fix', () => {
+  beforeEach(async () => {
+    await renderApp(device);
+    await emitFix(device, OSLO);
+  });
+
+  it('shows the own coordinate with its accuracy', () => {
+    expect(screen.getByText('MY POSITION · ±5 m')).toBeOnTheScreen();
+    expect(screen.getByText('32V NM 97641 42979')).toBeOnTheScreen();
+  });
+
+  it('marks a fix older than 30 s as old', async () => {
+    await advanceTime(32_000);
+
+    expect(screen.getByText(/^OLD POSITION/)).toBeOnTheScreen();
+  });
+
+  it('turns the own marker by the true heading', async () => {
+    await runAction(() =>
+      device.locationProvider.emitCompassReading({
+        headingDeg: -2,
+        northReference: 'true',
+      })
+    );
+
+    expect(screen.getByLabelText('My position').props.rotation).toBe(358);
+  });
+
+  it('shows the map centre after a pan, whatever fix follows', async () => {
+    await panMap({ lat: 0, lon: 0 });
+    await emitFix(device, OSLO);
+
+    expect(screen.getByText('MAP CENTRE')).toBeOnTheScreen();
+    expect(screen.getByText('31N AA 66021 00000')).toBeOnTheScreen();
+  });
+
+  it('returns to the own position with the centre button', async () => {
+    await panMap({ lat: 0, lon: 0 });
+
+    await pressControl('Centre on my position');
+
+    expect(getMapCenter()).toEqual(OSLO);
+  });
+
+  it('shows the bearing and distance to a new point', async () => {
+    await longPressMap(ONE_KM_EAST);
+
+    expect(screen.getByText('090° T')).toBeOnTheScreen();
+    expect(screen.getByText('1.00 km')).toBeOnTheScreen();
+  });
+
+  it('measures nothing from an old fix', async () => {
+    await longPressMap(ONE_KM_EAST);
+
+    await advanceTime(32_000);
+
+    expect(screen.queryByText('090° T')).toBeNull();
+  });
+});
+
+describe('long-press', () => {
+  beforeEach(() => renderApp(device));
+
+  it('adds a point that survives a restart', async () => {
+    await longPressMap(OSLO);
+
+    await restartApp(device);
+
+    expect(screen.getByLabelText('Point 1').props.coordinate).toEqual({
+      latitude: OSLO.lat,
+      longitude: OSLO.lon,
+    });
+  });
+
+  it('removes the point with Undo', async () => {
+    await longPressMap(OSLO);
+
+    await pressControl('Undo');
+
+    expect(screen.queryByLabelText('Point 1')).toBeNull();
+  });
+
+  it('reports a failed write instead of drawing the point', async () => {
+    await device.sqlConnection.execAsync('PRAGMA query_only = ON');
+
+    await longPressMap(OSLO);
+
+    expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Point 1')).toBeNull();
+  });
+});
+
+describe('location access', () => {
+  it('offers the settings beside the map when it is denied', async () => {
+    device.locationProvider.access = 'denied';
+    await renderApp(device);
+
+    await pressControl('Open settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(screen.getByTestId('MapView')).toBeOnTheScreen();
+  });
+
+  it('follows the position once it is allowed', async () => {
+    device.locationProvider.access = 'undetermined';
+    await renderApp(device);
+
+    await pressControl('Allow');
+    await emitFix(device, OSLO);
+
+    expect(getMapCenter()).toEqual(OSLO);
+  });
+});
+
+describe('Google map adapter', () => {
+  it('mounts no map view without a key', async () => {
+    await renderApp({
+      ...device,
+      mapEngine: createGoogleMapEngine({ hasMapKey: false }),
+    });
+
+    expect(screen.queryByTestId('MapView')).toBeNull();
+  });
+
+  it('caps the zoom on iOS and scales tiles on Android', async () => {
+    const { offlineMaps } = await renderApp(device);
+    device.pickedFile = {
+      name: 'map.zip',
+      bytes: buildTileArchive(['13/0/0.png']),
+    };
+
+    await runAction(offlineMaps.pickAndImportArchive);
+
+    const { maxZoomLevel } = getMapProps();
+    const { maximumNativeZ } = screen.getByTestId('UrlTile').props;
+    expect({ maxZoomLevel, maximumNativeZ }).toEqual(
+      Platform.select({
+        ios: { maxZoomLevel: 13 },
+        android: { maxZoomLevel: 20, maximumNativeZ: 13 },
+      })
+    );
+  });
+});

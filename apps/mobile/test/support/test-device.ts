@@ -1,0 +1,64 @@
+import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
+import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
+import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
+import { FakeSocketServer } from '../../../../packages/client/test/fake-socket-server';
+import { FakeHttpServer } from './fake-http-server';
+import { openSqlJsConnection } from './sql-js-connection';
+
+export function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+  };
+}
+
+/**
+ * Returns the adapters of one phone, with handles for a test. Its storage
+ * outlives the services, so creating them again is a restart. It needs neither
+ * Jest nor React.
+ */
+export async function createTestDevice({
+  isLicensed = true,
+  ...overrides
+} = {}) {
+  const keyValueStorage = createMemoryStorage();
+  const keychain = createMemoryStorage();
+  const licenceStore = new FakeLicenceStore(keyValueStorage);
+  await licenceStore.setFull(isLicensed);
+  const httpServer = new FakeHttpServer();
+  const socketServer = new FakeSocketServer();
+  const files = new Map();
+
+  const device = {
+    httpServer,
+    socketServer,
+    files,
+    /** The `{ name, bytes }` that the document picker returns. */
+    pickedFile: null,
+
+    clock: { now: () => Date.now() },
+    defaultServerUrl: 'https://default.northing.test',
+    fetch: httpServer.fetch,
+    keyValueStorage,
+    licenceStore,
+    locationProvider: new FakeLocationProvider(),
+    mapArchiveStorage: new FakeMapArchiveStorage(files, {
+      pickArchive: async () =>
+        device.pickedFile && {
+          ...device.pickedFile,
+          sizeBytes: device.pickedFile.bytes.length,
+        },
+      readArchive: async ({ bytes }) => bytes,
+    }),
+    openSocket: socketServer.openSocket,
+    sqlConnection: await openSqlJsConnection(),
+    tokenStorage: {
+      readToken: () => keychain.getItem('token'),
+      writeToken: (token) => keychain.setItem('token', token),
+      deleteToken: () => keychain.setItem('token', null),
+    },
+    ...overrides,
+  };
+  return device;
+}
