@@ -1,0 +1,69 @@
+import { calculateDestination, type LatLon } from '@northing/geo';
+import type {
+  FillLayerSpecification,
+  GeoJSONSource,
+  LineLayerSpecification,
+} from 'maplibre-gl';
+import { useEffect, useId } from 'react';
+
+import type { CircleProps, LineProps } from '@/features/map/map-engine';
+
+import { useMapLibreMap } from './maplibre-context';
+
+const CIRCLE_STEP_DEG = 10;
+
+type ShapeStyle =
+  | Omit<FillLayerSpecification, 'id' | 'source'>
+  | Omit<LineLayerSpecification, 'id' | 'source'>;
+
+function useShapeLayer(positions: readonly LatLon[], style: ShapeStyle): void {
+  const map = useMapLibreMap();
+  const id = useId();
+  const styleJson = JSON.stringify(style);
+
+  useEffect(() => {
+    map.addSource(id, {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [] },
+    });
+    map.addLayer({ ...JSON.parse(styleJson), id, source: id });
+    return () => void map.removeLayer(id).removeSource(id);
+  }, [map, id, styleJson]);
+
+  useEffect(() => {
+    const coordinates = positions.map(({ lat, lon }) => [lon, lat]);
+    void map
+      .getSource<GeoJSONSource>(id)
+      ?.setData(
+        style.type === 'fill'
+          ? { type: 'Polygon', coordinates: [coordinates] }
+          : { type: 'LineString', coordinates }
+      );
+  });
+}
+
+export function MapLibreLine({ positions, color, width }: LineProps): null {
+  useShapeLayer(positions, {
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': color, 'line-width': width },
+  });
+  return null;
+}
+
+export function MapLibreCircle({
+  center,
+  radiusM,
+  fillColor,
+}: CircleProps): null {
+  const outline = Array.from(
+    { length: 360 / CIRCLE_STEP_DEG + 1 },
+    (_, index) =>
+      calculateDestination(center, {
+        bearingDeg: index * CIRCLE_STEP_DEG,
+        distanceM: radiusM,
+      })
+  );
+  useShapeLayer(outline, { type: 'fill', paint: { 'fill-color': fillColor } });
+  return null;
+}

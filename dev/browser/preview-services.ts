@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
+import { createServiceLoader } from '@/create-service-loader';
+
+import { FakeLicenceStore } from '../fakes/fake-licence-store';
+import { createBrowserMapStorage } from './browser-map-storage';
+import { mapLibreEngine } from './maplibre/maplibre-engine';
+import { applyPendingReset } from './reset-preview';
+import { startSimulatedGps } from './simulated-gps';
+import { openSimulatedSocket, simulatedFetch } from './simulated-network';
+
+const TOKEN_KEY = 'sessionToken';
+
+export const licenceStore = new FakeLicenceStore(AsyncStorage);
+
+export const loadServices = createServiceLoader(async () => {
+  await applyPendingReset();
+  return {
+    clock: Date,
+    // On the web, Metro's cache would keep an outdated app config.
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+    fetch: simulatedFetch,
+    keyValueStorage: AsyncStorage,
+    licenceStore,
+    locationProvider: startSimulatedGps(),
+    mapArchiveStorage: createBrowserMapStorage(),
+    mapEngine: mapLibreEngine,
+    openSocket: openSimulatedSocket,
+    sqlConnection: await openSqliteConnection(),
+    tokenStorage: {
+      readToken: () => AsyncStorage.getItem(TOKEN_KEY),
+      writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
+      deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+    },
+  };
+});

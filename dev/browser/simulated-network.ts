@@ -1,0 +1,50 @@
+import {
+  bindWebSocket,
+  type HttpTransport,
+  type OpenSocket,
+} from '@northing/client';
+
+import { simulatorStore } from './simulator-store';
+
+const ABNORMAL_CLOSE_CODE = 1006;
+
+function isOnline(): boolean {
+  return simulatorStore.getState().network === 'online';
+}
+
+export const simulatedFetch: HttpTransport['fetch'] = (url, init) =>
+  simulatorStore.getState().network === 'offline'
+    ? Promise.reject(new TypeError('the simulated network is offline'))
+    : fetch(url, init);
+
+/**
+ * A browser cannot set socket headers, so the token travels as a subprotocol,
+ * which the development server converts to the bearer header.
+ */
+export const openSimulatedSocket: OpenSocket = ({
+  url,
+  token,
+  onMessage,
+  onClose,
+}) => {
+  const socket = bindWebSocket(new WebSocket(url, [`bearer.${token}`]), {
+    onMessage: (text) => isOnline() && onMessage(text),
+    onClose,
+  });
+
+  function closeIfOffline(): void {
+    if (simulatorStore.getState().network === 'offline')
+      onClose(ABNORMAL_CLOSE_CODE);
+  }
+  const unsubscribe = simulatorStore.subscribe(closeIfOffline);
+  const initialCheck = setTimeout(closeIfOffline);
+
+  return {
+    send: (text) => isOnline() && socket.send(text),
+    close: () => {
+      clearTimeout(initialCheck);
+      unsubscribe();
+      socket.close();
+    },
+  };
+};

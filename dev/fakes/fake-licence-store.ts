@@ -1,0 +1,32 @@
+import { err, ok } from 'neverthrow';
+
+import type { AppResult } from '@/core/errors/app-error';
+import type { KeyValueStorage } from '@/core/storage/stored-value';
+import type { LicenceStore } from '@/features/licence/domain/licence-store';
+
+const STORAGE_KEY = 'fakeLicence';
+
+/** Grants every purchase and key, or refuses them while `isRefusing` is set. */
+export class FakeLicenceStore implements LicenceStore {
+  isRefusing = false;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  async isFull(): Promise<boolean> {
+    return (await this.storage.getItem(STORAGE_KEY)) === 'true';
+  }
+
+  setFull(isFull: boolean): Promise<void> {
+    return this.storage.setItem(STORAGE_KEY, String(isFull));
+  }
+
+  async purchase(): AppResult {
+    if (this.isRefusing) return err({ textKey: 'licence.error.notForSale' });
+    return ok(await this.setFull(true));
+  }
+
+  async restore(): AppResult {
+    if (this.isRefusing) return err({ textKey: 'licence.error.invalidKey' });
+    return ok(await this.setFull(true));
+  }
+}

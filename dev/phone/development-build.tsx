@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/app-root';
+import { createDeviceAdapters } from '@/create-device-adapters';
+import { createServiceLoader } from '@/create-service-loader';
+
+import { FakeLicenceStore } from '../fakes/fake-licence-store';
+
+const loadServices = createServiceLoader(async () => {
+  const adapters = await createDeviceAdapters();
+  const licenceStore = new FakeLicenceStore(adapters.keyValueStorage);
+  return { ...adapters, licenceStore };
+});
+
+export default function DevelopmentBuild(): ReactNode {
+  return <AppRoot loadServices={loadServices} />;
+}

@@ -1,0 +1,65 @@
+import type { Database } from '@northing/server/src/core/database/open-database';
+import type { Caller } from '@northing/server/src/features/auth/caller';
+import { hashSecret } from '@northing/server/src/features/auth/hash-secret';
+import {
+  createSession,
+  findCaller,
+} from '@northing/server/src/features/auth/sessions';
+import {
+  findOrCreateUser,
+  renameUser,
+} from '@northing/server/src/features/auth/users';
+import { createInvite } from '@northing/server/src/features/groups/invites';
+import {
+  createGroup,
+  joinGroup,
+} from '@northing/server/src/features/groups/membership';
+import { grantSubscription } from '@northing/server/src/features/groups/subscriptions';
+
+import {
+  DEMO_GROUP_NAME,
+  type DemoUser,
+  SIMULATED_TEAMMATES,
+  TEST_LOGINS,
+} from '../demo/demo-group';
+
+const SUBSCRIPTION_LENGTH_MS = 365 * 24 * 3_600_000;
+
+interface SeededUser {
+  readonly token: string;
+  readonly caller: Caller;
+}
+
+/** Creates whatever is missing of the demo group. Returns the teammates' tokens. */
+export async function seedDemoGroup(database: Database): Promise<string[]> {
+  const { caller: leader } = await seedUser(database, TEST_LOGINS.leader);
+  const group =
+    leader.group ??
+    (await createGroup(database, { caller: leader, name: DEMO_GROUP_NAME }));
+  const { code } = await createInvite(database, group.id);
+  await grantSubscription(database, {
+    email: leader.email,
+    endsAt: new Date(Date.now() + SUBSCRIPTION_LENGTH_MS),
+  });
+
+  async function seedMember(user: DemoUser): Promise<string> {
+    const { token, caller } = await seedUser(database, user);
+    if (caller.group === null) await joinGroup(database, { caller, code });
+    return token;
+  }
+
+  await seedMember(TEST_LOGINS.member);
+  return Promise.all(SIMULATED_TEAMMATES.map(seedMember));
+}
+
+async function seedUser(
+  database: Database,
+  { email, name }: DemoUser
+): Promise<SeededUser> {
+  const userId = await findOrCreateUser(database, email);
+  await renameUser(database, { userId, name });
+  const token = await createSession(database, userId);
+  const caller = await findCaller(database, hashSecret(token));
+  if (caller === null) throw new Error(`no session was stored for ${email}`);
+  return { token, caller };
+}

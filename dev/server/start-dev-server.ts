@@ -1,0 +1,46 @@
+import { parseConfig, serverConfigSchema } from '@northing/server/src/config';
+import { openDatabase } from '@northing/server/src/core/database/open-database';
+import { createServer } from '@northing/server/src/create-server';
+
+import { ensureDevDatabase } from './dev-database';
+import { startMailInbox } from './mail-inbox';
+import { attachPreviewBridge } from './preview-bridge';
+import { seedDemoGroup } from './seed-demo-group';
+import { startSimulatedTeammate } from './simulated-teammate';
+
+/**
+ * Starts the production server at `baseUrl`, with a local inbox and the demo
+ * group. Resolves with a function that stops all of it.
+ */
+export async function startDevServer(
+  baseUrl: string
+): Promise<() => Promise<void>> {
+  const databaseUrl = await ensureDevDatabase();
+  const inbox = await startMailInbox(({ to, subject, text }) =>
+    console.log(`\nMail to ${to}: ${subject}\n${text}`)
+  );
+  const config = parseConfig(serverConfigSchema, {
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'Northing <server@northing.test>',
+    PUBLIC_URL: baseUrl,
+  });
+
+  const server = await createServer(config);
+  attachPreviewBridge(server, inbox);
+  const database = await openDatabase(databaseUrl, server.log);
+  const tokens = await seedDemoGroup(database);
+  await database.$client.end();
+  await server.listen({ host: config.HOST, port: config.PORT });
+
+  const stopFunctions = tokens.map((token, index) =>
+    startSimulatedTeammate({ baseUrl, token }, index)
+  );
+  return async () => {
+    for (const stopTeammate of stopFunctions) stopTeammate();
+    await server.close();
+    await inbox.close();
+  };
+}

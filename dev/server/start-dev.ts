@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+
+import { describeError } from '@northing/server/src/core/errors/describe-error';
+
+import { TEST_LOGINS } from '../demo/demo-group';
+import { startDevServer } from './start-dev-server';
+import { startMetro } from './start-metro';
+
+const { PORT = '3000', METRO_PORT = '8081' } = process.env;
+const serverUrl = `http://127.0.0.1:${PORT}`;
+
+const stopServer = await startDevServer(serverUrl).catch((error: unknown) => {
+  console.error(
+    `The server did not start. The app works without it.\n${describeError(error)}`
+  );
+  return null;
+});
+const metro = startMetro({ port: METRO_PORT, serverUrl });
+
+console.log(`
+Northing
+  App preview  http://localhost:${METRO_PORT}
+  Server       ${stopServer ? serverUrl : 'not running'}
+  Test logins  ${TEST_LOGINS.leader.email} (leader), ${TEST_LOGINS.member.email} (member)
+               Click one in the control panel, or use the code that is printed here.
+`);
+
+process.on('SIGINT', () => metro.kill());
+process.on('SIGTERM', () => metro.kill());
+await once(metro, 'exit');
+await stopServer?.();
+process.exit(metro.exitCode ?? 0);
