@@ -29,6 +29,10 @@ export default defineConfig({
         extends: true,
         test: { name: 'reference', include: ['test/reference/*.test.ts'] },
       },
+      {
+        extends: true,
+        test: { name: 'release', include: ['test/release/*.test.ts'] },
+      },
     ],
   },
 });

@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/start-dev-stack.ts',
+  reporter: 'list',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    viewport: { width: 1280, height: 900 },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    },
+  },
+});
