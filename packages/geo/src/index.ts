@@ -4,6 +4,7 @@ export type { CoordinateError } from './coordinate-text/coordinate-error';
 export * from './coordinate-text/format-coordinate';
 export * from './coordinate-text/parse-coordinate';
 export * from './lat-lon';
+export * from './lines';
 export * from './north-reference';
 export * from './scale-bar';
 export * from './sphere';

@@ -72,3 +72,22 @@ export function fitCameraToBounds(
     zoom: Math.log2(worldSizeDp / WORLD_SIZE_DP),
   };
 }
+
+/** Returns a box that contains `viewport` at every heading of `camera`. */
+export function calculateViewportBounds(
+  { center, zoom }: CameraPosition,
+  { width, height }: ViewportSize
+): Bounds {
+  const { x, y } = projectToMercator(center);
+  const radius = Math.hypot(width, height) / 2 / (WORLD_SIZE_DP * 2 ** zoom);
+  const northWest = unprojectFromMercator({ x: x - radius, y: y - radius });
+  const southEast = unprojectFromMercator({ x: x + radius, y: y + radius });
+  const spansWorld = radius >= 0.5;
+
+  return {
+    n: northWest.lat,
+    s: southEast.lat,
+    e: spansWorld ? 180 : normalizeLongitude(southEast.lon),
+    w: spansWorld ? -180 : normalizeLongitude(northWest.lon),
+  };
+}
