@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RootNavigator } from '@/core/navigation/root-navigator';
 import { useSessionRefresh } from '@/features/account/presentation/use-session-refresh';
+import { UpgradePrompt } from '@/features/licence/presentation/upgrade-prompt';
 import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
 
 /** Puts the map beneath a screen that a link opens. */
@@ -11,5 +12,10 @@ export default function RootLayout(): ReactNode {
   useForegroundLocation();
   useSessionRefresh();
 
-  return <RootNavigator />;
+  return (
+    <>
+      <RootNavigator />
+      <UpgradePrompt />
+    </>
+  );
 }

@@ -8,6 +8,8 @@ export interface AppError {
   readonly values?: TextValues;
   /** `true` if the same call may succeed later. */
   readonly isTransient?: boolean;
+  /** `true` for a limit of the free tier, which is shown as a prompt. */
+  readonly isUpgradeRequired?: boolean;
   readonly cause?: unknown;
 }
 

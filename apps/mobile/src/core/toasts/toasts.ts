@@ -14,23 +14,33 @@ interface Toast {
   readonly action?: LabeledAction;
 }
 
+interface ToastState {
+  readonly toast: Toast | null;
+  readonly upgradeReason: string | null;
+}
+
 /** The one channel for messages. A new toast replaces the current one. */
 export interface Toasts {
-  readonly store: StoreApi<{ readonly toast: Toast | null }>;
+  readonly store: StoreApi<ToastState>;
   readonly showMessage: (text: string, action?: LabeledAction) => void;
   readonly showError: (error: AppError, action?: LabeledAction) => void;
   /** Shows the error of `result`, if it has one. */
   readonly reportFailure: (result: AppResult<unknown>) => void;
   readonly dismissToast: () => void;
+  readonly dismissUpgradePrompt: () => void;
 }
 
 export function createToasts(): Toasts {
-  const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  const store = createStore<ToastState>(() => ({
+    toast: null,
+    upgradeReason: null,
+  }));
 
-  const showError: Toasts['showError'] = ({ textKey, values }, action) =>
-    store.setState({
-      toast: { text: t(textKey, values), tone: 'error', action },
-    });
+  function showError(error: AppError, action?: LabeledAction): void {
+    const text = t(error.textKey, error.values);
+    if (error.isUpgradeRequired) store.setState({ upgradeReason: text });
+    else store.setState({ toast: { text, tone: 'error', action } });
+  }
 
   return {
     store,
@@ -41,6 +51,7 @@ export function createToasts(): Toasts {
       const result = await pendingResult;
       if (result.isErr()) showError(result.error);
     },
+    dismissUpgradePrompt: () => store.setState({ upgradeReason: null }),
     dismissToast: () => store.setState({ toast: null }),
   };
 }

@@ -3,9 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '@/core/clock/clock';
 
 import type { Licence, LicenceStore } from './domain/licence-store';
+import { selectLimits, type TierLimits } from './domain/tier-limits';
 
 export interface LicenceFeature {
   readonly store: StoreApi<Licence>;
+  readonly getLimits: () => TierLimits;
   readonly refreshLicence: () => Promise<void>;
 }
 
@@ -27,6 +29,7 @@ export async function createLicenceFeature({
   const store = createStore(() => initialLicence);
   return {
     store,
+    getLimits: () => selectLimits(store.getState()),
     refreshLicence: async () => store.setState(await checkLicence()),
   };
 }
