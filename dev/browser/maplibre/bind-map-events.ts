@@ -1,5 +1,10 @@
 import type { LatLon } from '@northing/geo';
-import type { LngLat, Map as MapLibreMap } from 'maplibre-gl';
+import type {
+  LngLat,
+  Map as MapLibreMap,
+  MapMouseEvent,
+  MapTouchEvent,
+} from 'maplibre-gl';
 
 import type { Camera, MapCanvasProps } from '@/features/map/map-engine';
 
@@ -25,9 +30,13 @@ export function bindMapEvents(
     headingDeg: map.getBearing(),
   });
   const cancelLongPress = (): void => clearTimeout(longPressTimer);
-  const startLongPress = ({ lngLat }: { lngLat: LngLat }): void => {
+  const startLongPress = ({
+    lngLat,
+    originalEvent,
+  }: MapMouseEvent | MapTouchEvent): void => {
     cancelLongPress();
     wasLongPress = false;
+    if (originalEvent.target !== map.getCanvas()) return;
     longPressTimer = setTimeout(() => {
       wasLongPress = true;
       getProps().onLongPress(convertFromLngLat(lngLat));
@@ -38,9 +47,13 @@ export function bindMapEvents(
   map.on('touchstart', startLongPress);
   map.on('mouseup', cancelLongPress);
   map.on('touchend', cancelLongPress);
-  map.on('click', ({ lngLat }) => {
-    if (!wasLongPress) getProps().onPress(convertFromLngLat(lngLat));
-  });
+  map.on('click', (event) =>
+    // The listener of a pressed shape runs after this one.
+    queueMicrotask(() => {
+      if (wasLongPress || event.defaultPrevented) return;
+      getProps().onPress(convertFromLngLat(event.lngLat));
+    })
+  );
   map.on('movestart', ({ originalEvent }) => {
     if (originalEvent === undefined) return;
     cancelLongPress();

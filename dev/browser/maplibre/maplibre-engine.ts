@@ -6,7 +6,7 @@ import type { MapEngine } from '@/features/map/map-engine';
 
 import { MapLibreCanvas } from './maplibre-canvas';
 import { MapLibreMarker } from './maplibre-marker';
-import { MapLibreCircle, MapLibreLine } from './maplibre-shapes';
+import { MapLibreArea, MapLibreCircle, MapLibreLine } from './maplibre-shapes';
 
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
 
@@ -15,5 +15,6 @@ export const mapLibreEngine: MapEngine = {
   MapCanvas: MapLibreCanvas,
   Marker: MapLibreMarker,
   Line: MapLibreLine,
+  Area: MapLibreArea,
   Circle: MapLibreCircle,
 };

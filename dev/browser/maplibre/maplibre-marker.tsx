@@ -4,6 +4,7 @@ import { createPortal } from 'react-dom';
 
 import type { MarkerProps } from '@/features/map/map-engine';
 
+import { convertFromLngLat } from './bind-map-events';
 import { useMapLibreMap } from './maplibre-context';
 
 export function MapLibreMarker({
@@ -15,6 +16,7 @@ export function MapLibreMarker({
   zIndex,
   rotationDeg,
   onPress,
+  onDragEnd,
   children,
 }: MarkerProps): ReactNode {
   const map = useMapLibreMap();
@@ -31,8 +33,19 @@ export function MapLibreMarker({
   }, [map, marker]);
 
   useEffect(() => {
+    marker.setLngLat([lon, lat]);
+  }, [marker, lat, lon]);
+
+  useEffect(() => {
+    marker.setDraggable(onDragEnd !== undefined);
+    const subscription = marker.on('dragend', () =>
+      onDragEnd?.(convertFromLngLat(marker.getLngLat()))
+    );
+    return subscription.unsubscribe;
+  }, [marker, onDragEnd]);
+
+  useEffect(() => {
     marker
-      .setLngLat([lon, lat])
       .setOffset([0, -anchorY])
       .setRotation(rotationDeg ?? 0)
       .setRotationAlignment(rotationDeg === undefined ? 'viewport' : 'map');

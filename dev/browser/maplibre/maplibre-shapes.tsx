@@ -1,12 +1,16 @@
-import { calculateDestination, type LatLon } from '@northing/geo';
+import { calculateDestination } from '@northing/geo';
 import type {
   FillLayerSpecification,
   GeoJSONSource,
   LineLayerSpecification,
 } from 'maplibre-gl';
-import { useEffect, useId } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 
-import type { CircleProps, LineProps } from '@/features/map/map-engine';
+import type {
+  AreaProps,
+  CircleProps,
+  LineProps,
+} from '@/features/map/map-engine';
 
 import { useMapLibreMap } from './maplibre-context';
 
@@ -16,7 +20,10 @@ type ShapeStyle =
   | Omit<FillLayerSpecification, 'id' | 'source'>
   | Omit<LineLayerSpecification, 'id' | 'source'>;
 
-function useShapeLayer(positions: readonly LatLon[], style: ShapeStyle): void {
+function useShapeLayer(
+  { positions, onPress }: Pick<LineProps, 'positions' | 'onPress'>,
+  style: ShapeStyle
+): void {
   const map = useMapLibreMap();
   const id = useId();
   const styleJson = JSON.stringify(style);
@@ -31,6 +38,15 @@ function useShapeLayer(positions: readonly LatLon[], style: ShapeStyle): void {
   }, [map, id, styleJson]);
 
   useEffect(() => {
+    if (onPress === undefined) return;
+    const subscription = map.on('click', id, (event) => {
+      event.preventDefault();
+      onPress();
+    });
+    return subscription.unsubscribe;
+  }, [map, id, onPress]);
+
+  useEffect(() => {
     const coordinates = positions.map(({ lat, lon }) => [lon, lat]);
     void map
       .getSource<GeoJSONSource>(id)
@@ -42,12 +58,20 @@ function useShapeLayer(positions: readonly LatLon[], style: ShapeStyle): void {
   });
 }
 
-export function MapLibreLine({ positions, color, width }: LineProps): null {
-  useShapeLayer(positions, {
-    type: 'line',
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': width },
-  });
+export function MapLibreLine({
+  positions,
+  color,
+  width,
+  onPress,
+}: LineProps): null {
+  useShapeLayer(
+    { positions, onPress },
+    {
+      type: 'line',
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-color': color, 'line-width': width },
+    }
+  );
   return null;
 }
 
@@ -64,6 +88,23 @@ export function MapLibreCircle({
         distanceM: radiusM,
       })
   );
-  useShapeLayer(outline, { type: 'fill', paint: { 'fill-color': fillColor } });
+  useShapeLayer(
+    { positions: outline },
+    { type: 'fill', paint: { 'fill-color': fillColor } }
+  );
   return null;
+}
+
+export function MapLibreArea({
+  positions,
+  fillColor,
+  onPress,
+  ...lineProps
+}: AreaProps): ReactNode {
+  const outline = [...positions, ...positions.slice(0, 1)];
+  useShapeLayer(
+    { positions: outline, onPress },
+    { type: 'fill', paint: { 'fill-color': fillColor } }
+  );
+  return <MapLibreLine positions={outline} {...lineProps} />;
 }

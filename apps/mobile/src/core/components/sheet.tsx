@@ -1,12 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { radius, sizes, spacing } from '@northing/design';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../navigation/use-back-button';
 import { usePalette } from '../theme/theme-context';
 import { OverlayHeader } from './overlay-header';
+
+/** Receives the height of the open sheet, and 0 when it closes. */
+export const SheetHeightContext = createContext<
+  ((height: number) => void) | null
+>(null);
 
 interface SheetProps {
   readonly title: string;
@@ -19,7 +24,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const reportHeight = useContext(SheetHeightContext);
   useBackButton(onClose);
+  useEffect(() => () => reportHeight?.(0), [reportHeight]);
 
   return (
     <View style={[styles.column, { left: insets.left }]}>
@@ -37,6 +44,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
+            onLayout={({ nativeEvent }) =>
+              reportHeight?.(nativeEvent.layout.height + spacing.xl)
+            }
             style={[
               styles.content,
               { paddingBottom: insets.bottom + spacing.lg },

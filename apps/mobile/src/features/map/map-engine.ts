@@ -51,6 +51,8 @@ export interface MarkerProps {
   /** Turns the marker with the map, clockwise from true north. */
   readonly rotationDeg?: number;
   readonly onPress?: () => void;
+  /** Makes the marker draggable. On a phone, a long press starts the drag. */
+  readonly onDragEnd?: (position: LatLon) => void;
   readonly children: ReactNode;
 }
 
@@ -58,6 +60,13 @@ export interface LineProps {
   readonly positions: readonly LatLon[];
   readonly color: string;
   readonly width: number;
+  /** A press on the shape then does not reach the canvas. */
+  readonly onPress?: () => void;
+}
+
+/** `positions` is an open ring: the first vertex is not repeated. */
+export interface AreaProps extends LineProps {
+  readonly fillColor: string;
 }
 
 export interface CircleProps {
@@ -71,5 +80,6 @@ export interface MapEngine {
   readonly MapCanvas: ComponentType<MapCanvasProps>;
   readonly Marker: ComponentType<MarkerProps>;
   readonly Line: ComponentType<LineProps>;
+  readonly Area: ComponentType<AreaProps>;
   readonly Circle: ComponentType<CircleProps>;
 }

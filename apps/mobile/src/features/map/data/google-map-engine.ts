@@ -1,7 +1,7 @@
 import type { MapEngine } from '../map-engine';
 import { GoogleMapCanvas } from './google-map-canvas';
 import { GoogleMarker } from './google-marker';
-import { GoogleCircle, GoogleLine } from './google-shapes';
+import { GoogleArea, GoogleCircle, GoogleLine } from './google-shapes';
 import { MissingKeyCanvas } from './missing-key-canvas';
 
 export function createGoogleMapEngine({
@@ -14,6 +14,7 @@ export function createGoogleMapEngine({
     MapCanvas: hasMapKey ? GoogleMapCanvas : MissingKeyCanvas,
     Marker: GoogleMarker,
     Line: GoogleLine,
+    Area: GoogleArea,
     Circle: GoogleCircle,
   };
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { type MapMarker, Marker } from 'react-native-maps';
 
 import type { MarkerProps } from '../map-engine';
-import { convertToLatLng } from './convert-coordinates';
+import { convertFromLatLng, convertToLatLng } from './convert-coordinates';
 
 /** Uses a child view, because iOS never loads a marker's `image` or `icon`. */
 export function GoogleMarker({
@@ -15,6 +15,7 @@ export function GoogleMarker({
   zIndex,
   rotationDeg,
   onPress,
+  onDragEnd,
   children,
 }: MarkerProps): ReactNode {
   const markerRef = useRef<MapMarker>(null);
@@ -33,6 +34,10 @@ export function GoogleMarker({
       rotation={rotationDeg ?? 0}
       stopPropagation
       onPress={onPress}
+      draggable={onDragEnd !== undefined}
+      onDragEnd={({ nativeEvent }) =>
+        onDragEnd?.(convertFromLatLng(nativeEvent.coordinate))
+      }
     >
       <View collapsable={false} style={{ width, height }}>
         {children}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 
-import type { CircleProps, LineProps } from '../map-engine';
+import type { AreaProps, CircleProps, LineProps } from '../map-engine';
 import { convertToLatLng } from './convert-coordinates';
 
 /** The tile overlay is at 0. Markers are above every shape. */
-const Z_INDEX = { tint: 1, circle: 2, line: 3 };
+const Z_INDEX = { tint: 1, circle: 2, area: 3, line: 4 };
 
 /** Google draws each edge the short way round, so the world takes three. */
 const WORLD_SECTORS = [-180, -60, 60].map((west) => [
@@ -27,7 +27,12 @@ export function GoogleTint({ color }: { readonly color: string }): ReactNode {
   ));
 }
 
-export function GoogleLine({ positions, color, width }: LineProps): ReactNode {
+export function GoogleLine({
+  positions,
+  color,
+  width,
+  onPress,
+}: LineProps): ReactNode {
   // iOS ignores an update to empty coordinates and keeps the old line.
   if (positions.length < 2) return null;
   return (
@@ -37,6 +42,8 @@ export function GoogleLine({ positions, color, width }: LineProps): ReactNode {
       strokeWidth={width}
       geodesic
       zIndex={Z_INDEX.line}
+      tappable={onPress !== undefined}
+      onPress={onPress}
     />
   );
 }
@@ -53,6 +60,28 @@ export function GoogleCircle({
       fillColor={fillColor}
       strokeColor="transparent"
       zIndex={Z_INDEX.circle}
+    />
+  );
+}
+
+export function GoogleArea({
+  positions,
+  color,
+  width,
+  fillColor,
+  onPress,
+}: AreaProps): ReactNode {
+  if (positions.length < 3) return null;
+  return (
+    <Polygon
+      coordinates={positions.map(convertToLatLng)}
+      strokeColor={color}
+      strokeWidth={width}
+      fillColor={fillColor}
+      geodesic
+      zIndex={Z_INDEX.area}
+      tappable={onPress !== undefined}
+      onPress={onPress}
     />
   );
 }

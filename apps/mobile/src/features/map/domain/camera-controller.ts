@@ -21,6 +21,9 @@ const MIN_FOLLOW_ZOOM = 8;
 /** A pinch shifts the centre by less than this, and keeps following. */
 const PAN_THRESHOLD_DP = 40;
 
+/** Applies until the first layout. */
+const INITIAL_VIEWPORT_SIZE: ViewportSize = { width: 390, height: 844 };
+
 export const WORLD_CAMERA: Camera = {
   center: { lat: 30, lon: 0 },
   zoom: 2,
@@ -35,6 +38,7 @@ export interface CameraState {
   /** The latest camera that the engine was asked to move to. */
   readonly requestedCamera: Camera | null;
   readonly isFollowing: boolean;
+  readonly viewportSize: ViewportSize;
 }
 
 export interface CameraController {
@@ -42,6 +46,7 @@ export interface CameraController {
   readonly followPosition: () => void;
   readonly resetHeading: () => void;
   readonly fitFocus: (focus: MapFocus, viewport: ViewportSize) => void;
+  readonly setViewportSize: (size: ViewportSize) => void;
   readonly handleGestureStart: () => void;
   readonly handleCameraMove: (camera: Camera) => void;
   readonly handleCameraIdle: (camera: Camera) => void;
@@ -57,6 +62,7 @@ export function createCameraController(
     idleCamera: initialCamera,
     requestedCamera: null,
     isFollowing: true,
+    viewportSize: INITIAL_VIEWPORT_SIZE,
   }));
   /** Where the camera rests, or will rest after a running animation. */
   let targetCamera = initialCamera;
@@ -104,6 +110,10 @@ export function createCameraController(
     store,
     followPosition,
     handleCameraMove,
+    setViewportSize: (viewportSize) => {
+      // A covered screen can report an empty layout.
+      if (viewportSize.width > 0) store.setState({ viewportSize });
+    },
     resetHeading: () => requestCamera({ headingDeg: 0 }),
     fitFocus: ({ bounds, minZoom = 0 }, viewport) => {
       const { center, zoom } = fitCameraToBounds(bounds, viewport);

@@ -1,5 +1,4 @@
 import { NIGHT_MAP_TINT, sizes } from '@northing/design';
-import type { ViewportSize } from '@northing/geo';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { useMapFocusRequests } from '@/core/navigation/show-on-map';
@@ -16,18 +15,13 @@ import { EntityLayer } from '../layers/entity-layer';
 import { ObjectLayer } from '../layers/object-layer';
 import { OwnPositionLayer } from '../layers/own-position-layer';
 import { SelectionLine } from '../layers/selection-line';
-import { useMapFeature } from '../map-context';
+import { useCameraState, useMapFeature } from '../map-context';
 import { useAddPoint } from './_use-add-point';
-
-interface MapViewProps extends Pick<MapCanvasProps, 'padding'> {
-  readonly size: ViewportSize;
-}
 
 /** Each layer subscribes to its own state, so an update skips the others. */
 export function MapView({
   padding,
-  size: { width, height },
-}: MapViewProps): ReactNode {
+}: Pick<MapCanvasProps, 'padding'>): ReactNode {
   const { engine, cameraController, setSelection, saveCamera } =
     useMapFeature();
   const { getTileUrlTemplate } = useOfflineMapsFeature();
@@ -35,6 +29,7 @@ export function MapView({
   const baseLayer = useSetting('baseLayer');
   const isNight = useThemeName() === 'night';
   const isForeground = useIsForeground();
+  const { width, height } = useCameraState((state) => state.viewportSize);
   const addPoint = useAddPoint();
   const canvasRef = useRef<MapCanvasHandle>(null);
   const [initialCamera] = useState(() => {

@@ -3,10 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaView,
-  useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { SheetHeightContext } from '@/core/components/sheet';
+
+import { useCameraState, useMapFeature } from '../map-context';
 import { BottomBar } from './_bottom-bar';
 import { Crosshair } from './_crosshair';
 import { MapButtons } from './_map-buttons';
@@ -15,26 +17,33 @@ import { MapView } from './_map-view';
 import { ScaleBar } from './_scale-bar';
 import { TopBar } from './_top-bar';
 
+/** Leaves the camera some area under a sheet that fills the screen. */
+const MAX_PADDING_FRACTION = 0.7;
+
 export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
-  const [size, setSize] = useState(useSafeAreaFrame());
+  const { setViewportSize } = useMapFeature().cameraController;
+  const viewportHeight = useCameraState((state) => state.viewportSize.height);
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
   // Equal padding keeps the camera centre fixed when the bottom bar grows.
-  const verticalPadding = insets.bottom + spacing.md + bottomBarHeight;
+  const barPadding = insets.bottom + spacing.md + bottomBarHeight;
+  const padding =
+    sheetHeight > 0
+      ? {
+          top: insets.top + sizes.mapButton,
+          bottom: Math.min(sheetHeight, viewportHeight * MAX_PADDING_FRACTION),
+        }
+      : { top: barPadding, bottom: barPadding };
 
   return (
     <View
       style={styles.screen}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen can report an empty layout.
-        if (layout.width > 0) setSize(layout);
-      }}
+      onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
     >
-      <MapView
-        size={size}
-        padding={{ top: verticalPadding, bottom: verticalPadding }}
-      />
-      <Crosshair />
+      <MapView padding={padding} />
+      {sheetHeight === 0 && <Crosshair />}
       <SafeAreaView style={styles.controls}>
         <TopBar />
         <View style={styles.mapArea}>
@@ -50,7 +59,9 @@ export function MapScreen(): ReactNode {
           <BottomBar />
         </View>
       </SafeAreaView>
-      <MapOverlays />
+      <SheetHeightContext value={setSheetHeight}>
+        <MapOverlays />
+      </SheetHeightContext>
     </View>
   );
 }
