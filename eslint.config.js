@@ -28,6 +28,8 @@ export default defineConfig([
       'simple-import-sort/imports': 'error',
       'simple-import-sort/exports': 'error',
       'no-empty': 'error',
+      // Only code that Node runs destructures process.env.
+      'expo/no-env-var-destructuring': 'off',
       // TypeScript reports these, and the rules parse every dependency.
       'import/default': 'off',
       'import/namespace': 'off',

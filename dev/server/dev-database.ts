@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
-import { describeError } from '@northing/server/src/core/errors/describe-error';
+import { describeError } from '@northing/server/core/errors/describe-error';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL =

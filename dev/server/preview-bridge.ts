@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
-import type { HttpServer } from '@northing/server/src/core/http/http-server';
+import type { HttpServer } from '@northing/server/core/http/http-server';
 import { z } from 'zod';
 
 import type { MailInbox } from './mail-inbox';

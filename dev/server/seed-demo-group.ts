@@ -1,20 +1,20 @@
-import type { Database } from '@northing/server/src/core/database/open-database';
-import type { Caller } from '@northing/server/src/features/auth/caller';
-import { hashSecret } from '@northing/server/src/features/auth/hash-secret';
+import type { Database } from '@northing/server/core/database/open-database';
+import type { Caller } from '@northing/server/features/auth/caller';
+import { hashSecret } from '@northing/server/features/auth/hash-secret';
 import {
   createSession,
   findCaller,
-} from '@northing/server/src/features/auth/sessions';
+} from '@northing/server/features/auth/sessions';
 import {
   findOrCreateUser,
   renameUser,
-} from '@northing/server/src/features/auth/users';
-import { createInvite } from '@northing/server/src/features/groups/invites';
+} from '@northing/server/features/auth/users';
+import { createInvite } from '@northing/server/features/groups/invites';
 import {
   createGroup,
   joinGroup,
-} from '@northing/server/src/features/groups/membership';
-import { grantSubscription } from '@northing/server/src/features/groups/subscriptions';
+} from '@northing/server/features/groups/membership';
+import { grantSubscription } from '@northing/server/features/groups/subscriptions';
 
 import {
   DEMO_GROUP_NAME,

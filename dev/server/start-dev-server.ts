@@ -1,6 +1,6 @@
-import { parseConfig, serverConfigSchema } from '@northing/server/src/config';
-import { openDatabase } from '@northing/server/src/core/database/open-database';
-import { createServer } from '@northing/server/src/create-server';
+import { parseConfig, serverConfigSchema } from '@northing/server/config';
+import { openDatabase } from '@northing/server/core/database/open-database';
+import { createServer } from '@northing/server/create-server';
 
 import { ensureDevDatabase } from './dev-database';
 import { startMailInbox } from './mail-inbox';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { describeError } from '@northing/server/src/core/errors/describe-error';
+import { describeError } from '@northing/server/core/errors/describe-error';
 
 import { TEST_LOGINS } from '../demo/demo-group';
 import { startDevServer } from './start-dev-server';
