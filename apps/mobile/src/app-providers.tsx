@@ -9,6 +9,7 @@ import { LocationContext } from '@/features/location/presentation/location-conte
 import { MapContext } from '@/features/map/presentation/map-context';
 import { ObjectsContext } from '@/features/objects/presentation/objects-context';
 import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline-maps-context';
+import { RoutesContext } from '@/features/routes/presentation/routes-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SettingsThemeProvider } from '@/features/settings/presentation/settings-theme-provider';
 
@@ -30,6 +31,7 @@ export function AppProviders({
     bindContext(LocationContext, services.location),
     bindContext(AccountContext, services.account),
     bindContext(OfflineMapsContext, services.offlineMaps),
+    bindContext(RoutesContext, services.routes),
     bindContext(ObjectsContext, services.objects),
     bindContext(GroupContext, services.group),
     bindContext(MapContext, services.map),

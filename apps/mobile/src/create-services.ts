@@ -28,6 +28,10 @@ import {
   type OfflineMapsFeature,
 } from '@/features/offline-maps/create-offline-maps-feature';
 import {
+  createRoutesFeature,
+  type RoutesFeature,
+} from '@/features/routes/create-routes-feature';
+import {
   createSettingsFeature,
   type SettingsFeature,
 } from '@/features/settings/create-settings-feature';
@@ -41,6 +45,7 @@ export interface Services {
   readonly location: LocationFeature;
   readonly account: AccountFeature;
   readonly offlineMaps: OfflineMapsFeature;
+  readonly routes: RoutesFeature;
   readonly objects: ObjectsFeature;
   readonly group: GroupFeature;
   readonly map: MapFeature;
@@ -59,6 +64,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const location = createLocationFeature(base);
   const account = await createAccountFeature(base);
   const offlineMaps = await createOfflineMapsFeature(base);
+  const routes = await createRoutesFeature({ ...base, licence });
   const objects = await createObjectsFeature(base);
   const group = await createGroupFeature({
     ...base,
@@ -75,6 +81,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     location,
     account,
     offlineMaps,
+    routes,
     objects,
     group,
     map,

@@ -30,4 +30,11 @@ export const MIGRATIONS: readonly string[] = [
     rowOrder TEXT NOT NULL,
     isRowOrderStated INTEGER NOT NULL
   )`,
+
+  `CREATE TABLE routes (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    waypoints TEXT NOT NULL,
+    createdAt TEXT NOT NULL
+  )`,
 ];

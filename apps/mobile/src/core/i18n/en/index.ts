@@ -7,6 +7,7 @@ import { map } from './map';
 import { menu } from './menu';
 import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
+import { routes } from './routes';
 
 /** Every text that a user sees. */
 export const en = {
@@ -19,4 +20,5 @@ export const en = {
   ...menu,
   ...objects,
   ...offlineMaps,
+  ...routes,
 };

@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/core/use-required-context';
+
+import type { RoutesFeature } from '../create-routes-feature';
+import type { RoutesState } from '../domain/routes-store';
+
+export const RoutesContext = createContext<RoutesFeature | null>(null);
+
+export function useRoutesFeature(): RoutesFeature {
+  return useRequiredContext(RoutesContext);
+}
+
+export function useRoutesState<T>(selector: (state: RoutesState) => T): T {
+  return useStore(useRoutesFeature().store, selector);
+}
