@@ -62,7 +62,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const settings = await createSettingsFeature(base);
   const licence = await createLicenceFeature(base);
   const location = createLocationFeature(base);
-  const account = await createAccountFeature(base);
+  const account = await createAccountFeature({ ...base, licence });
   const offlineMaps = await createOfflineMapsFeature(base);
   const routes = await createRoutesFeature({ ...base, licence });
   const objects = await createObjectsFeature(base);

@@ -10,6 +10,7 @@ import {
   createStoredValue,
   type KeyValueStorage,
 } from '@/core/storage/stored-value';
+import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 
 import { createSessionRepository } from './data/create-session-repository';
 import type { AccountState, TokenStorage } from './domain/session';
@@ -29,6 +30,7 @@ interface AccountDependencies {
   readonly defaultServerUrl: string | null;
   readonly fetch: HttpTransport['fetch'];
   readonly keyValueStorage: KeyValueStorage;
+  readonly licence: LicenceFeature;
   readonly tokenStorage: TokenStorage;
 }
 
@@ -36,6 +38,7 @@ export async function createAccountFeature({
   defaultServerUrl,
   fetch,
   keyValueStorage,
+  licence,
   tokenStorage,
 }: AccountDependencies): Promise<AccountFeature> {
   const storedServerUrl = createStoredValue(keyValueStorage, {
@@ -53,6 +56,7 @@ export async function createAccountFeature({
     new ApiClient({ ...endpoint, fetch });
   const sessionManager = createSessionManager({
     store,
+    licence,
     repository: createSessionRepository(keyValueStorage, tokenStorage),
     createApiClient,
   });
@@ -65,5 +69,8 @@ export async function createAccountFeature({
     defaultServerUrl,
     createApiClient,
   };
-  return { ...feature, ...createSignIn({ ...feature, storedServerUrl }) };
+  return {
+    ...feature,
+    ...createSignIn({ ...feature, licence, storedServerUrl }),
+  };
 }

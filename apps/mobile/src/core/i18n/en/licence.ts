@@ -9,6 +9,9 @@ export const licence = {
   'licence.limit.trackDurationSec':
     'Recording stopped at 30:00, the limit of the free version. Your track is saved.',
   'licence.limit.serverAccess': 'Seeing your team live needs the full version.',
+  'licence.locked.title': 'This needs the full version',
+  'licence.locked.message':
+    'The full version connects to a server, so that you see your team, trackers and shared objects live.',
 
   'licence.error.invalidKey':
     'That is not a valid licence key. Copy the whole key and try again.',

@@ -5,6 +5,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/core/create-task-queue';
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import type { LicenceFeature } from '@/features/licence/create-licence-feature';
+import { createLimitError } from '@/features/licence/domain/tier-limits';
 
 import { convertApiError } from './convert-api-error';
 import type { AccountState, Session, SessionRepository } from './session';
@@ -12,7 +14,10 @@ import type { AccountState, Session, SessionRepository } from './session';
 type ServerCall<T> = (api: ApiClient) => ApiResult<T>;
 
 export interface SessionManager {
-  /** Loads the stored session if there is none yet. A failure deletes nothing. */
+  /**
+   * Loads the stored session if there is none yet. A failure deletes nothing.
+   * On the free tier the session stays in storage, so nothing can use it.
+   */
   readonly restoreSession: () => AppResult;
   readonly startSession: (session: Session) => AppResult;
   /** Calls the server as the signed-in user. A 401 ends the session. */
@@ -27,12 +32,14 @@ export interface SessionManager {
 
 interface SessionDependencies {
   readonly store: StoreApi<AccountState>;
+  readonly licence: LicenceFeature;
   readonly repository: SessionRepository;
   readonly createApiClient: (endpoint: ServerEndpoint) => ApiClient;
 }
 
 export function createSessionManager({
   store,
+  licence,
   repository,
   createApiClient,
 }: SessionDependencies): SessionManager {
@@ -57,6 +64,9 @@ export function createSessionManager({
   }
 
   async function callServer<T>(call: ServerCall<T>): AppResult<T> {
+    if (!licence.getLimits().serverAccess) {
+      return err(createLimitError('serverAccess'));
+    }
     const session = getSession();
     const result = session && (await call(createApiClient(session)));
     // The response to an ended session must not affect its successor.
@@ -82,16 +92,25 @@ export function createSessionManager({
     return writeResult.andThen(() => result);
   }
 
+  function restoreSession(): AppResult {
+    return catchAsError('account.error.tokenUnreadable', () =>
+      enqueue(async () => {
+        if (getSession() !== null || !licence.getLimits().serverAccess) return;
+        const session = await repository.readSession();
+        if (session !== null) setSession(session);
+      })
+    );
+  }
+
+  licence.store.subscribe(() => {
+    if (licence.getLimits().serverAccess) void restoreSession();
+    else
+      store.setState({ session: { status: 'signed-out', wasRevoked: false } });
+  });
+
   return {
     callServer,
-    restoreSession: () =>
-      catchAsError('account.error.tokenUnreadable', () =>
-        enqueue(async () => {
-          if (getSession() !== null) return;
-          const session = await repository.readSession();
-          if (session !== null) setSession(session);
-        })
-      ),
+    restoreSession,
     startSession: (session) =>
       runWrite(async () => {
         await repository.writeSession(session);

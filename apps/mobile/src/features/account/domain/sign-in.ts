@@ -9,6 +9,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import type { StoredValue } from '@/core/storage/stored-value';
+import type { LicenceFeature } from '@/features/licence/create-licence-feature';
+import { createLimitError } from '@/features/licence/domain/tier-limits';
 
 import { convertApiError } from './convert-api-error';
 import type { AccountState, Session } from './session';
@@ -29,6 +31,7 @@ export interface SignIn {
 
 interface SignInDependencies {
   readonly store: StoreApi<AccountState>;
+  readonly licence: LicenceFeature;
   readonly defaultServerUrl: string | null;
   /** `null` follows the default server of the installed build. */
   readonly storedServerUrl: StoredValue<string | null>;
@@ -38,6 +41,7 @@ interface SignInDependencies {
 
 export function createSignIn({
   store,
+  licence,
   defaultServerUrl,
   storedServerUrl,
   createApiClient,
@@ -59,6 +63,9 @@ export function createSignIn({
     },
 
     requestCode: async ({ baseUrl, email: text }) => {
+      if (!licence.getLimits().serverAccess) {
+        return err(createLimitError('serverAccess'));
+      }
       const email = emailSchema.safeParse(text).data;
       if (email === undefined)
         return err({ textKey: 'account.error.invalidEmail' });
@@ -69,6 +76,9 @@ export function createSignIn({
     },
 
     verifyCode: async ({ baseUrl, email }, text) => {
+      if (!licence.getLimits().serverAccess) {
+        return err(createLimitError('serverAccess'));
+      }
       const code = signInCodeSchema.safeParse(text).data;
       if (code === undefined)
         return err({ textKey: 'account.error.codeFormat' });
