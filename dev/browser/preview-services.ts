@@ -4,6 +4,7 @@ import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
 import { createServiceLoader } from '@/create-service-loader';
 
 import { FakeLicenceStore } from '../fakes/fake-licence-store';
+import { FakeQrCamera } from '../fakes/fake-qr-camera';
 import { createBrowserMapStorage } from './browser-map-storage';
 import { mapLibreEngine } from './maplibre/maplibre-engine';
 import { applyPendingReset } from './reset-preview';
@@ -27,6 +28,7 @@ export const loadServices = createServiceLoader(async () => {
     mapArchiveStorage: createBrowserMapStorage(),
     mapEngine: mapLibreEngine,
     openSocket: openSimulatedSocket,
+    qrCamera: new FakeQrCamera(),
     sqlConnection: await openSqliteConnection(),
     tokenStorage: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),

@@ -2,6 +2,7 @@ import type { HttpTransport, OpenSocket } from '@northing/client';
 
 import type { Clock } from '@/core/clock/clock';
 import type { SqlConnection } from '@/core/database/database';
+import type { QrCamera } from '@/core/qr-scanner/qr-camera';
 import type { KeyValueStorage } from '@/core/storage/stored-value';
 import type { TokenStorage } from '@/features/account/domain/session';
 import type { LicenceStore } from '@/features/licence/domain/licence-store';
@@ -20,6 +21,7 @@ export interface Adapters {
   readonly mapArchiveStorage: MapArchiveStorage;
   readonly mapEngine: MapEngine;
   readonly openSocket: OpenSocket;
+  readonly qrCamera: QrCamera;
   readonly sqlConnection: SqlConnection;
   readonly tokenStorage: TokenStorage;
 }

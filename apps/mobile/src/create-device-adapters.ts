@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readBuildConfig } from '@/core/build-config';
 import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
+import { expoQrCamera } from '@/core/qr-scanner/expo-qr-camera';
 import { secureTokenStorage } from '@/features/account/data/secure-token-storage';
 import { openNativeSocket } from '@/features/group/data/open-native-socket';
 import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
@@ -26,6 +27,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     mapArchiveStorage: deviceMapArchiveStorage,
     mapEngine: createGoogleMapEngine(buildConfig),
     openSocket: openNativeSocket,
+    qrCamera: expoQrCamera,
     sqlConnection: await openSqliteConnection(),
     tokenStorage: secureTokenStorage,
   };

@@ -7,29 +7,34 @@ import {
   openDatabase,
   type SqlConnection,
 } from './database/database';
+import type { QrCamera } from './qr-scanner/qr-camera';
 import { createToasts, type Toasts } from './toasts/toasts';
 
 export interface CoreServices {
   readonly clock: Clock;
   readonly ticker: Ticker;
   readonly database: Database;
+  readonly qrCamera: QrCamera;
   readonly toasts: Toasts;
   readonly queryClient: QueryClient;
 }
 
 interface CoreDependencies {
   readonly clock: Clock;
+  readonly qrCamera: QrCamera;
   readonly sqlConnection: SqlConnection;
 }
 
 export async function createCore({
   clock,
+  qrCamera,
   sqlConnection,
 }: CoreDependencies): Promise<CoreServices> {
   return {
     clock,
     ticker: createTicker(clock),
     database: await openDatabase(sqlConnection),
+    qrCamera,
     toasts: createToasts(),
     // A server on the local network is reachable without Internet access, and
     // the user decides on a retry.

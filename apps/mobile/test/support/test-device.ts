@@ -1,6 +1,7 @@
 import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
 import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
 import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
+import { FakeQrCamera } from '../../../../dev/fakes/fake-qr-camera';
 import { FakeSocketServer } from '../../../../packages/client/test/fake-socket-server';
 import { FakeHttpServer } from './fake-http-server';
 import { openSqlJsConnection } from './sql-js-connection';
@@ -52,6 +53,7 @@ export async function createTestDevice({
       readArchive: async ({ bytes }) => bytes,
     }),
     openSocket: socketServer.openSocket,
+    qrCamera: new FakeQrCamera(),
     sqlConnection: await openSqlJsConnection(),
     tokenStorage: {
       readToken: () => keychain.getItem('token'),

@@ -7,6 +7,7 @@ import { map } from './map';
 import { menu } from './menu';
 import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
+import { qrScanner } from './qr-scanner';
 import { routes } from './routes';
 
 /** Every text that a user sees. */
@@ -20,5 +21,6 @@ export const en = {
   ...menu,
   ...objects,
   ...offlineMaps,
+  ...qrScanner,
   ...routes,
 };
