@@ -65,7 +65,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const account = await createAccountFeature({ ...base, licence });
   const offlineMaps = await createOfflineMapsFeature(base);
   const routes = await createRoutesFeature({ ...base, licence });
-  const objects = await createObjectsFeature(base);
+  const objects = await createObjectsFeature({ ...base, licence });
   const group = await createGroupFeature({
     ...base,
     settings,

@@ -1,3 +1,5 @@
 export * from './initials';
 export * from './metrics';
 export * from './palettes';
+export * from './symbols/catalogue';
+export * from './symbols/symbol-svg';

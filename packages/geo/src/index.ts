@@ -1,10 +1,12 @@
 export * from './angles';
+export * from './areas';
 export * from './bounds';
 export type { CoordinateError } from './coordinate-text/coordinate-error';
 export * from './coordinate-text/format-coordinate';
 export * from './coordinate-text/parse-coordinate';
 export * from './cross-track';
 export * from './lat-lon';
+export * from './line-bounds';
 export * from './lines';
 export * from './north-reference';
 export * from './scale-bar';

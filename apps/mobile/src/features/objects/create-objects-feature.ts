@@ -1,19 +1,21 @@
-import type { Clock } from '@/core/clock/clock';
-import type { Database } from '@/core/database/database';
-
 import { SqliteObjectRepository } from './data/sqlite-object-repository';
+import {
+  createObjectOperations,
+  type ObjectOperations,
+  type OperationDependencies,
+} from './domain/object-operations';
 import { createObjectsStore, type ObjectsStore } from './domain/objects-store';
 
-export type ObjectsFeature = ObjectsStore;
+export type ObjectsFeature = ObjectsStore & ObjectOperations;
 
-interface ObjectsDependencies {
-  readonly database: Database;
-  readonly clock: Clock;
-}
-
-export function createObjectsFeature({
-  database,
-  clock,
-}: ObjectsDependencies): Promise<ObjectsFeature> {
-  return createObjectsStore(new SqliteObjectRepository(database), clock);
+export async function createObjectsFeature(
+  dependencies: OperationDependencies
+): Promise<ObjectsFeature> {
+  const objectsStore = await createObjectsStore(
+    new SqliteObjectRepository(dependencies.database)
+  );
+  return {
+    ...objectsStore,
+    ...createObjectOperations(objectsStore, dependencies),
+  };
 }

@@ -2,6 +2,5 @@ export const objects = {
   'objects.kind.point': 'Point',
   'objects.kind.line': 'Line',
   'objects.kind.area': 'Area',
-  'objects.defaultPointName': 'Point {number}',
   'objects.added': '{name} added',
 };

@@ -1,6 +1,6 @@
 import type { MapObject } from '@northing/protocol';
 
-import type { Database } from '@/core/database/database';
+import type { Database, Transaction } from '@/core/database/database';
 import { upsertRows } from '@/core/database/upsert-rows';
 
 import type { ObjectRepository } from '../domain/object-repository';
@@ -40,14 +40,19 @@ export class SqliteObjectRepository implements ObjectRepository {
     }));
   }
 
-  saveObjects(objects: readonly MapObject[]): Promise<void> {
+  saveObjects(
+    transaction: Transaction,
+    objects: readonly MapObject[]
+  ): Promise<void> {
     const rows = objects.map((object): ObjectRow => ({
       ...object,
       coords: JSON.stringify(object.coords),
       deleted: Number(object.deleted),
     }));
-    return this.database.runTransaction((transaction) =>
-      upsertRows(transaction, { table: 'objects', columns: COLUMNS, rows })
-    );
+    return upsertRows(transaction, {
+      table: 'objects',
+      columns: COLUMNS,
+      rows,
+    });
   }
 }

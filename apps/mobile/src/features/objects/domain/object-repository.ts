@@ -1,8 +1,13 @@
 import type { MapObject } from '@northing/protocol';
 
+import type { Transaction } from '@/core/database/database';
+
 export interface ObjectRepository {
   /** Returns the objects that are not deleted, oldest first. */
   listObjects(): Promise<MapObject[]>;
-  /** Inserts or updates `objects` in one transaction. */
-  saveObjects(objects: readonly MapObject[]): Promise<void>;
+  /** Inserts or updates `objects`. */
+  saveObjects(
+    transaction: Transaction,
+    objects: readonly MapObject[]
+  ): Promise<void>;
 }

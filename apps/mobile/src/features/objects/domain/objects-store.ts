@@ -1,11 +1,8 @@
-import type { LatLon } from '@northing/geo';
 import type { MapObject } from '@northing/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '@/core/clock/clock';
-import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import type { Transaction } from '@/core/database/database';
 
-import { buildPoint } from './build-point';
 import type { ObjectRepository } from './object-repository';
 
 export interface ObjectsState {
@@ -15,45 +12,40 @@ export interface ObjectsState {
 
 export interface ObjectsStore {
   readonly store: StoreApi<ObjectsState>;
-  readonly addPoint: (position: LatLon) => AppResult<MapObject>;
-  readonly deleteObject: (object: MapObject) => AppResult<MapObject>;
+  /**
+   * Inserts, updates or deletes `objects` as they are, and updates `store` on
+   * commit. A caller that adds objects first reads `getRemainingCapacity`
+   * inside the same `transaction`.
+   */
+  readonly writeObjects: (
+    transaction: Transaction,
+    objects: readonly MapObject[]
+  ) => Promise<void>;
 }
 
 export async function createObjectsStore(
-  repository: ObjectRepository,
-  clock: Clock
+  repository: ObjectRepository
 ): Promise<ObjectsStore> {
-  const objects = await repository.listObjects();
+  const storedObjects = await repository.listObjects();
   const store = createStore<ObjectsState>(() => ({
-    objectsById: new Map(objects.map((object) => [object.id, object])),
+    objectsById: new Map(storedObjects.map((object) => [object.id, object])),
   }));
 
-  function saveObject(object: MapObject): AppResult<MapObject> {
-    return catchAsError('error.saveFailed', async () => {
-      await repository.saveObjects([object]);
-
-      const objectsById = new Map(store.getState().objectsById);
+  function applyObjects(objects: readonly MapObject[]): void {
+    const objectsById = new Map(store.getState().objectsById);
+    for (const object of objects) {
       if (object.deleted) objectsById.delete(object.id);
       else objectsById.set(object.id, object);
-      store.setState({ objectsById });
-      return object;
-    });
+    }
+    store.setState({ objectsById });
   }
 
   return {
     store,
-    addPoint: (position) =>
-      saveObject(
-        buildPoint(position, {
-          existingObjects: store.getState().objectsById.values(),
-          nowMs: clock.now(),
-        })
-      ),
-    deleteObject: (object) =>
-      saveObject({
-        ...object,
-        deleted: true,
-        updatedAt: new Date(clock.now()).toISOString(),
-      }),
+    writeObjects: async (transaction, objects) => {
+      if (objects.length === 0) return;
+      await repository.saveObjects(transaction, objects);
+      transaction.afterCommit(() => applyObjects(objects));
+    },
   };
 }

@@ -1,0 +1,56 @@
+import { DEFAULT_SYMBOL, OBJECT_COLORS } from '@northing/design';
+import type { MapObject } from '@northing/protocol';
+
+import { createId } from '@/core/create-id';
+import { t } from '@/core/i18n/translate';
+
+export type ObjectChanges = Partial<
+  Omit<MapObject, 'id' | 'createdAt' | 'updatedAt'>
+>;
+
+type ObjectFields = ObjectChanges & Pick<MapObject, 'kind' | 'name' | 'coords'>;
+
+/** Builds an object with a new id. An omitted field takes its default. */
+export function buildObject(fields: ObjectFields, nowMs: number): MapObject {
+  const timestamp = new Date(nowMs).toISOString();
+  return {
+    symbol: DEFAULT_SYMBOL,
+    colour: OBJECT_COLORS.green,
+    note: '',
+    source: 'local',
+    groupId: null,
+    deleted: false,
+    ...fields,
+    id: createId(),
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+}
+
+/**
+ * Applies `changes`. `updatedAt` increases even if the clock is behind it,
+ * because the latest `updatedAt` wins in a group.
+ */
+export function buildRevision(
+  object: MapObject,
+  { nowMs, ...changes }: ObjectChanges & { readonly nowMs: number }
+): MapObject {
+  const updatedAtMs = Math.max(nowMs, Date.parse(object.updatedAt) + 1);
+  return {
+    ...object,
+    ...changes,
+    updatedAt: new Date(updatedAtMs).toISOString(),
+  };
+}
+
+/** Returns a name such as `Point 3`, with the lowest number not in use. */
+export function buildDefaultName(
+  kind: MapObject['kind'],
+  existingObjects: Iterable<MapObject>
+): string {
+  const usedNames = new Set(Array.from(existingObjects, ({ name }) => name));
+  const prefix = t(`objects.kind.${kind}`);
+  let number = 1;
+  while (usedNames.has(`${prefix} ${number}`)) number++;
+  return `${prefix} ${number}`;
+}
