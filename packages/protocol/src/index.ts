@@ -8,3 +8,4 @@ export * from './primitives';
 export * from './route';
 export * from './socket-events';
 export * from './track';
+export * from './tracker';
