@@ -18,6 +18,11 @@ const config: ExpoConfig = {
     package: 'app.northing',
     // A backup would copy positions and map tiles to a third party.
     allowBackup: false,
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // The task manager delivers locations as persisted jobs, which need it.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   ios: {
     bundleIdentifier: 'app.northing',
@@ -44,7 +49,10 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Northing shows your position on the map and measures distances from it.',
+          'Northing shows your position on the map, records your tracks and guides you along routes.',
+        // Updates start while the app is visible, so "when in use" is enough.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     [
@@ -54,8 +62,15 @@ const config: ExpoConfig = {
         iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
       },
     ],
-    // parseServerAddress restricts cleartext traffic to private hosts.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // parseServerAddress restricts cleartext traffic to private hosts.
+        android: { usesCleartextTraffic: true },
+        // Xcode 27 requires the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
   // Read by src/core/build-config.ts.
   extra: {

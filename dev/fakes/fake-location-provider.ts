@@ -1,5 +1,6 @@
 import type { Fix } from '@/features/location/domain/fix';
 import type {
+  BackgroundListener,
   CompassReading,
   LocationAccess,
   LocationProvider,
@@ -9,6 +10,9 @@ import type {
 /** Delivers the fixes and compass readings that its owner emits. */
 export class FakeLocationProvider implements LocationProvider {
   access: LocationAccess = 'granted';
+  isInBackground = false;
+  hasBackgroundUpdates = false;
+  private backgroundListener: BackgroundListener | null = null;
   private readonly fixListeners = new Set<(fix: Fix) => void>();
   private readonly compassListeners = new Set<
     (reading: CompassReading) => void
@@ -38,8 +42,34 @@ export class FakeLocationProvider implements LocationProvider {
     return { remove: () => this.compassListeners.delete(onReading) };
   }
 
+  setBackgroundListener(listener: BackgroundListener): void {
+    this.backgroundListener = listener;
+  }
+
+  async startBackgroundUpdates(): Promise<void> {
+    this.hasBackgroundUpdates = true;
+  }
+
+  async stopBackgroundUpdates(): Promise<void> {
+    this.hasBackgroundUpdates = false;
+  }
+
+  requestNotificationPermission(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  isAppInBackground(): boolean {
+    return this.isInBackground;
+  }
+
+  /** Delivers `fix` to the watchers and to the task, as a phone does. */
   emitFix(fix: Fix): void {
     for (const listener of this.fixListeners) listener(fix);
+    void this.emitBackgroundFixes([fix]);
+  }
+
+  async emitBackgroundFixes(fixes: readonly Fix[]): Promise<void> {
+    if (this.hasBackgroundUpdates) await this.backgroundListener?.(fixes);
   }
 
   emitCompassReading(reading: CompassReading): void {

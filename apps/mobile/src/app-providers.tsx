@@ -12,6 +12,7 @@ import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline
 import { RoutesContext } from '@/features/routes/presentation/routes-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SettingsThemeProvider } from '@/features/settings/presentation/settings-theme-provider';
+import { TracksContext } from '@/features/tracks/presentation/tracks-context';
 
 import type { Services } from './create-services';
 
@@ -32,6 +33,7 @@ export function AppProviders({
     bindContext(AccountContext, services.account),
     bindContext(OfflineMapsContext, services.offlineMaps),
     bindContext(RoutesContext, services.routes),
+    bindContext(TracksContext, services.tracks),
     bindContext(ObjectsContext, services.objects),
     bindContext(GroupContext, services.group),
     bindContext(MapContext, services.map),

@@ -35,6 +35,10 @@ import {
   createSettingsFeature,
   type SettingsFeature,
 } from '@/features/settings/create-settings-feature';
+import {
+  createTracksFeature,
+  type TracksFeature,
+} from '@/features/tracks/create-tracks-feature';
 
 import type { Adapters } from './adapters';
 
@@ -46,6 +50,7 @@ export interface Services {
   readonly account: AccountFeature;
   readonly offlineMaps: OfflineMapsFeature;
   readonly routes: RoutesFeature;
+  readonly tracks: TracksFeature;
   readonly objects: ObjectsFeature;
   readonly group: GroupFeature;
   readonly map: MapFeature;
@@ -65,6 +70,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const account = await createAccountFeature({ ...base, licence });
   const offlineMaps = await createOfflineMapsFeature(base);
   const routes = await createRoutesFeature({ ...base, licence });
+  const tracks = await createTracksFeature({ ...base, licence, location });
   const objects = await createObjectsFeature({ ...base, licence });
   const group = await createGroupFeature({
     ...base,
@@ -81,6 +87,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     location,
     account,
     offlineMaps,
+    tracks,
     routes,
     objects,
     group,

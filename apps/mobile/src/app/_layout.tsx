@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RootNavigator } from '@/core/navigation/root-navigator';
 import { useSessionRefresh } from '@/features/account/presentation/use-session-refresh';
 import { UpgradePrompt } from '@/features/licence/presentation/upgrade-prompt';
+import { LocationAccessPrompt } from '@/features/location/presentation/location-access-prompt';
 import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
 
 /** Puts the map beneath a screen that a link opens. */
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
     <>
       <RootNavigator />
       <UpgradePrompt />
+      <LocationAccessPrompt />
     </>
   );
 }

@@ -37,4 +37,27 @@ export const MIGRATIONS: readonly string[] = [
     waypoints TEXT NOT NULL,
     createdAt TEXT NOT NULL
   )`,
+
+  `CREATE TABLE tracks (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    state TEXT NOT NULL,
+    startedAt TEXT NOT NULL,
+    durationSec REAL NOT NULL,
+    distanceM REAL NOT NULL,
+    pointCount INTEGER NOT NULL,
+    resumedAtMs INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE TABLE trackPoints (
+    trackId TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
+    pointIndex INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    alt REAL,
+    t TEXT,
+    acc REAL,
+    segmentIndex INTEGER NOT NULL,
+    PRIMARY KEY (trackId, pointIndex)
+  ) WITHOUT ROWID`,
 ];

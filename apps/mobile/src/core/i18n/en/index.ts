@@ -9,6 +9,7 @@ import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
 import { qrScanner } from './qr-scanner';
 import { routes } from './routes';
+import { tracks } from './tracks';
 
 /** Every text that a user sees. */
 export const en = {
@@ -23,4 +24,5 @@ export const en = {
   ...offlineMaps,
   ...qrScanner,
   ...routes,
+  ...tracks,
 };

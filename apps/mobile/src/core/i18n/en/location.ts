@@ -6,6 +6,21 @@ export const location = {
   'location.services-off.message': 'Location is switched off on this phone.',
   'location.approximate.message':
     'Your position is only approximate. Turn on precise location.',
+
+  'location.prompt.title.recording': 'Recording needs your location',
+  'location.prompt.title.guidance': 'Guidance needs your location',
+  'location.prompt.title.marking': 'Marking needs your location',
+  'location.prompt.title.position-sharing': 'Sharing needs your location',
+  'location.prompt.denied':
+    'Northing is not allowed to use your location. Allow it in the settings, then try again.',
+  'location.prompt.services-off':
+    'This phone has location switched off. Switch it on in the settings, then try again.',
+  'location.prompt.approximate':
+    'Northing only gets your approximate position. Turn on precise location in the settings, then try again.',
+
+  'location.service.title': 'Northing is using your location',
+  'location.service.body': 'Recording, guidance or position sharing is on.',
+
   'location.error.unavailable':
     'Could not start the GPS. Check that location is switched on.',
 };

@@ -1,7 +1,15 @@
+import { palettes } from '@northing/design';
 import * as Location from 'expo-location';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+
+import { t } from '@/core/i18n/translate';
 
 import type { LocationProvider } from '../domain/location-provider';
 import { convertToCompassReading, convertToFix } from './convert-location';
+import { LOCATION_TASK_NAME, setBackgroundListener } from './location-task';
+
+/** Android 13 made notifications a runtime permission. */
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
@@ -10,6 +18,20 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   distanceInterval: 0,
   // Declining Android's accuracy dialog would reject the subscription.
   mayShowUserSettingsDialog: false,
+};
+
+const TASK_OPTIONS: Location.LocationTaskOptions = {
+  ...WATCH_OPTIONS,
+  // The native default is `true`, and iOS then ends updates during a rest.
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  // With a foreground service, Android needs no background location permission.
+  foregroundService: {
+    notificationTitle: t('location.service.title'),
+    notificationBody: t('location.service.body'),
+    notificationColor: palettes.light.primary,
+    killServiceOnDestroy: false,
+  },
 };
 
 export const expoLocationProvider: LocationProvider = {
@@ -40,5 +62,31 @@ export const expoLocationProvider: LocationProvider = {
     return Location.watchHeadingAsync((heading) =>
       onReading(convertToCompassReading(heading))
     );
+  },
+
+  setBackgroundListener,
+
+  startBackgroundUpdates() {
+    return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS);
+  },
+
+  async stopBackgroundUpdates() {
+    // Stopping a task that is not registered throws.
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    }
+  },
+
+  async requestNotificationPermission() {
+    if (
+      Platform.OS === 'android' &&
+      Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL
+    ) {
+      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+    }
+  },
+
+  isAppInBackground() {
+    return AppState.currentState === 'background';
   },
 };

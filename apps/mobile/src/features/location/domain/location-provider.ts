@@ -14,6 +14,9 @@ export interface Subscription {
   remove(): void;
 }
 
+/** `fixes` may be empty, unsorted, repeated or minutes old. */
+export type BackgroundListener = (fixes: readonly Fix[]) => Promise<void>;
+
 export interface LocationProvider {
   getAccess(): Promise<LocationAccess>;
   /** Shows the system's permission dialog, if the system still allows it. */
@@ -23,6 +26,13 @@ export interface LocationProvider {
   watchCompass(
     onReading: (reading: CompassReading) => void
   ): Promise<Subscription>;
+  setBackgroundListener(listener: BackgroundListener): void;
+  /** Starts or restarts delivery to the listener. The app must be visible. */
+  startBackgroundUpdates(): Promise<void>;
+  stopBackgroundUpdates(): Promise<void>;
+  /** Without it, Android hides the notification of background updates. */
+  requestNotificationPermission(): Promise<void>;
+  isAppInBackground(): boolean;
 }
 
 export function canReceiveFixes(access: LocationAccess | null): boolean {

@@ -3,6 +3,10 @@ import { calculateDeclinationDeg, normalizeAngleDeg } from '@northing/geo';
 import type { Fix } from './fix';
 import type { CompassReading, LocationAccess } from './location-provider';
 
+/** What a user cannot do without a precise position. */
+export type LocationAction =
+  'recording' | 'guidance' | 'marking' | 'position-sharing';
+
 export interface LocationState {
   /** `null` until the first check. */
   readonly access: LocationAccess | null;
@@ -10,6 +14,8 @@ export interface LocationState {
   readonly fix: Fix | null;
   /** The direction of the phone's top edge, in whole degrees from true north. */
   readonly headingDeg: number | null;
+  /** The refused action that the access prompt explains. */
+  readonly blockedAction: LocationAction | null;
 }
 
 /** Returns `null` for a magnetic `reading` while no `fix` gives a declination. */

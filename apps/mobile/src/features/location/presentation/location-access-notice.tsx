@@ -1,15 +1,13 @@
-import { openSettings, sendIntent } from 'expo-linking';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { Notice } from '@/core/components/notice';
 import { useCore } from '@/core/core-context';
-import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 
 import type { LocationAccess } from '../domain/location-provider';
 import { useLocationFeature } from './location-context';
+import { openLocationSettings } from './open-location-settings';
 
 interface LocationAccessNoticeProps {
   readonly access: Exclude<LocationAccess, 'granted'>;
@@ -39,14 +37,4 @@ export function LocationAccessNotice({
       }}
     />
   );
-}
-
-function openLocationSettings(access: LocationAccess): AppResult {
-  return catchAsError('error.unexpected', async () => {
-    if (access === 'services-off' && Platform.OS === 'android') {
-      await sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
-    } else {
-      await openSettings();
-    }
-  });
 }
