@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
 import { createServiceLoader } from '@/create-service-loader';
+import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 
 import { FakeLicenceStore } from '../fakes/fake-licence-store';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
@@ -22,6 +23,7 @@ export const loadServices = createServiceLoader(async () => {
     // On the web, Metro's cache would keep an outdated app config.
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
     fetch: simulatedFetch,
+    guidanceHaptics: deviceGuidanceHaptics,
     keyValueStorage: AsyncStorage,
     licenceStore,
     locationProvider: startSimulatedGps(),

@@ -9,12 +9,14 @@ import type { LicenceStore } from '@/features/licence/domain/licence-store';
 import type { LocationProvider } from '@/features/location/domain/location-provider';
 import type { MapEngine } from '@/features/map/map-engine';
 import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
+import type { GuidanceHaptics } from '@/features/routes/domain/guidance-haptics';
 
 /** Everything that touches the device. An entry point supplies all of it. */
 export interface Adapters {
   readonly clock: Clock;
   readonly defaultServerUrl: string | null;
   readonly fetch: HttpTransport['fetch'];
+  readonly guidanceHaptics: GuidanceHaptics;
   readonly keyValueStorage: KeyValueStorage;
   readonly licenceStore: LicenceStore;
   readonly locationProvider: LocationProvider;

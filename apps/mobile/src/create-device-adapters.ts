@@ -9,6 +9,7 @@ import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store
 import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
+import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 
 import type { Adapters } from './adapters';
 
@@ -18,6 +19,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     clock: Date,
     defaultServerUrl: buildConfig.defaultServerUrl,
     fetch,
+    guidanceHaptics: deviceGuidanceHaptics,
     keyValueStorage: AsyncStorage,
     licenceStore: new SignedLicenceStore(
       AsyncStorage,

@@ -69,7 +69,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const location = createLocationFeature(base);
   const account = await createAccountFeature({ ...base, licence });
   const offlineMaps = await createOfflineMapsFeature(base);
-  const routes = await createRoutesFeature({ ...base, licence });
+  const routes = await createRoutesFeature({ ...base, licence, location });
   const tracks = await createTracksFeature({ ...base, licence, location });
   const objects = await createObjectsFeature({ ...base, licence });
   const group = await createGroupFeature({

@@ -5,6 +5,7 @@ import { useSessionRefresh } from '@/features/account/presentation/use-session-r
 import { UpgradePrompt } from '@/features/licence/presentation/upgrade-prompt';
 import { LocationAccessPrompt } from '@/features/location/presentation/location-access-prompt';
 import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
+import { GuidanceWakeLock } from '@/features/routes/presentation/guidance-wake-lock';
 
 /** Puts the map beneath a screen that a link opens. */
 export const unstable_settings = { anchor: 'index' };
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
     <>
       <RootNavigator />
       <UpgradePrompt />
+      <GuidanceWakeLock />
       <LocationAccessPrompt />
     </>
   );

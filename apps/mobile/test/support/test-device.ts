@@ -37,10 +37,14 @@ export async function createTestDevice({
     files,
     /** The `{ name, bytes }` that the document picker returns. */
     pickedFile: null,
+    guidanceSignals: [],
 
     clock: { now: () => Date.now() },
     defaultServerUrl: 'https://default.northing.test',
     fetch: httpServer.fetch,
+    guidanceHaptics: {
+      playSignal: async (signal) => void device.guidanceSignals.push(signal),
+    },
     keyValueStorage,
     licenceStore,
     locationProvider: new FakeLocationProvider(),

@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 import { useRequiredContext } from '@/core/use-required-context';
 
 import type { RoutesFeature } from '../create-routes-feature';
+import type { GuidanceState } from '../domain/guidance-controller';
+import type { PlannerState } from '../domain/route-planner';
 import type { RoutesState } from '../domain/routes-store';
 
 export const RoutesContext = createContext<RoutesFeature | null>(null);
@@ -14,4 +16,12 @@ export function useRoutesFeature(): RoutesFeature {
 
 export function useRoutesState<T>(selector: (state: RoutesState) => T): T {
   return useStore(useRoutesFeature().store, selector);
+}
+
+export function usePlannerState<T>(selector: (state: PlannerState) => T): T {
+  return useStore(useRoutesFeature().planner.store, selector);
+}
+
+export function useGuidanceState<T>(selector: (state: GuidanceState) => T): T {
+  return useStore(useRoutesFeature().guidanceController.store, selector);
 }

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { SheetHeightContext } from '@/core/components/sheet';
+import { GuidancePanel } from '@/features/routes/presentation/guidance-panel';
 
 import { useCameraState, useMapFeature } from '../map-context';
 import { BottomBar } from './_bottom-bar';
@@ -45,6 +46,7 @@ export function MapScreen(): ReactNode {
       <MapView padding={padding} />
       {sheetHeight === 0 && <Crosshair />}
       <SafeAreaView style={styles.controls}>
+        <GuidancePanel />
         <TopBar />
         <View style={styles.mapArea}>
           <ScaleBar />

@@ -1,0 +1,76 @@
+import { sizes, spacing } from '@northing/design';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/core/components/icon-button';
+import { Panel } from '@/core/components/panel';
+import { t } from '@/core/i18n/translate';
+
+import type { Guidance } from '../../domain/guidance';
+import { useGuidanceState } from '../routes-context';
+import { ArrivalNotice } from './_arrival-notice';
+import { DirectionArrow } from './_direction-arrow';
+import { GuidanceFigures } from './_guidance-figures';
+import { GuidanceOptions } from './_guidance-options';
+import { OvershootQuestion } from './_overshoot-question';
+import { TargetReadout } from './_target-readout';
+
+/** In a lower window, the figures appear only with the options. */
+const MIN_FIGURES_WINDOW_HEIGHT = 640;
+
+export function GuidancePanel(): ReactNode {
+  const guidance = useGuidanceState((state) => state.guidance);
+  if (guidance === null) return null;
+
+  return (
+    <Panel style={styles.panel}>
+      {guidance.status === 'arrived' ? (
+        <ArrivalNotice guidance={guidance} />
+      ) : (
+        <ActiveGuidance guidance={guidance} />
+      )}
+    </Panel>
+  );
+}
+
+function ActiveGuidance({
+  guidance,
+}: {
+  readonly guidance: Guidance;
+}): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_FIGURES_WINDOW_HEIGHT;
+
+  return (
+    <>
+      <View style={styles.header}>
+        <DirectionArrow guidance={guidance} />
+        <TargetReadout guidance={guidance} />
+        <IconButton
+          icon={isExpanded ? ChevronUp : Ellipsis}
+          label={t('guidance.options')}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </View>
+      {(isTallWindow || isExpanded) && <GuidanceFigures guidance={guidance} />}
+      {isExpanded && <GuidanceOptions guidance={guidance} />}
+      {guidance.status === 'overshot' && (
+        <OvershootQuestion guidance={guidance} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.md,
+    maxWidth: sizes.mapPanelWidth,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    zIndex: 1,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

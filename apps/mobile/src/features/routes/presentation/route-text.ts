@@ -1,0 +1,21 @@
+import {
+  calculateLineLengthM,
+  formatDistance,
+  type LatLon,
+  type UnitSystem,
+} from '@northing/geo';
+
+import { formatCount, t } from '@/core/i18n/translate';
+
+/** Returns, for example, `5 waypoints · 2.31 km`. */
+export function formatRouteSummary(
+  waypoints: readonly LatLon[],
+  units: UnitSystem
+): string {
+  const count = formatCount('routes.waypointCount', waypoints.length);
+  return `${count} · ${formatDistance(calculateLineLengthM(waypoints), units)}`;
+}
+
+export function formatWaypointName(name: string, number: number): string {
+  return name.trim() || t('routes.defaultWaypointName', { number });
+}

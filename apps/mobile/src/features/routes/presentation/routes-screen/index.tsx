@@ -1,0 +1,64 @@
+import { spacing } from '@northing/design';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { CardSegment } from '@/core/components/card';
+import { EmptyState } from '@/core/components/empty-state';
+import { Screen, ScrollScreen } from '@/core/components/screen';
+import { useCore } from '@/core/core-context';
+import { t } from '@/core/i18n/translate';
+
+import { useRoutesFeature, useRoutesState } from '../routes-context';
+import { RouteRow } from './_route-row';
+
+export function RoutesScreen(): ReactNode {
+  const { toasts } = useCore();
+  const { openNewRoute } = useRoutesFeature().planner;
+  const routesById = useRoutesState((state) => state.routesById);
+  const routes = useMemo(
+    () => [...routesById.values()].reverse(),
+    [routesById]
+  );
+  const newRouteAction = {
+    label: t('routes.new'),
+    onPress: () =>
+      openNewRoute().match(() => router.dismissTo('/'), toasts.showError),
+  };
+
+  if (routes.length === 0) {
+    return (
+      <ScrollScreen title={t('routes.title')}>
+        <EmptyState
+          icon={RouteIcon}
+          title={t('routes.empty.title')}
+          message={t('routes.empty.message')}
+          action={newRouteAction}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen title={t('routes.title')}>
+      <Button icon={Plus} {...newRouteAction} />
+      <FlashList
+        data={routes}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, index }) => (
+          <CardSegment index={index} rowCount={routes.length}>
+            <RouteRow route={item} />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.md, paddingBottom: spacing.xl },
+});
