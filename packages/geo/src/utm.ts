@@ -7,11 +7,11 @@ export const LATITUDE_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
 export const MIN_UTM_LAT = -80;
 export const MAX_UTM_LAT = 84;
 
-const SQUARE_SIZE_M = 100_000;
+export const SQUARE_SIZE_M = 100_000;
 const SQUARE_COLUMN_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 const SQUARE_ROW_LETTERS = 'ABCDEFGHJKLMNPQRSTUV';
 
-interface UtmZone {
+export interface UtmZone {
   readonly zone: number;
   readonly isSouthern: boolean;
 }

@@ -42,11 +42,16 @@ export function unprojectFromMercator({ x, y }: MercatorPoint): LatLon {
   };
 }
 
+/** Returns the length of the equator on the screen at `zoom`. */
+export function calculateWorldSizeDp(zoom: number): number {
+  return WORLD_SIZE_DP * 2 ** zoom;
+}
+
 /** Returns the ground distance of one dp at the centre of `camera`. */
 export function calculateMetersPerDp({ center, zoom }: CameraPosition): number {
   const parallelLengthM =
     2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(center.lat));
-  return parallelLengthM / (WORLD_SIZE_DP * 2 ** zoom);
+  return parallelLengthM / calculateWorldSizeDp(zoom);
 }
 
 /**
@@ -79,7 +84,7 @@ export function calculateViewportBounds(
   { width, height }: ViewportSize
 ): Bounds {
   const { x, y } = projectToMercator(center);
-  const radius = Math.hypot(width, height) / 2 / (WORLD_SIZE_DP * 2 ** zoom);
+  const radius = Math.hypot(width, height) / 2 / calculateWorldSizeDp(zoom);
   const northWest = unprojectFromMercator({ x: x - radius, y: y - radius });
   const southEast = unprojectFromMercator({ x: x + radius, y: y + radius });
   const spansWorld = radius >= 0.5;
