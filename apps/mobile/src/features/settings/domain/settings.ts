@@ -17,6 +17,12 @@ export const settingsSchema = z.object({
   menuStyle: z.enum(['drawer', 'grid']).catch('drawer'),
   menuOrder: z.array(z.string()).readonly().catch([]),
   baseLayer: z.enum(BASE_LAYERS).catch('terrain'),
+  showObjects: z.boolean().catch(true),
+  showRoutes: z.boolean().catch(true),
+  showTracks: z.boolean().catch(true),
+  showTeam: z.boolean().catch(true),
+  showPositionHistory: z.boolean().catch(false),
+  showGrid: z.boolean().catch(false),
   hasSeenSecurityNotice: z.boolean().catch(false),
 });
 
