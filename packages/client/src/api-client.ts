@@ -7,6 +7,10 @@ import {
   groupSummarySchema,
   type Invite,
   inviteSchema,
+  type Order,
+  orderSchema,
+  type Prices,
+  pricesSchema,
   type VerifyRequest,
   verifyResponseSchema,
 } from '@northing/protocol';
@@ -98,6 +102,41 @@ export class ApiClient {
       path: '/group/join',
       body: { code },
       responseSchema: groupSummarySchema,
+    });
+  }
+
+  getPrices(): ApiResult<Prices> {
+    return sendHttpRequest(this.transport, {
+      method: 'GET',
+      path: '/prices',
+      responseSchema: pricesSchema,
+    });
+  }
+
+  orderLicence(email: string): ApiResult<Order> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/licence-orders',
+      body: { email },
+      responseSchema: orderSchema,
+    });
+  }
+
+  resendLicence(email: string): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/licence-resends',
+      body: { email },
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  orderSubscription(monthCount: number): ApiResult<Order> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/group/subscription-orders',
+      body: { monthCount },
+      responseSchema: orderSchema,
     });
   }
 }

@@ -9,6 +9,7 @@ export const ERROR_STATUS_BY_CODE = {
   'group-required': 403,
   'subscription-expired': 403,
   'invalid-invite': 404,
+  'not-for-sale': 404,
   'not-found': 404,
   'already-in-group': 409,
   'group-full': 409,

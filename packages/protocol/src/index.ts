@@ -3,6 +3,7 @@ export * from './errors';
 export * from './group';
 export * from './licence-key';
 export * from './map-object';
+export * from './order';
 export * from './position';
 export * from './primitives';
 export * from './route';

@@ -13,6 +13,7 @@ export const licence = {
   'licence.locked.message':
     'The full version connects to a server, so that you see your team, trackers and shared objects live.',
 
+  'serverError.not-for-sale': 'This server does not take orders.',
   'licence.error.invalidKey':
     'That is not a valid licence key. Copy the whole key and try again.',
   'licence.error.notForSale':
