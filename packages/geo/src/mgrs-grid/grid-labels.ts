@@ -14,6 +14,7 @@ import {
   calculateUtmExtent,
   type GridAxis,
   listMultiples,
+  listZoneRegions,
   unprojectInRegion,
   type ZoneRegion,
 } from './zone-regions';
