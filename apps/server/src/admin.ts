@@ -2,10 +2,12 @@ import { Command } from 'commander';
 
 import { describeError } from './core/errors/describe-error';
 import { createGrantSubscriptionCommand } from './features/groups/grant-subscription-command';
+import { createResetSyncCommand } from './features/objects/reset-sync-command';
 
 const program = new Command('npm run admin --')
   .description('Administers a Northing server.')
-  .addCommand(createGrantSubscriptionCommand());
+  .addCommand(createGrantSubscriptionCommand())
+  .addCommand(createResetSyncCommand());
 
 try {
   await program.parseAsync();

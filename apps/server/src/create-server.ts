@@ -9,6 +9,8 @@ import { registerAccountRoutes } from './features/auth/account-routes';
 import { requireAuthentication } from './features/auth/authentication';
 import { registerSignInRoutes } from './features/auth/sign-in-routes';
 import { registerGroupRoutes } from './features/groups/group-routes';
+import { registerMemberRoutes } from './features/groups/member-routes';
+import { registerPositionRoutes } from './features/positions/position-routes';
 import { PositionWriter } from './features/positions/position-writer';
 import { RealtimeHub } from './features/realtime/realtime-hub';
 import { registerSocketRoute } from './features/realtime/socket-route';
@@ -37,7 +39,9 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
     requireAuthentication(authenticatedScope, database);
     registerAccountRoutes(authenticatedScope, database);
     registerGroupRoutes(authenticatedScope, database);
-    registerSocketRoute(authenticatedScope, hub);
+    registerMemberRoutes(authenticatedScope, database);
+    registerPositionRoutes(authenticatedScope, { database, hub });
+    registerSocketRoute(authenticatedScope, { database, hub });
   });
 
   server.addHook('onClose', async () => {

@@ -9,8 +9,14 @@ import {
   inviteSchema,
   type Order,
   orderSchema,
+  type OwnPosition,
+  type PositionHistoryPage,
+  positionHistoryPageSchema,
+  type PositionHistoryQuery,
   type Prices,
   pricesSchema,
+  type RelayedPosition,
+  type Role,
   type VerifyRequest,
   verifyResponseSchema,
 } from '@northing/protocol';
@@ -71,6 +77,14 @@ export class ApiClient {
     });
   }
 
+  deleteAccount(): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'DELETE',
+      path: '/me',
+      responseSchema: emptyBodySchema,
+    });
+  }
+
   createGroup(name: string): ApiResult<GroupSummary> {
     return sendHttpRequest(this.transport, {
       method: 'POST',
@@ -96,12 +110,68 @@ export class ApiClient {
     });
   }
 
+  revokeInvites(): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'DELETE',
+      path: '/group/invites',
+      responseSchema: emptyBodySchema,
+    });
+  }
+
   joinGroup(code: string): ApiResult<GroupSummary> {
     return sendHttpRequest(this.transport, {
       method: 'POST',
       path: '/group/join',
       body: { code },
       responseSchema: groupSummarySchema,
+    });
+  }
+
+  changeMemberRole(userId: string, role: Role): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'PATCH',
+      path: `/group/members/${userId}`,
+      body: { role },
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  /** With the caller's own `userId`, leaves the group. */
+  removeMember(userId: string): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'DELETE',
+      path: `/group/members/${userId}`,
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  uploadPositions(positions: readonly OwnPosition[]): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/group/positions',
+      body: { positions },
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  relayPosition(position: RelayedPosition): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/group/relayed-positions',
+      body: position,
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  getPositionHistory(
+    query: PositionHistoryQuery
+  ): ApiResult<PositionHistoryPage> {
+    const { from = '', to = '', entityId = '', cursor = '' } = query;
+    const parameters = new URLSearchParams({ from, to, entityId, cursor });
+    return sendHttpRequest(this.transport, {
+      method: 'GET',
+      path: `/group/positions?${parameters.toString()}`,
+      responseSchema: positionHistoryPageSchema,
     });
   }
 

@@ -1,7 +1,11 @@
 export * from './api-client';
+export type { DisconnectReason } from './disconnect-reason';
 export * from './http-request';
+export * from './invite-link';
 export * from './live-connection';
+export * from './position-history';
 export * from './report-age';
 export * from './server-address';
 export type { OpenSocket, SocketRequest } from './socket';
 export { bindWebSocket } from './socket';
+export * from './sync-rules';

@@ -1,10 +1,11 @@
-import {
-  type Account,
-  type ClientEvent,
-  type ServerEvent,
-  SOCKET_CLOSE_CODES,
-} from '@northing/protocol';
+import type { Account, ClientEvent, ServerEvent } from '@northing/protocol';
 
+import { Deadline } from './deadline';
+import {
+  type DisconnectReason,
+  findDisconnectReason,
+  REASONS_BY_CLOSE_CODE,
+} from './disconnect-reason';
 import {
   type ApiResult,
   REQUEST_TIMEOUT_MS,
@@ -16,23 +17,21 @@ const STALE_TIMEOUT_MS = 60_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-export type DisconnectReason =
-  'unreachable' | 'signed-out' | 'subscription-expired' | 'no-group';
-
 export type ConnectionState =
   | { readonly status: 'connecting' | 'live' | 'stale' }
   | { readonly status: 'disconnected'; readonly reason: DisconnectReason };
-
-const REASONS_BY_CLOSE_CODE: Partial<Record<number, DisconnectReason>> = {
-  [SOCKET_CLOSE_CODES.signedOut]: 'signed-out',
-  [SOCKET_CLOSE_CODES.subscriptionExpired]: 'subscription-expired',
-  [SOCKET_CLOSE_CODES.removedFromGroup]: 'no-group',
-};
 
 interface LiveConnectionOptions extends ServerEndpoint {
   readonly openSocket: OpenSocket;
   /** Calls `GET /me`, because a refused upgrade does not expose its status. */
   readonly getAccount: () => ApiResult<Account>;
+  /** Returns the cursor of the stored objects. Without one, all are sent. */
+  readonly getCursor?: () => string | null;
+  /**
+   * Precedes the first event of each socket. Whatever was sent on an earlier
+   * socket will not be answered.
+   */
+  readonly onOpen?: () => void;
   readonly onEvent: (event: ServerEvent) => void;
   readonly onStateChange: (state: ConnectionState) => void;
 }
@@ -56,9 +55,9 @@ export class LiveConnection {
   /** Identifies the current attempt, so that a late diagnosis is discarded. */
   private attemptId = 0;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
-  private staleTimer?: ReturnType<typeof setTimeout>;
-  /** Runs the next retry, or the timeout of `pendingSocket`. */
-  private attemptTimer?: ReturnType<typeof setTimeout>;
+  private readonly staleDeadline = new Deadline();
+  /** Runs the next retry, or the timeout of an attempt or its diagnosis. */
+  private readonly attemptDeadline = new Deadline();
 
   constructor(private readonly options: LiveConnectionOptions) {}
 
@@ -80,18 +79,26 @@ export class LiveConnection {
     return this.activeSocket !== null;
   }
 
+  /** Runs overdue timeouts and retries, for a caller whose timers are paused. */
+  runDueDeadlines(): void {
+    this.staleDeadline.runIfDue();
+    this.attemptDeadline.runIfDue();
+  }
+
   private startAttempt(): void {
     this.cancelAttempt();
+    const cursor = this.options.getCursor?.();
+    const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
     const socket = this.options.openSocket({
-      url: `${this.options.baseUrl.replace(/^http/, 'ws')}/ws`,
+      url: `${this.options.baseUrl.replace(/^http/, 'ws')}/ws${query}`,
       token: this.options.token,
       onMessage: (text) => this.handleMessage(socket, text),
       onClose: (closeCode) => this.handleClose(socket, closeCode),
     });
     this.pendingSocket = socket;
-    this.attemptTimer = setTimeout(
-      () => void this.diagnoseFailedAttempt(),
-      REQUEST_TIMEOUT_MS
+    this.attemptDeadline.schedule(
+      REQUEST_TIMEOUT_MS,
+      () => void this.diagnoseFailedAttempt()
     );
   }
 
@@ -100,13 +107,13 @@ export class LiveConnection {
       this.closeActiveSocket();
       this.activeSocket = socket;
       this.pendingSocket = null;
+      this.options.onOpen?.();
     }
     this.cancelAttempt();
-    clearTimeout(this.staleTimer);
-    this.staleTimer = setTimeout(() => {
+    this.staleDeadline.schedule(STALE_TIMEOUT_MS, () => {
       this.startAttempt();
       this.setState({ status: 'stale' });
-    }, STALE_TIMEOUT_MS);
+    });
     if (this.state.status !== 'live') this.setState({ status: 'live' });
 
     const event = parseServerEvent(text);
@@ -132,6 +139,10 @@ export class LiveConnection {
   private async diagnoseFailedAttempt(): Promise<void> {
     this.cancelAttempt();
     const { attemptId } = this;
+    // The request's own timeout is a timer, which may be paused.
+    this.attemptDeadline.schedule(REQUEST_TIMEOUT_MS, () =>
+      this.disconnect('unreachable')
+    );
     const reason = findDisconnectReason(await this.options.getAccount());
     if (attemptId !== this.attemptId) return;
 
@@ -148,22 +159,19 @@ export class LiveConnection {
   }
 
   private scheduleRetry(): void {
-    this.attemptTimer = setTimeout(
-      () => this.startAttempt(),
-      this.retryDelayMs
-    );
+    this.attemptDeadline.schedule(this.retryDelayMs, () => this.startAttempt());
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
   private cancelAttempt(): void {
     this.attemptId++;
-    clearTimeout(this.attemptTimer);
+    this.attemptDeadline.cancel();
     this.pendingSocket?.close();
     this.pendingSocket = null;
   }
 
   private closeActiveSocket(): void {
-    clearTimeout(this.staleTimer);
+    this.staleDeadline.cancel();
     this.activeSocket?.close();
     this.activeSocket = null;
   }
@@ -172,15 +180,4 @@ export class LiveConnection {
     this.state = state;
     this.options.onStateChange(state);
   }
-}
-
-/** Returns `null` if `result` shows no reason for a refused socket. */
-function findDisconnectReason(
-  result: Awaited<ApiResult<Account>>
-): DisconnectReason | null {
-  if (result.isErr()) {
-    return result.error.code === 'unauthorized' ? 'signed-out' : 'unreachable';
-  }
-  if (result.value.group === null) return 'no-group';
-  return result.value.subscriptionActive ? null : 'subscription-expired';
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** Every error code of the server, with its HTTP status. */
 export const ERROR_STATUS_BY_CODE = {
   'invalid-request': 400,
+  'invalid-fix-time': 400,
   'invalid-code': 401,
   unauthorized: 401,
   'leader-required': 403,
@@ -13,6 +14,7 @@ export const ERROR_STATUS_BY_CODE = {
   'not-found': 404,
   'already-in-group': 409,
   'group-full': 409,
+  'last-leader': 409,
   'request-too-large': 413,
   'rate-limited': 429,
   'internal-error': 500,

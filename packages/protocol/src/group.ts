@@ -8,6 +8,13 @@ export const INVITE_CODE_LENGTH = 10;
 export const roleSchema = z.enum(['member', 'leader']);
 export type Role = z.infer<typeof roleSchema>;
 
+/** The id of a member or a tracker, in the letter case that PostgreSQL returns. */
+export const entityIdSchema = z.guid().toLowerCase();
+
+export const memberParamsSchema = z.object({ userId: entityIdSchema });
+
+export const memberUpdateSchema = z.object({ role: roleSchema });
+
 export const groupCreationSchema = z.object({ name: nameSchema });
 
 export const groupSummarySchema = z.object({

@@ -15,6 +15,16 @@ const busEventSchema = z.discriminatedUnion('type', [
   /** The name, sessions or membership of a user changed. */
   z.object({ type: z.literal('user-changed'), userId: z.string() }),
   z.object({ type: z.literal('subscription-changed'), groupId: z.string() }),
+  /** A member or tracker was added or renamed, or a role changed. */
+  z.object({ type: z.literal('group-changed'), groupId: z.string() }),
+  z.object({
+    type: z.literal('entity-removed'),
+    groupId: z.string(),
+    entityId: z.string(),
+    isAccountDeleted: z.boolean().optional(),
+  }),
+  z.object({ type: z.literal('objects-changed'), groupId: z.string() }),
+  z.object({ type: z.literal('epoch-changed') }),
 ]);
 export type BusEvent = Readonly<z.infer<typeof busEventSchema>>;
 

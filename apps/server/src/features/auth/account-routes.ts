@@ -8,6 +8,7 @@ import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
 import { getCaller } from './authentication';
 import { type Caller, hasActiveSubscription } from './caller';
+import { deleteAccount } from './delete-account';
 import { revokeSession } from './sessions';
 import { renameUser } from './users';
 
@@ -30,6 +31,11 @@ export function registerAccountRoutes(
       return convertToAccount(caller);
     }
   );
+
+  server.delete('/me', async (request, reply) => {
+    await deleteAccount(database, getCaller(request));
+    return reply.code(204).send();
+  });
 
   server.post('/auth/logout', async (request, reply) => {
     await revokeSession(database, getCaller(request));

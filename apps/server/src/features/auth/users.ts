@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../core/database/open-database';
 import { publishBusEvent } from '../../core/event-bus';
 import { users } from './auth-tables';
+import type { Caller } from './caller';
 
 /** Returns the user id for `email`. A new user is named by the local part. */
 export async function findOrCreateUser(
@@ -24,10 +25,16 @@ export async function findOrCreateUser(
 
 export function renameUser(
   database: Database,
-  { userId, name }: { userId: string; name: string }
+  { userId, name, group }: Caller
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await transaction.update(users).set({ name }).where(eq(users.id, userId));
     await publishBusEvent(transaction, { type: 'user-changed', userId });
+    if (group === null) return;
+
+    await publishBusEvent(transaction, {
+      type: 'group-changed',
+      groupId: group.id,
+    });
   });
 }

@@ -11,7 +11,7 @@ import type { HttpServer } from '../../core/http/http-server';
 import { createFailedAttemptLimiter } from '../../core/http/rate-limiter';
 import { getCaller } from '../auth/authentication';
 import { requireGroup, requireLeader } from '../auth/caller';
-import { createInvite } from './invites';
+import { createInvite, revokeInvites } from './invites';
 import { createGroup, joinGroup, listMembers } from './membership';
 
 export function registerGroupRoutes(
@@ -46,6 +46,11 @@ export function registerGroupRoutes(
     { schema: { response: { 200: inviteSchema } } },
     (request) => createInvite(database, requireLeader(getCaller(request)).id)
   );
+
+  server.delete('/group/invites', async (request, reply) => {
+    await revokeInvites(database, requireLeader(getCaller(request)).id);
+    return reply.code(204).send();
+  });
 
   server.post(
     '/group/join',

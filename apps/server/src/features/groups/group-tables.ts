@@ -1,4 +1,13 @@
-import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/auth-tables';
 
@@ -6,6 +15,12 @@ export const groups = pgTable('groups', {
   id: uuid().primaryKey(),
   name: text().notNull(),
   subscriptionEndsAt: timestamp({ withTimezone: true }),
+  /** Changes when a restored backup makes the clients' revisions meaningless. */
+  syncEpoch: uuid().notNull().defaultRandom(),
+  /** The revision of the latest stored object. */
+  revision: bigint({ mode: 'number' }).notNull().default(0),
+  /** Excludes tombstones. */
+  objectCount: integer().notNull().default(0),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 
@@ -33,3 +48,18 @@ export const invites = pgTable('invites', {
   createdAt: timestamp({ withTimezone: true }).notNull(),
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+/** A user cannot join with an invite that is older than `removedAt`. */
+export const memberRemovals = pgTable(
+  'member_removals',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    removedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.groupId] })]
+);

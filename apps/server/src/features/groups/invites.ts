@@ -5,12 +5,12 @@ import {
   type Invite,
   INVITE_CODE_LENGTH,
 } from '@northing/protocol';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, gte, notExists } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import { hashSecret } from '../auth/hash-secret';
-import { groups, invites } from './group-tables';
+import { groups, invites, memberRemovals } from './group-tables';
 
 const INVITE_LIFETIME_MS = 24 * 3_600_000;
 
@@ -33,11 +33,28 @@ export async function createInvite(
   return { code, expiresAt: expiresAt.toISOString() };
 }
 
-/** Returns the group that `code` invites to, locked until `transaction` ends. */
+export async function revokeInvites(
+  database: Database,
+  groupId: string
+): Promise<void> {
+  await database.delete(invites).where(eq(invites.groupId, groupId));
+}
+
+/** Returns the group that `code` invites `userId` to, locked until the commit. */
 export async function lockInvitingGroup(
   transaction: Database,
-  code: string
+  { code, userId }: { code: string; userId: string }
 ): Promise<GroupSummary> {
+  const laterRemovals = transaction
+    .select()
+    .from(memberRemovals)
+    .where(
+      and(
+        eq(memberRemovals.userId, userId),
+        eq(memberRemovals.groupId, invites.groupId),
+        gte(memberRemovals.removedAt, invites.createdAt)
+      )
+    );
   const [group] = await transaction
     .select({ id: groups.id, name: groups.name })
     .from(invites)
@@ -45,7 +62,8 @@ export async function lockInvitingGroup(
     .where(
       and(
         eq(invites.codeHash, hashSecret(code)),
-        gt(invites.expiresAt, new Date())
+        gt(invites.expiresAt, new Date()),
+        notExists(laterRemovals)
       )
     )
     .for('no key update');

@@ -10,11 +10,17 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
+import { publishBusEvent } from '../../core/event-bus';
 import { users } from '../auth/auth-tables';
 import type { Caller } from '../auth/caller';
 import { latestPositions } from '../positions/position-tables';
 import { groups, members } from './group-tables';
 import { lockInvitingGroup } from './invites';
+
+export interface MemberKey {
+  readonly groupId: string;
+  readonly userId: string;
+}
 
 export function createGroup(
   database: Database,
@@ -38,7 +44,10 @@ export function joinGroup(
   { caller, code }: { caller: Caller; code: string }
 ): Promise<GroupSummary> {
   return database.transaction(async (transaction) => {
-    const group = await lockInvitingGroup(transaction, code);
+    const group = await lockInvitingGroup(transaction, {
+      code,
+      userId: caller.userId,
+    });
     if (caller.group?.id === group.id) return group;
 
     const memberCount = await transaction.$count(
@@ -55,6 +64,10 @@ export function joinGroup(
       userId: caller.userId,
       groupId: group.id,
       role: 'member',
+    });
+    await publishBusEvent(transaction, {
+      type: 'group-changed',
+      groupId: group.id,
     });
     return group;
   });
@@ -89,9 +102,29 @@ export async function listMembers(
   }));
 }
 
+export async function requireMember(
+  database: Database,
+  { groupId, userId }: MemberKey
+): Promise<{ userId: string; name: string; role: Role; joinedAt: Date }> {
+  const [member] = await database
+    .select({
+      name: users.name,
+      role: members.role,
+      joinedAt: members.joinedAt,
+    })
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(and(eq(members.groupId, groupId), eq(members.userId, userId)));
+
+  if (member === undefined) {
+    throw new RequestError('not-found', `the group has no member ${userId}`);
+  }
+  return { userId, ...member };
+}
+
 async function insertMember(
   transaction: Database,
-  member: { userId: string; groupId: string; role: Role }
+  member: MemberKey & { role: Role }
 ): Promise<void> {
   const { rowCount } = await transaction
     .insert(members)

@@ -1,9 +1,9 @@
 import type { PositionReport } from '@northing/protocol';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
-import { users } from '../auth/auth-tables';
 import { members } from '../groups/group-tables';
+import { type EntityNames, readEntityNames } from './entity-names';
 import { latestPositions, positions } from './position-tables';
 
 export interface GroupPosition {
@@ -11,7 +11,13 @@ export interface GroupPosition {
   readonly report: PositionReport;
 }
 
-/** Stores `batch` in one statement. Idempotent on entity and fix time. */
+export type PositionRow = typeof positions.$inferSelect;
+
+/**
+ * Stores `batch` in one statement. Idempotent on entity and fix time. It skips
+ * former members and locks current ones, so that a position that was queued in
+ * any process cannot outlive a deleted account.
+ */
 export async function insertPositions(
   database: Database,
   batch: readonly GroupPosition[]
@@ -19,13 +25,12 @@ export async function insertPositions(
   const groupIds = batch.map(({ groupId }) => groupId);
   const bindColumn = (field: keyof PositionReport): SQL =>
     sql`${sql.param(batch.map(({ report }) => report[field] ?? null))}`;
+  const columnNames = sql`
+    group_id, entity_id, entity_type, at, lat, lon,
+    speed, heading, accuracy_m, battery_percent, relayed_by`;
 
   await database.execute(sql`
-    with inserted as (
-      insert into ${positions} (
-        group_id, entity_id, entity_type, at, lat, lon,
-        speed, heading, accuracy_m, battery_percent
-      )
+    with batch (${columnNames}) as (
       select * from unnest(
         ${sql.param(groupIds)}::uuid[],
         ${bindColumn('entityId')}::uuid[],
@@ -36,8 +41,18 @@ export async function insertPositions(
         ${bindColumn('speed')}::float8[],
         ${bindColumn('heading')}::float8[],
         ${bindColumn('accuracyM')}::float8[],
-        ${bindColumn('batteryPercent')}::float8[]
+        ${bindColumn('batteryPercent')}::float8[],
+        ${bindColumn('relayedBy')}::text[]
       )
+    ), current_members as (
+      select group_id, user_id from ${members}
+      where user_id in (select entity_id from batch)
+      for key share
+    ), inserted as (
+      insert into ${positions} (${columnNames})
+      select * from batch
+      where entity_type = 'tracker'
+        or (group_id, entity_id) in (select * from current_members)
       on conflict do nothing
       returning *
     )
@@ -48,35 +63,45 @@ export async function insertPositions(
     set at = excluded.at, lat = excluded.lat, lon = excluded.lon,
       speed = excluded.speed, heading = excluded.heading,
       accuracy_m = excluded.accuracy_m,
-      battery_percent = excluded.battery_percent
+      battery_percent = excluded.battery_percent,
+      relayed_by = excluded.relayed_by
     where excluded.at > latest.at
   `);
 }
 
-/** Returns the newest stored position of each current member of `groupId`. */
+/** Returns the newest stored position of each current entity of `groupId`. */
 export async function listLatestPositions(
   database: Database,
   groupId: string
 ): Promise<PositionReport[]> {
   const rows = await database
-    .select({ position: latestPositions, name: users.name })
+    .select()
     .from(latestPositions)
-    .innerJoin(members, eq(members.userId, latestPositions.entityId))
-    .innerJoin(users, eq(users.id, members.userId))
-    .where(
-      and(eq(latestPositions.groupId, groupId), eq(members.groupId, groupId))
-    );
+    .where(eq(latestPositions.groupId, groupId));
+  return convertToReports(rows, await readEntityNames(database, groupId));
+}
 
-  return rows.map(({ position, name }) => ({
-    entityId: position.entityId,
-    entityType: position.entityType,
-    name,
-    lat: position.lat,
-    lon: position.lon,
-    speed: position.speed,
-    heading: position.heading,
-    at: position.at.toISOString(),
-    accuracyM: position.accuracyM ?? undefined,
-    batteryPercent: position.batteryPercent ?? undefined,
-  }));
+/** Omits the rows of entities that are not in `names`. */
+export function convertToReports(
+  rows: readonly PositionRow[],
+  names: EntityNames
+): PositionReport[] {
+  return rows.flatMap((row) => {
+    const name = names.get(row.entityId);
+    if (name === undefined) return [];
+
+    return {
+      entityId: row.entityId,
+      entityType: row.entityType,
+      name,
+      lat: row.lat,
+      lon: row.lon,
+      speed: row.speed,
+      heading: row.heading,
+      at: row.at.toISOString(),
+      accuracyM: row.accuracyM ?? undefined,
+      batteryPercent: row.batteryPercent ?? undefined,
+      relayedBy: row.relayedBy ?? undefined,
+    };
+  });
 }

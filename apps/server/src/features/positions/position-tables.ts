@@ -1,5 +1,6 @@
 import {
   doublePrecision,
+  index,
   pgTable,
   primaryKey,
   text,
@@ -19,10 +20,13 @@ const positionColumns = {
   heading: doublePrecision(),
   accuracyM: doublePrecision(),
   batteryPercent: doublePrecision(),
+  relayedBy: text(),
 };
 
 export const positions = pgTable('positions', positionColumns, (table) => [
   primaryKey({ columns: [table.groupId, table.entityId, table.at] }),
+  // Serves the history of a whole group, as the primary key does an entity's.
+  index().on(table.groupId, table.at, table.entityId),
 ]);
 
 /** The newest row of `positions` for each entity. */

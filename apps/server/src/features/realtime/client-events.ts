@@ -1,49 +1,100 @@
-import { type ClientEvent, clientEventSchema } from '@northing/protocol';
-import { err, fromThrowable, ok, type Result } from 'neverthrow';
-
+import type { Database } from '../../core/database/open-database';
+import { findStoredObject } from '../objects/object-queries';
+import { storeObject, type StoreOutcome } from '../objects/store-object';
+import { buildMemberReport } from '../positions/build-member-report';
+import { createHeartbeat } from './create-heartbeat';
 import type { MemberConnection } from './member-connection';
+import { type ObjectVersion, parseClientEvent } from './parse-client-event';
 import type { RealtimeHub } from './realtime-hub';
+import { RATE_LIMIT_MESSAGE, SocketLimits } from './socket-limits';
 
 interface EventContext {
   readonly connection: MemberConnection;
+  readonly database: Database;
   readonly hub: RealtimeHub;
 }
 
-const parseJson = fromThrowable(JSON.parse, () => 'frame must be JSON');
-
-/** Applies the event in `text`, or answers a malformed one with `error`. */
-export function handleClientFrame(
-  text: string,
-  { connection, hub }: EventContext
-): void {
-  const event = parseClientEvent(text);
-  if (event.isErr()) {
-    connection.sendEvents([
-      { type: 'error', code: 'invalid-event', message: event.error },
-    ]);
-    return;
-  }
-
-  const { caller, groupId } = connection;
-  hub.publishPosition({
-    groupId,
-    report: {
-      ...event.value,
-      entityId: caller.userId,
-      entityType: 'member',
-      name: caller.name,
-      // PostgreSQL rejects some UTC offsets that ISO 8601 permits.
-      at: new Date(event.value.at).toISOString(),
-    },
-  });
+interface PublishRequest {
+  readonly version: ObjectVersion;
+  readonly frameLength: number;
 }
 
-function parseClientEvent(text: string): Result<ClientEvent, string> {
-  return parseJson(text).andThen((json) => {
-    const event = clientEventSchema.safeParse(json);
-    if (event.success) return ok(event.data);
+/** Applies the events of one socket. */
+export class ClientEventHandler {
+  private readonly limits = new SocketLimits();
 
-    const [issue] = event.error.issues;
-    return err(`${issue?.path.join('.') || 'event'}: ${issue?.message}`);
-  });
+  constructor(private readonly context: EventContext) {}
+
+  /** Applies the event in `text`, or answers a malformed one with `error`. */
+  async handleFrame(text: string): Promise<void> {
+    const { connection, database, hub } = this.context;
+    const { caller, groupId } = connection;
+    const frameLength = text.length;
+    const event = parseClientEvent(text);
+
+    if (event.isErr()) {
+      const { message, objectVersion: version } = event.error;
+      if (!this.admitEvent()) return;
+      this.sendError('invalid-event', message);
+      if (version) await this.rejectInvalidObject({ version, frameLength });
+    } else if (event.value.type === 'publish') {
+      const { object } = event.value;
+      await this.answerPublish({ version: object, frameLength }, () =>
+        storeObject(database, { groupId, object, updatedBy: caller.name })
+      );
+    } else if (this.admitEvent()) {
+      const report = buildMemberReport(caller, event.value);
+      hub.publishPosition({ groupId, report });
+    }
+  }
+
+  /** Returns `false` beyond the rate limit, and says so once per window. */
+  private admitEvent(): boolean {
+    const excessCount = this.limits.countEvent(performance.now());
+    if (excessCount === 1) this.sendError('rate-limited', RATE_LIMIT_MESSAGE);
+    return excessCount === 0;
+  }
+
+  private rejectInvalidObject(request: PublishRequest): Promise<void> {
+    const { connection, database } = this.context;
+    const key = { groupId: connection.groupId, id: request.version.id };
+    return this.answerPublish(request, async () => ({
+      status: 'rejected',
+      code: 'invalid-object',
+      ...(await findStoredObject(database, key)),
+    }));
+  }
+
+  private async answerPublish(
+    { version: { id, updatedAt }, frameLength }: PublishRequest,
+    getOutcome: () => Promise<StoreOutcome>
+  ): Promise<void> {
+    const { connection } = this.context;
+    const sendResult = (outcome: StoreOutcome): void =>
+      connection.sendEvents([
+        { type: 'publish-result', id, updatedAt, ...outcome },
+      ]);
+
+    if (!this.limits.reservePublish(frameLength)) {
+      sendResult({ status: 'rejected', code: 'rate-limited' });
+      return;
+    }
+    // A client ignores `object` events for a pending row, so no later version
+    // may overtake the result.
+    await connection.runExclusive(async () => {
+      this.limits.releasePublish(frameLength);
+      if (!connection.isOpen) return;
+
+      const outcome = await getOutcome();
+      if (outcome.code === 'timestamp-in-future') {
+        // The client needs the current clock offset before it restamps.
+        connection.sendEvents([createHeartbeat()]);
+      }
+      sendResult(outcome);
+    });
+  }
+
+  private sendError(code: string, message: string): void {
+    this.context.connection.sendEvents([{ type: 'error', code, message }]);
+  }
 }

@@ -24,6 +24,9 @@ interface Sockets {
 /** One open socket of a group member. */
 export class MemberConnection {
   readonly groupId: string;
+  private latestTask: Promise<unknown> = Promise.resolve();
+  /** The broadcasts that wait for the running task; `null` if none runs. */
+  private deferredFrames: Buffer[] | null = null;
 
   constructor(
     private readonly sockets: Sockets,
@@ -52,12 +55,45 @@ export class MemberConnection {
     else tcpSocket.write(frames);
   }
 
+  /** Writes `frames` at once, or after the running exclusive task. */
+  writeBroadcast(frames: Buffer): void {
+    if (this.deferredFrames === null) this.writeFrames(frames);
+    else this.deferredFrames.push(frames);
+  }
+
+  /**
+   * Runs `task` after all earlier ones and defers broadcasts meanwhile, so that
+   * what it reads from the database is sent before any later change.
+   */
+  runExclusive<T>(task: () => Promise<T>): Promise<T> {
+    const runTask = async (): Promise<T> => {
+      const deferredFrames: Buffer[] = [];
+      this.deferredFrames = deferredFrames;
+      try {
+        return await task();
+      } finally {
+        this.deferredFrames = null;
+        for (const frames of deferredFrames) this.writeFrames(frames);
+      }
+    };
+    const result = this.latestTask.then(runTask, runTask);
+    this.latestTask = result;
+    return result;
+  }
+
+  /** Resolves when the kernel has all written frames, or the socket fails. */
+  async waitUntilFlushed(): Promise<void> {
+    if (!this.isOpen) return;
+    await new Promise((resolve) => this.sockets.tcpSocket.write('', resolve));
+  }
+
   /** Adopts the current `caller`, or closes the socket if access has ended. */
   updateCaller(caller: Caller | null): void {
     const { webSocket } = this.sockets;
     if (caller === null) {
       webSocket.close(SOCKET_CLOSE_CODES.signedOut, 'signed out');
     } else if (caller.group?.id !== this.groupId) {
+      this.sendEvents([{ type: 'member-removed', entityId: caller.userId }]);
       webSocket.close(SOCKET_CLOSE_CODES.removedFromGroup, 'removed');
     } else if (!hasActiveSubscription(caller)) {
       webSocket.close(

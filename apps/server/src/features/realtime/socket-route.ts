@@ -1,18 +1,22 @@
+import { socketQuerySchema } from '@northing/protocol';
+
+import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
 import { getCaller } from '../auth/authentication';
 import { requireSubscription } from '../auth/caller';
-import { handleClientFrame } from './client-events';
+import { ClientEventHandler } from './client-events';
 import { MemberConnection } from './member-connection';
 import type { RealtimeHub } from './realtime-hub';
 
 export function registerSocketRoute(
   server: HttpServer,
-  hub: RealtimeHub
+  { database, hub }: { database: Database; hub: RealtimeHub }
 ): void {
   server.get(
     '/ws',
     {
       websocket: true,
+      schema: { querystring: socketQuerySchema },
       preValidation: async (request) => {
         requireSubscription(getCaller(request));
       },
@@ -22,14 +26,16 @@ export function registerSocketRoute(
         { webSocket, tcpSocket: request.socket },
         getCaller(request)
       );
+      const handler = new ClientEventHandler({ connection, database, hub });
       webSocket.on('close', () => hub.removeConnection(connection));
       webSocket.on('message', (data) => {
         // `ws` delivers messages until the client confirms the close.
-        if (connection.isOpen) {
-          handleClientFrame(data.toString(), { connection, hub });
-        }
+        if (!connection.isOpen) return;
+        void hub.runOrReconnect(connection, () =>
+          handler.handleFrame(data.toString())
+        );
       });
-      await hub.addConnection(connection);
+      await hub.addConnection(connection, request.query.cursor ?? '');
     }
   );
 }

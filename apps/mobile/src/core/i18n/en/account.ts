@@ -57,6 +57,10 @@ export const account = {
   'serverError.already-in-group': 'You are already in a group.',
   'serverError.group-full':
     'This group has reached its limit of 1,000 members.',
+  'serverError.last-leader':
+    'The group needs a leader. Make another member a leader first.',
+  'serverError.invalid-fix-time':
+    'The time in this message cannot be right. The sender’s clock may be wrong.',
   'serverError.request-too-large': 'This is over the server’s limit of 1 MB.',
   'serverError.rate-limited': 'Too many tries. Wait a few minutes.',
   'serverError.internal-error': 'The server has a problem right now.',

@@ -1,0 +1,94 @@
+import {
+  positionHistoryPageSchema,
+  positionHistoryQuerySchema,
+  type PositionReport,
+  positionUploadSchema,
+  relayedPositionSchema,
+} from '@northing/protocol';
+
+import type { Database } from '../../core/database/open-database';
+import { RequestError } from '../../core/errors/request-error';
+import type { HttpServer } from '../../core/http/http-server';
+import { getCaller } from '../auth/authentication';
+import { requireSubscription } from '../auth/caller';
+import { requireMember } from '../groups/membership';
+import type { RealtimeHub } from '../realtime/realtime-hub';
+import { buildMemberReport } from './build-member-report';
+import { isPlausibleFixTime } from './position-filter';
+import { readPositionHistory } from './position-history';
+import { insertPositions } from './position-queries';
+
+export function registerPositionRoutes(
+  server: HttpServer,
+  { database, hub }: { database: Database; hub: RealtimeHub }
+): void {
+  /** Commits the `reports` of one entity, then distributes the newest. */
+  async function commitReports(
+    groupId: string,
+    reports: readonly PositionReport[]
+  ): Promise<void> {
+    const batch = reports
+      .map((report) => ({ groupId, report }))
+      .sort((a, b) => Date.parse(a.report.at) - Date.parse(b.report.at));
+    await insertPositions(database, batch);
+
+    const newestPosition = batch.at(-1);
+    if (newestPosition) hub.distributePosition(newestPosition);
+  }
+
+  server.post(
+    '/group/positions',
+    { schema: { body: positionUploadSchema } },
+    async (request, reply) => {
+      const caller = getCaller(request);
+      const groupId = requireSubscription(caller).id;
+      const reports = request.body.positions
+        .filter(({ at }) => isPlausibleFixTime(Date.parse(at), Date.now()))
+        .map((position) => buildMemberReport(caller, position));
+
+      await commitReports(groupId, reports);
+      return reply.code(204).send();
+    }
+  );
+
+  server.post(
+    '/group/relayed-positions',
+    { schema: { body: relayedPositionSchema } },
+    async (request, reply) => {
+      const caller = getCaller(request);
+      const groupId = requireSubscription(caller).id;
+      const { entityId: userId, ...fix } = request.body;
+      const member = await requireMember(database, { groupId, userId });
+      if (!isPlausibleFixTime(Date.parse(fix.at), Date.now())) {
+        throw new RequestError(
+          'invalid-fix-time',
+          'at must be after 2000 and at most 5 minutes ahead'
+        );
+      }
+
+      const position = { ...fix, speed: null, heading: null };
+      await commitReports(groupId, [
+        { ...buildMemberReport(member, position), relayedBy: caller.name },
+      ]);
+      return reply.code(204).send();
+    }
+  );
+
+  server.get(
+    '/group/positions',
+    {
+      schema: {
+        querystring: positionHistoryQuerySchema,
+        response: { 200: positionHistoryPageSchema },
+      },
+    },
+    (request) => {
+      const caller = getCaller(request);
+      const groupId = requireSubscription(caller).id;
+      return readPositionHistory(database, {
+        reader: { groupId, userId: caller.userId },
+        query: request.query,
+      });
+    }
+  );
+}
