@@ -1,0 +1,88 @@
+import { ok } from 'neverthrow';
+import { SaxesParser } from 'saxes';
+
+import { decodeTextInSteps } from './decode-text';
+import { type ParseSteps, rejectFile } from './exchange-file-error';
+
+/** Bounds the recursion of `findDescendants`. */
+const MAX_DEPTH = 200;
+
+export interface XmlElement {
+  /** The local name: programs disagree on prefixes, and omit declarations. */
+  readonly name: string;
+  readonly attributes: Readonly<Record<string, string>>;
+  readonly children: XmlElement[];
+  text: string;
+}
+
+/** Parses `bytes` into the root element. Expands no DTD entity. */
+export function* parseXmlInSteps(bytes: Uint8Array): ParseSteps<XmlElement> {
+  const { parser, roots } = createTreeParser();
+  let hasStarted = false;
+
+  try {
+    const decoded = yield* decodeTextInSteps(bytes, (text) => {
+      // XML forbids the blank lines that often precede the declaration.
+      parser.write(hasStarted ? text : text.trimStart());
+      hasStarted = true;
+    });
+    return decoded.andThen(() => {
+      parser.close();
+      return roots[0] ? ok(roots[0]) : rejectFile('unknown-format');
+    });
+  } catch {
+    return rejectFile('invalid-xml', parser.line);
+  }
+}
+
+function createTreeParser(): { parser: SaxesParser; roots: XmlElement[] } {
+  const parser = new SaxesParser();
+  const roots: XmlElement[] = [];
+  const openElements: XmlElement[] = [];
+
+  function appendText(text: string): void {
+    const element = openElements.at(-1);
+    if (element !== undefined) element.text += text;
+  }
+
+  parser.on('opentag', ({ name, attributes }) => {
+    if (openElements.length === MAX_DEPTH) parser.fail('nesting is too deep');
+    const localName = name.slice(name.indexOf(':') + 1);
+    const element = { name: localName, attributes, children: [], text: '' };
+    (openElements.at(-1)?.children ?? roots).push(element);
+    openElements.push(element);
+  });
+  parser.on('closetag', () => openElements.pop());
+  parser.on('text', appendText);
+  parser.on('cdata', appendText);
+  return { parser, roots };
+}
+
+export function findChild(
+  parent: XmlElement | undefined,
+  name: string
+): XmlElement | undefined {
+  return parent?.children.find((child) => child.name === name);
+}
+
+export function findChildren(parent: XmlElement, name: string): XmlElement[] {
+  return parent.children.filter((child) => child.name === name);
+}
+
+/** Returns the trimmed text of the first child `name`, or an empty string. */
+export function getChildText(
+  parent: XmlElement | undefined,
+  name: string
+): string {
+  return findChild(parent, name)?.text.trim() ?? '';
+}
+
+/** Returns the outermost descendants with one of `names`, in document order. */
+export function findDescendants(
+  ancestor: XmlElement | undefined,
+  names: readonly string[]
+): XmlElement[] {
+  return (ancestor?.children ?? []).flatMap((child) =>
+    names.includes(child.name) ? child : findDescendants(child, names)
+  );
+}

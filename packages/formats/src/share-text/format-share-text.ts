@@ -1,0 +1,60 @@
+import type { LatLon } from '@northing/geo';
+
+import type { ShareObject } from '../content/exchange-content';
+import { convertToSingleLine } from '../content/text-fields';
+
+export const DECIMAL_COUNT = 5;
+
+/** Stands for the coordinates of an emergency that was raised without a fix. */
+export const UNKNOWN_POSITION_TEXT = 'position unknown';
+
+export interface SharedPosition extends LatLon {
+  readonly name: string;
+  /** The time of the fix, in ISO 8601 UTC. */
+  readonly at: string;
+}
+
+/** Writes one `T1|kind|name|symbol|lat,lon;…` line for each object. */
+export function formatShareText(objects: readonly ShareObject[]): string {
+  return objects.map(formatObjectLine).join('\n');
+}
+
+export function formatObjectLine(object: ShareObject): string {
+  const name = convertToSingleLine(object.name);
+  const symbol = convertToSingleLine(object.symbol.replaceAll('|', ' '));
+  const coords = object.coords.map(formatVertex).join(';');
+  return `T1|${object.kind}|${name}|${symbol}|${coords || UNKNOWN_POSITION_TEXT}`;
+}
+
+/** Writes a `position` line, and a comment for a recipient without the app. */
+export function formatPositionText(
+  position: SharedPosition,
+  accuracyM: number | null
+): string {
+  const name = convertToSingleLine(position.name);
+  const time = new Date(position.at).toISOString().replace(/\.\d+Z$/, 'Z');
+  return [
+    `T1|position|${name}|${time}|${formatVertex(position)}`,
+    formatPositionComment(position, accuracyM),
+  ].join('\n');
+}
+
+/** Writes the coordinate, the accuracy and a map link as a `#` line. */
+export function formatPositionComment(
+  position: LatLon,
+  accuracyM: number | null
+): string {
+  const vertex = formatVertex(position);
+  // One character outside GSM-7, such as ± or °, halves the capacity of an SMS.
+  const accuracy = accuracyM === null ? '' : ` (+/-${Math.ceil(accuracyM)} m)`;
+  return `# ${vertex.replace(',', ', ')}${accuracy} https://maps.google.com/?q=${vertex}`;
+}
+
+function formatVertex({ lat, lon }: LatLon): string {
+  return `${formatDegrees(lat)},${formatDegrees(lon)}`;
+}
+
+function formatDegrees(degrees: number): string {
+  const text = degrees.toFixed(DECIMAL_COUNT);
+  return text === '-0.00000' ? '0.00000' : text;
+}

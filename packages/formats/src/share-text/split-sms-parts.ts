@@ -1,0 +1,44 @@
+import { str as calculateCrc32 } from 'crc-32';
+
+const MAX_PART_LENGTH = 1000;
+const MAX_BODY_LENGTH = MAX_PART_LENGTH - '(9999/9999) #ffff\n'.length;
+
+/**
+ * Splits `text` into parts of at most 1,000 characters, each with a header such
+ * as `(1/3) #7f3a`. Text that fits in one part gets no header.
+ */
+export function splitSmsParts(text: string): string[] {
+  if (text.length <= MAX_PART_LENGTH) return [text];
+
+  const bodies: string[] = [];
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const endIndex = findBodyEndIndex(text, startIndex);
+    bodies.push(text.slice(startIndex, endIndex));
+    startIndex = text[endIndex] === '\n' ? endIndex + 1 : endIndex;
+  }
+
+  const tag = calculateMessageTag(text);
+  return bodies.map(
+    (body, index) => `(${index + 1}/${bodies.length}) #${tag}\n${body}`
+  );
+}
+
+/** Returns the low 16 bits of the CRC-32 of `text`, in hexadecimal. */
+export function calculateMessageTag(text: string): string {
+  return (calculateCrc32(text) & 0xffff).toString(16).padStart(4, '0');
+}
+
+/** A body ends at a line break or, within an overlong line, after a `;`. */
+function findBodyEndIndex(text: string, startIndex: number): number {
+  const candidate = text.slice(startIndex, startIndex + MAX_BODY_LENGTH + 1);
+  if (candidate.length <= MAX_BODY_LENGTH) return text.length;
+
+  const lineBreakIndex = candidate.lastIndexOf('\n');
+  if (lineBreakIndex > 0) return startIndex + lineBreakIndex;
+
+  const semicolonIndex = candidate.lastIndexOf(';', MAX_BODY_LENGTH - 1);
+  return (
+    startIndex + (semicolonIndex < 0 ? MAX_BODY_LENGTH : semicolonIndex + 1)
+  );
+}
