@@ -17,11 +17,18 @@ interface SheetProps {
   readonly title: string;
   /** Called by the close button, a downward swipe and Android's back button. */
   readonly onClose: () => void;
+  /** Pass `false` while `onClose` might leave the sheet mounted. */
+  readonly isSwipeToCloseEnabled?: boolean;
   readonly children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isSwipeToCloseEnabled = true,
+  children,
+}: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const reportHeight = useContext(SheetHeightContext);
@@ -33,7 +40,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       <BottomSheet
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
-        enablePanDownToClose
+        enablePanDownToClose={isSwipeToCloseEnabled}
+        keyboardBlurBehavior="restore"
         onClose={onClose}
         topInset={insets.top + spacing.md}
         backgroundStyle={[styles.background, { backgroundColor: palette.card }]}

@@ -1,4 +1,5 @@
 import { SqliteObjectRepository } from './data/sqlite-object-repository';
+import { createObjectEditor, type ObjectEditor } from './domain/object-editor';
 import {
   createObjectOperations,
   type ObjectOperations,
@@ -6,7 +7,9 @@ import {
 } from './domain/object-operations';
 import { createObjectsStore, type ObjectsStore } from './domain/objects-store';
 
-export type ObjectsFeature = ObjectsStore & ObjectOperations;
+export interface ObjectsFeature extends ObjectsStore, ObjectOperations {
+  readonly editor: ObjectEditor;
+}
 
 export async function createObjectsFeature(
   dependencies: OperationDependencies
@@ -14,8 +17,10 @@ export async function createObjectsFeature(
   const objectsStore = await createObjectsStore(
     new SqliteObjectRepository(dependencies.database)
   );
+  const operations = createObjectOperations(objectsStore, dependencies);
   return {
     ...objectsStore,
-    ...createObjectOperations(objectsStore, dependencies),
+    ...operations,
+    editor: createObjectEditor(operations),
   };
 }

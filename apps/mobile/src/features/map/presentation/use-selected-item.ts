@@ -1,17 +1,19 @@
 import type { LatLon } from '@northing/geo';
 import type { MapObject, PositionReport } from '@northing/protocol';
+import { useMemo } from 'react';
 
 import { useGroupState } from '@/features/group/presentation/group-context';
+import { calculateAnchor } from '@/features/objects/domain/object-anchor';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 
 import { useMapScreenState } from './map-context';
 
-type SelectedItem = { readonly position: LatLon } & (
+export type SelectedItem = { readonly position: LatLon } & (
   | { readonly type: 'object'; readonly object: MapObject }
   | { readonly type: 'entity'; readonly report: PositionReport }
 );
 
-/** Resolves the selection, or returns `null` if its item no longer exists. */
+/** Resolves the selection, or returns `null` if its item is not on the map. */
 export function useSelectedItem(): SelectedItem | null {
   const selection = useMapScreenState((state) => state.selection);
   const object = useObjectsState(({ objectsById }) =>
@@ -22,8 +24,8 @@ export function useSelectedItem(): SelectedItem | null {
       ? reportsByEntityId.get(selection.id)
       : undefined
   );
+  const position = useMemo(() => object && calculateAnchor(object), [object]);
 
   if (report) return { type: 'entity', report, position: report };
-  const position = object?.coords[0];
   return object && position ? { type: 'object', object, position } : null;
 }

@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
 
-import { t } from '@/core/i18n/translate';
+import { formatCount, t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 import { useGroupState } from '@/features/group/presentation/group-context';
+import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
 
 interface MenuItem {
@@ -17,11 +19,18 @@ interface MenuItem {
 }
 
 export function useMenuItems(): MenuItem[] {
+  const objectCount = useObjectsState((state) => state.objectsById.size);
   const activeMap = useActiveOfflineMap();
   const group = useAccount()?.group;
   const connectionStatus = useGroupState((state) => state.connection.status);
 
   return [
+    {
+      id: 'objects',
+      icon: MapPin,
+      title: t('objects.title'),
+      status: formatCount('objects.savedCount', objectCount),
+    },
     {
       id: 'offline-maps',
       icon: MapIcon,

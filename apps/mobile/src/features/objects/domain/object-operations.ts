@@ -81,7 +81,7 @@ export function createObjectOperations(
   function addObject(fields: NewObject): AppResult<MapObject> {
     return saveObject(() => {
       const objects = store.getState().objectsById.values();
-      const name = fields.name ?? buildDefaultName(fields.kind, objects);
+      const name = fields.name || buildDefaultName(fields.kind, objects);
       return buildObject({ ...fields, name }, clock.now());
     });
   }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useRequiredContext } from '@/core/use-required-context';
 
 import type { ObjectsFeature } from '../create-objects-feature';
+import type { EditorState } from '../domain/object-editor';
 import type { ObjectsState } from '../domain/objects-store';
 
 export const ObjectsContext = createContext<ObjectsFeature | null>(null);
@@ -14,4 +15,8 @@ export function useObjectsFeature(): ObjectsFeature {
 
 export function useObjectsState<T>(selector: (state: ObjectsState) => T): T {
   return useStore(useObjectsFeature().store, selector);
+}
+
+export function useEditorState<T>(selector: (state: EditorState) => T): T {
+  return useStore(useObjectsFeature().editor.store, selector);
 }

@@ -22,7 +22,8 @@ interface LabeledMarkerProps {
   /** Follows the name, in at most six characters. */
   readonly detail?: string;
   readonly zIndex: number;
-  readonly onPress: () => void;
+  readonly onPress?: () => void;
+  readonly onDragEnd?: (position: LatLon) => void;
   /** A `marker` badge, which is centred on `position`. */
   readonly children: ReactNode;
 }

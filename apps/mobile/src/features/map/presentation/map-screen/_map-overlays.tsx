@@ -2,19 +2,23 @@ import type { ReactNode } from 'react';
 
 import { Menu } from '@/features/menu/presentation/menu';
 
-import { useMapFeature, useMapScreenState } from '../map-context';
+import { useMapFeature } from '../map-context';
+import { useActiveSheet } from '../use-active-sheet';
 import { LayersSheet } from './_layers-sheet';
+import { ObjectEditor } from './_object-editor';
 
 export function MapOverlays(): ReactNode {
   const { setOverlay } = useMapFeature();
-  const overlay = useMapScreenState((state) => state.overlay);
+  const activeSheet = useActiveSheet();
   const closeOverlay = (): void => setOverlay(null);
 
-  switch (overlay) {
+  switch (activeSheet) {
     case 'menu':
       return <Menu onClose={closeOverlay} />;
     case 'layers':
       return <LayersSheet onClose={closeOverlay} />;
+    case 'object-editor':
+      return <ObjectEditor />;
     case null:
       return null;
   }

@@ -12,10 +12,12 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import type { MapCanvasHandle, MapCanvasProps } from '../../map-engine';
 import { EntityLayer } from '../layers/entity-layer';
+import { ObjectDraftLayer } from '../layers/object-draft-layer';
 import { ObjectLayer } from '../layers/object-layer';
 import { OwnPositionLayer } from '../layers/own-position-layer';
 import { SelectionLine } from '../layers/selection-line';
 import { useCameraState, useMapFeature } from '../map-context';
+import { useSheetPositionHandler } from '../use-active-sheet';
 import { useAddPoint } from './_use-add-point';
 
 /** Each layer subscribes to its own state, so an update skips the others. */
@@ -31,6 +33,7 @@ export function MapView({
   const isForeground = useIsForeground();
   const { width, height } = useCameraState((state) => state.viewportSize);
   const addPoint = useAddPoint();
+  const pickPosition = useSheetPositionHandler();
   const canvasRef = useRef<MapCanvasHandle>(null);
   const [initialCamera] = useState(() => {
     const { requestedCamera, camera } = cameraController.store.getState();
@@ -72,8 +75,8 @@ export function MapView({
       }
       tintColor={isNight ? NIGHT_MAP_TINT : null}
       padding={padding}
-      onPress={() => setSelection(null)}
-      onLongPress={addPoint}
+      onPress={pickPosition ?? (() => setSelection(null))}
+      onLongPress={pickPosition ?? addPoint}
       onGestureStart={cameraController.handleGestureStart}
       onCameraMove={cameraController.handleCameraMove}
       onCameraIdle={cameraController.handleCameraIdle}
@@ -81,6 +84,7 @@ export function MapView({
       <SelectionLine />
       <ObjectLayer />
       <EntityLayer />
+      <ObjectDraftLayer />
       <OwnPositionLayer />
     </engine.MapCanvas>
   );

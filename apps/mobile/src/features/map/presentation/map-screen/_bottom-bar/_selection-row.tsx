@@ -1,7 +1,8 @@
+import { spacing } from '@northing/design';
 import type { LatLon } from '@northing/geo';
-import type { PositionReport } from '@northing/protocol';
+import type { MapObject, PositionReport } from '@northing/protocol';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
@@ -14,9 +15,12 @@ import {
 } from '@/features/group/presentation/use-report-age';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 import { ObjectBadge } from '@/features/objects/presentation/object-badge';
+import { useObjectsFeature } from '@/features/objects/presentation/objects-context';
+import { useGeometrySummary } from '@/features/objects/presentation/use-geometry-summary';
 import { useLegFormatter } from '@/features/settings/presentation/use-leg-formatter';
 
 import { useSelectedItem } from '../../use-selected-item';
+import { SelectionActions } from './_selection-actions';
 
 export function SelectionRow(): ReactNode {
   const item = useSelectedItem();
@@ -27,14 +31,36 @@ export function SelectionRow(): ReactNode {
       {item.type === 'entity' ? (
         <EntitySummary report={item.report} />
       ) : (
-        <ListRow
-          leading={<ObjectBadge object={item.object} />}
-          title={item.object.name}
-          subtitle={t(`objects.kind.${item.object.kind}`)}
-          trailing={<LegReadout target={item.position} />}
-        />
+        <ObjectSummary object={item.object} position={item.position} />
       )}
+      <SelectionActions item={item} />
       <Divider />
+    </>
+  );
+}
+
+interface ObjectSummaryProps {
+  readonly object: MapObject;
+  readonly position: LatLon;
+}
+
+function ObjectSummary({ object, position }: ObjectSummaryProps): ReactNode {
+  const { openObject } = useObjectsFeature().editor;
+  const summary = useGeometrySummary(object);
+  return (
+    <>
+      <ListRow
+        leading={<ObjectBadge object={object} />}
+        title={object.name}
+        subtitle={summary}
+        trailing={<LegReadout target={position} />}
+        onPress={() => openObject(object)}
+      />
+      {object.note !== '' && (
+        <Text variant="secondary" numberOfLines={2} style={styles.note}>
+          {object.note}
+        </Text>
+      )}
     </>
   );
 }
@@ -69,7 +95,7 @@ function LegReadout({ target }: { readonly target: LatLon }): ReactNode {
 
   const { bearing, distance } = formatLeg(fix, target);
   return (
-    <View style={{ alignItems: 'flex-end' }}>
+    <View style={styles.leg}>
       <Text variant="heading" isTabular>
         {bearing}
       </Text>
@@ -79,3 +105,8 @@ function LegReadout({ target }: { readonly target: LatLon }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  leg: { alignItems: 'flex-end' },
+});

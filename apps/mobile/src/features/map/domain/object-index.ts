@@ -1,0 +1,66 @@
+import {
+  type Bounds,
+  calculateLineBounds,
+  calculateLongitudeSpanDeg,
+  type LatLon,
+  type MercatorPoint,
+  projectToMercator,
+} from '@northing/geo';
+import type { MapObject } from '@northing/protocol';
+
+import { calculateAnchor } from '@/features/objects/domain/object-anchor';
+
+/** An object with the projected position of its marker. */
+export interface IndexedObject extends MercatorPoint {
+  readonly object: MapObject;
+  readonly position: LatLon;
+  readonly shape: IndexedShape | null;
+}
+
+interface IndexedShape {
+  readonly object: MapObject;
+  readonly bounds: Bounds;
+  readonly sizeDeg: number;
+}
+
+export interface ObjectIndex {
+  readonly markers: readonly IndexedObject[];
+  /** The lines and areas, largest first. */
+  readonly shapes: readonly IndexedShape[];
+}
+
+/** Returns an index builder that measures each version of an object once. */
+export function createObjectIndexer(): (
+  objects: Iterable<MapObject>
+) => ObjectIndex {
+  const cache = new WeakMap<MapObject, IndexedObject | null>();
+
+  return (objects) => {
+    const markers: IndexedObject[] = [];
+    const shapes: IndexedShape[] = [];
+    for (const object of objects) {
+      if (!cache.has(object)) cache.set(object, indexObject(object));
+      const entry = cache.get(object);
+      if (entry) markers.push(entry);
+      if (entry?.shape) shapes.push(entry.shape);
+    }
+    return { markers, shapes: shapes.sort((a, b) => b.sizeDeg - a.sizeDeg) };
+  };
+}
+
+function indexObject(object: MapObject): IndexedObject | null {
+  const position = calculateAnchor(object);
+  if (position === null) return null;
+
+  const { x, y } = projectToMercator(position);
+  const shape = object.kind === 'point' ? null : indexShape(object);
+  return { object, position, x, y, shape };
+}
+
+function indexShape(object: MapObject): IndexedShape | null {
+  const bounds = calculateLineBounds(object.coords);
+  if (bounds === null) return null;
+
+  const sizeDeg = bounds.n - bounds.s + calculateLongitudeSpanDeg(bounds);
+  return { object, bounds, sizeDeg };
+}

@@ -1,0 +1,75 @@
+import { sizes } from '@northing/design';
+import { calculateBounds, fitCameraToBounds } from '@northing/geo';
+import {
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+
+import { SheetHeightContext } from '@/core/components/sheet';
+import {
+  type EditableFields,
+  getDraftCoords,
+} from '@/features/objects/domain/object-draft';
+import { ObjectEditorSheet } from '@/features/objects/presentation/object-editor';
+import {
+  useEditorState,
+  useObjectsFeature,
+} from '@/features/objects/presentation/objects-context';
+
+import { useMapFeature } from '../map-context';
+
+const MARGIN = sizes.mapButton;
+
+/** The editor's sheet, which keeps its object in the uncovered part of the map. */
+export function ObjectEditor(): ReactNode {
+  const { cameraController, setSelection } = useMapFeature();
+  const { editor } = useObjectsFeature();
+  const objectId = useEditorState(({ draft }) => draft?.original?.id);
+  const reportHeight = useContext(SheetHeightContext);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const handleHeight = useCallback(
+    (height: number) => {
+      setSheetHeight(height);
+      reportHeight?.(height);
+    },
+    [reportHeight]
+  );
+
+  function fitObject(object: EditableFields | null): void {
+    const bounds = object && calculateBounds(getDraftCoords(object));
+    if (!bounds) return;
+
+    const { camera, viewportSize } = cameraController.store.getState();
+    const size = {
+      width: viewportSize.width - MARGIN,
+      height: Math.max(MARGIN, viewportSize.height - sheetHeight - 2 * MARGIN),
+    };
+    const minZoom = Math.min(camera.zoom, fitCameraToBounds(bounds, size).zoom);
+    cameraController.fitFocus({ bounds, minZoom }, size);
+  }
+
+  const fitDraft = (): void => fitObject(editor.store.getState().draft);
+
+  // The map has its padding only once the sheet has reported its height.
+  const handleOpen = useEffectEvent(fitDraft);
+  const isLaidOut = sheetHeight > 0;
+  useEffect(() => {
+    if (isLaidOut) handleOpen();
+  }, [isLaidOut, objectId]);
+
+  return (
+    <SheetHeightContext value={handleHeight}>
+      <ObjectEditorSheet
+        onCoordinateEntered={fitDraft}
+        onSaved={(object) => {
+          setSelection({ type: 'object', id: object.id });
+          if (object.kind === 'point') fitObject(object);
+        }}
+      />
+    </SheetHeightContext>
+  );
+}

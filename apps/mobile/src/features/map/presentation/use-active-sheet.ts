@@ -1,0 +1,43 @@
+import type { LatLon } from '@northing/geo';
+import { useMemo } from 'react';
+
+import { pickPosition } from '@/features/objects/domain/edit-vertices';
+import {
+  useEditorState,
+  useObjectsFeature,
+} from '@/features/objects/presentation/objects-context';
+
+import type { MapScreenState } from '../create-map-feature';
+import { useMapScreenState } from './map-context';
+
+type ActiveSheet = MapScreenState['overlay'] | 'object-editor';
+
+/** `name` is that of the marker at `position`, if the user pressed one. */
+export type PositionHandler = (position: LatLon, name?: string) => void;
+
+/**
+ * Returns the one sheet that is shown over the map. A sheet of lower priority
+ * keeps its draft, and is shown again when this one closes.
+ */
+export function useActiveSheet(): ActiveSheet {
+  const overlay = useMapScreenState((state) => state.overlay);
+  const isEditingObject = useEditorState(({ draft }) => draft !== null);
+
+  if (overlay !== null) return overlay;
+  if (isEditingObject) return 'object-editor';
+  return null;
+}
+
+/** Returns the active sheet's handler of map taps, or `null` if it has none. */
+export function useSheetPositionHandler(): PositionHandler | null {
+  const activeSheet = useActiveSheet();
+  const { editor } = useObjectsFeature();
+
+  return useMemo<PositionHandler | null>(() => {
+    if (activeSheet === 'object-editor') {
+      return (position) =>
+        editor.updateDraft((draft) => pickPosition(draft, position));
+    }
+    return null;
+  }, [activeSheet, editor]);
+}

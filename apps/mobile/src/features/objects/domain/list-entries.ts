@@ -1,0 +1,88 @@
+import { getSymbolLabel } from '@northing/design';
+import type { MapObject, Route } from '@northing/protocol';
+
+import type { TrackSummary } from '@/features/tracks/domain/track';
+
+export const TYPE_FILTERS = [
+  'all',
+  'point',
+  'line',
+  'area',
+  'route',
+  'track',
+] as const;
+export type TypeFilter = (typeof TYPE_FILTERS)[number];
+
+export type ListEntry = {
+  readonly createdAtMs: number;
+  readonly searchText: string;
+} & (
+  | { readonly type: MapObject['kind']; readonly item: MapObject }
+  | { readonly type: 'route'; readonly item: Route }
+  | { readonly type: 'track'; readonly item: TrackSummary }
+);
+
+export interface ListQuery {
+  readonly text: string;
+  readonly type: TypeFilter;
+}
+
+interface ListSources {
+  readonly objects: Iterable<MapObject>;
+  readonly routes: Iterable<Route>;
+  readonly tracks: Iterable<TrackSummary>;
+}
+
+/** Returns one entry for each object, route and track, newest first. */
+export function buildListEntries({
+  objects,
+  routes,
+  tracks,
+}: ListSources): ListEntry[] {
+  return [
+    ...Array.from(objects, (item): ListEntry => ({
+      type: item.kind,
+      item,
+      createdAtMs: Date.parse(item.createdAt),
+      searchText: normalizeSearchText(
+        `${item.name} ${item.note} ${getSymbolLabel(item.symbol)}`
+      ),
+    })),
+    ...Array.from(routes, (item): ListEntry => ({
+      type: 'route',
+      item,
+      createdAtMs: Date.parse(item.createdAt),
+      searchText: normalizeSearchText(item.name),
+    })),
+    ...Array.from(tracks, (item): ListEntry => ({
+      type: 'track',
+      item,
+      createdAtMs: Date.parse(item.startedAt),
+      searchText: normalizeSearchText(item.name),
+    })),
+  ].sort((a, b) => b.createdAtMs - a.createdAtMs);
+}
+
+/** Keeps the entries of `type` that contain every word of `text`. */
+export function filterListEntries(
+  entries: readonly ListEntry[],
+  { text, type }: ListQuery
+): readonly ListEntry[] {
+  let matches =
+    type === 'all' ? entries : entries.filter((entry) => entry.type === type);
+  for (const word of normalizeSearchText(text).match(/\S+/g) ?? []) {
+    matches = matches.filter(({ searchText }) => searchText.includes(word));
+  }
+  return matches;
+}
+
+/** Removes letter case, accents and the iOS keyboard's curly apostrophe. */
+function normalizeSearchText(text: string): string {
+  // On Android, each `normalize` call of Hermes crosses into Java.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}

@@ -1,0 +1,76 @@
+import { DEFAULT_SYMBOL, OBJECT_COLORS } from '@northing/design';
+import type { LatLon } from '@northing/geo';
+import type { MapObject } from '@northing/protocol';
+
+export type EditableFields = Pick<
+  MapObject,
+  'kind' | 'name' | 'symbol' | 'colour' | 'note' | 'coords'
+>;
+
+export interface ObjectDraft extends EditableFields {
+  /** The object as it was opened, or `null` for a new one. */
+  readonly original: MapObject | null;
+  /** The vertex in the coordinate field. `coords.length` is a new vertex. */
+  readonly vertexIndex: number;
+  /** Typed text that is not yet applied to `coords`. */
+  readonly coordinateText: string | null;
+  /** The vertices before each change, oldest first. */
+  readonly undoStack: readonly Pick<ObjectDraft, 'coords' | 'vertexIndex'>[];
+}
+
+const EMPTY_FIELDS: EditableFields = {
+  kind: 'point',
+  name: '',
+  symbol: DEFAULT_SYMBOL,
+  colour: OBJECT_COLORS.green,
+  note: '',
+  coords: [],
+};
+
+export function buildDraft(original: MapObject | null): ObjectDraft {
+  const { kind, name, symbol, colour, note, coords } = original ?? EMPTY_FIELDS;
+  return {
+    kind,
+    name,
+    symbol,
+    colour,
+    note,
+    coords,
+    original,
+    vertexIndex: Math.max(0, coords.length - 1),
+    coordinateText: null,
+    undoStack: [],
+  };
+}
+
+/** A point uses one vertex. The draft keeps the others for a change of kind. */
+export function getDraftCoords({
+  kind,
+  coords,
+}: EditableFields): readonly LatLon[] {
+  return kind === 'point' && coords.length > 1 ? coords.slice(0, 1) : coords;
+}
+
+/**
+ * Returns the `fields` that differ from `original`, so that a save keeps what
+ * a teammate has changed in the others. `kind` and `coords` change together.
+ */
+export function selectChanges(
+  { kind, coords, name, symbol, colour, note }: EditableFields,
+  original: EditableFields
+): Partial<EditableFields> {
+  const isGeometryChanged =
+    kind !== original.kind || coords !== original.coords;
+  return {
+    ...(isGeometryChanged && { kind, coords }),
+    ...(name !== original.name && { name }),
+    ...(symbol !== original.symbol && { symbol }),
+    ...(colour !== original.colour && { colour }),
+    ...(note !== original.note && { note }),
+  };
+}
+
+export function isDraftModified(draft: ObjectDraft): boolean {
+  const changes = selectChanges(draft, draft.original ?? EMPTY_FIELDS);
+  return Boolean(draft.coordinateText) || Object.keys(changes).length > 0;
+}

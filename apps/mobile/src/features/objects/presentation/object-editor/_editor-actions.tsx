@@ -1,0 +1,67 @@
+import { spacing } from '@northing/design';
+import type { MapObject } from '@northing/protocol';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
+import { useCore } from '@/core/core-context';
+import { t } from '@/core/i18n/translate';
+
+import type { ObjectDraft } from '../../domain/object-draft';
+import { useEditorState, useObjectsFeature } from '../objects-context';
+import { useObjectDeletion } from '../use-object-deletion';
+
+interface EditorActionsProps {
+  readonly draft: ObjectDraft;
+  readonly onSaved: (object: MapObject) => void;
+}
+
+export function EditorActions({
+  draft,
+  onSaved,
+}: EditorActionsProps): ReactNode {
+  const { toasts } = useCore();
+  const { saveDraft } = useObjectsFeature().editor;
+  const isSaving = useEditorState((state) => state.isSaving);
+
+  async function saveObject(): Promise<void> {
+    const result = await saveDraft();
+    if (result.isErr()) toasts.showError(result.error);
+    else if (result.value !== null) onSaved(result.value);
+  }
+
+  return (
+    <View style={styles.row}>
+      {draft.original !== null && <DeleteButton object={draft.original} />}
+      <Button
+        label={t('common.save')}
+        isPending={isSaving}
+        onPress={saveObject}
+        style={styles.saveButton}
+      />
+    </View>
+  );
+}
+
+function DeleteButton({ object }: { readonly object: MapObject }): ReactNode {
+  const { requestDeletion, dialog } = useObjectDeletion(object);
+  return (
+    <>
+      <IconButton
+        variant="square"
+        icon={Trash}
+        color="danger"
+        label={t('common.delete')}
+        onPress={requestDeletion}
+      />
+      {dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  saveButton: { flex: 1 },
+});

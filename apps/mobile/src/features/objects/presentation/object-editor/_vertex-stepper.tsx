@@ -1,0 +1,64 @@
+import { spacing } from '@northing/design';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/core/components/icon-button';
+import { Text } from '@/core/components/text';
+import { t } from '@/core/i18n/translate';
+
+import { removeVertex, selectVertex } from '../../domain/edit-vertices';
+import type { ObjectDraft } from '../../domain/object-draft';
+import { MIN_VERTEX_COUNTS } from '../../domain/validate-draft';
+import { useObjectsFeature } from '../objects-context';
+import { useGeometrySummary } from '../use-geometry-summary';
+
+/** The size of a shape, and the buttons that select and remove a vertex. */
+export function VertexStepper({
+  draft,
+}: {
+  readonly draft: ObjectDraft;
+}): ReactNode {
+  const { updateDraft, commitCoordinateText } = useObjectsFeature().editor;
+  const summary = useGeometrySummary(draft);
+  const { kind, coords, vertexIndex } = draft;
+  const isComplete = coords.length >= MIN_VERTEX_COUNTS[kind];
+  const isLast = vertexIndex >= coords.length - 1;
+
+  function moveSelection(offset: number): void {
+    if (!commitCoordinateText()) return;
+    updateDraft((current) => selectVertex(current, vertexIndex + offset));
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text variant="secondaryStrong" isTabular style={styles.summary}>
+        {isComplete ? summary : t('objects.vertex.addHint')}
+      </Text>
+      <IconButton
+        icon={Minus}
+        color="danger"
+        label={t('objects.vertex.remove')}
+        onPress={() => updateDraft(removeVertex)}
+      />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('objects.vertex.previous')}
+        onPress={() => moveSelection(-1)}
+      />
+      <IconButton
+        icon={isLast ? Plus : ChevronRight}
+        label={t(isLast ? 'objects.vertex.add' : 'objects.vertex.next')}
+        onPress={() => moveSelection(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1, marginLeft: spacing.xs },
+});
