@@ -2,6 +2,7 @@ import type { ArchiveEntry } from '@northing/formats';
 import { unzipSync } from 'fflate';
 
 import type {
+  Download,
   Extraction,
   MapArchiveStorage,
   PickedArchive,
@@ -42,6 +43,19 @@ export class FakeMapArchiveStorage implements MapArchiveStorage {
 
   async copyArchive(archive: PickedArchive, toPath: string): Promise<void> {
     await this.files.set(toPath, await this.picker.readArchive(archive));
+  }
+
+  async downloadArchive({
+    archive: { url, headers },
+    toPath,
+    signal,
+    onProgress,
+  }: Download): Promise<void> {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`response has status ${response.status}`);
+    const bytes = await response.bytes();
+    await this.files.set(toPath, bytes);
+    onProgress(bytes.length);
   }
 
   async getFreeBytes(): Promise<number> {

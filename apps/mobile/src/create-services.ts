@@ -68,7 +68,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const licence = await createLicenceFeature(base);
   const location = createLocationFeature(base);
   const account = await createAccountFeature({ ...base, licence });
-  const offlineMaps = await createOfflineMapsFeature(base);
+  const offlineMaps = await createOfflineMapsFeature({ ...base, account });
   const routes = await createRoutesFeature({ ...base, licence, location });
   const tracks = await createTracksFeature({ ...base, licence, location });
   const objects = await createObjectsFeature({ ...base, licence });

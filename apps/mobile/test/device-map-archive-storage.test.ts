@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { cancel } from 'react-native-zip-archive';
 
@@ -82,4 +83,24 @@ it('cancels the native extraction', async () => {
   await importTiles(['1/0/0.png', '1/0/1.png']);
 
   expect(cancel).toHaveBeenCalled();
+});
+
+it('downloads with the headers and the signal into a new directory', async () => {
+  const { signal } = new AbortController();
+  const archive = { url: 'https://northing.test/map', headers: { A: 'b' } };
+  File.downloadFileAsync = jest.fn(async (_url, file) =>
+    fs.writeFileSync(file.path, 'zip')
+  );
+
+  await deviceMapArchiveStorage.downloadArchive({
+    archive,
+    toPath: 'new/map.zip',
+    signal,
+  });
+
+  expect(File.downloadFileAsync).toHaveBeenCalledWith(
+    archive.url,
+    expect.objectContaining({ path: `${documentDirectory}/new/map.zip` }),
+    expect.objectContaining({ headers: archive.headers, signal })
+  );
 });

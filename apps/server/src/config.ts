@@ -24,6 +24,8 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .max(65_535)
     .default(3000),
   TRUST_PROXY: z.string().default('loopback'),
+  MAP_DIRECTORY: z.string().default('data/maps'),
+  GOOGLE_MAP_TILES_API_KEY: z.string().optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -8,8 +8,14 @@ import { createMailer } from './core/mailer';
 import { registerAccountRoutes } from './features/auth/account-routes';
 import { requireAuthentication } from './features/auth/authentication';
 import { registerSignInRoutes } from './features/auth/sign-in-routes';
+import {
+  registerConsoleConfigRoute,
+  registerConsoleFiles,
+} from './features/console/console-routes';
 import { registerGroupRoutes } from './features/groups/group-routes';
 import { registerMemberRoutes } from './features/groups/member-routes';
+import { ArchiveDirectory } from './features/maps/archive-directory';
+import { registerMapRoutes } from './features/maps/map-routes';
 import { registerPositionRoutes } from './features/positions/position-routes';
 import { PositionWriter } from './features/positions/position-writer';
 import { RealtimeHub } from './features/realtime/realtime-hub';
@@ -23,6 +29,7 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
   const server = await createHttpServer(config);
   const logger = server.log;
   const database = await openDatabase(config.DATABASE_URL, logger);
+  const archives = new ArchiveDirectory(config.MAP_DIRECTORY);
   const mailer = createMailer(config);
   const eventBus = new EventBus(config.DATABASE_URL, logger);
   const positionWriter = new PositionWriter(database, logger);
@@ -33,14 +40,17 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
     await database.execute(sql`select 1`);
     return { status: 'ok' };
   });
+  await registerConsoleFiles(server, config);
   registerSignInRoutes(server, { database, mailer, config });
 
   await server.register(async (authenticatedScope: HttpServer) => {
-    requireAuthentication(authenticatedScope, database);
+    requireAuthentication(authenticatedScope, { database, config });
     registerAccountRoutes(authenticatedScope, database);
     registerGroupRoutes(authenticatedScope, database);
     registerMemberRoutes(authenticatedScope, database);
     registerPositionRoutes(authenticatedScope, { database, hub });
+    registerConsoleConfigRoute(authenticatedScope, config);
+    await registerMapRoutes(authenticatedScope, { database, archives });
     registerSocketRoute(authenticatedScope, { database, hub });
   });
 

@@ -1,7 +1,12 @@
 import {
   type Account,
   accountSchema,
+  type ConsoleConfig,
+  consoleConfigSchema,
   type Group,
+  type GroupMap,
+  groupMapListSchema,
+  groupMapSchema,
   groupSchema,
   type GroupSummary,
   groupSummarySchema,
@@ -49,6 +54,16 @@ export class ApiClient {
       path: '/auth/verify',
       body,
       responseSchema: verifyResponseSchema,
+    });
+  }
+
+  /** Signs a browser in. The session arrives as a cookie. */
+  requestSessionCookie(body: VerifyRequest): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/auth/cookie',
+      body,
+      responseSchema: emptyBodySchema,
     });
   }
 
@@ -207,6 +222,43 @@ export class ApiClient {
       path: '/group/subscription-orders',
       body: { monthCount },
       responseSchema: orderSchema,
+    });
+  }
+
+  async listGroupMaps(): ApiResult<GroupMap[]> {
+    const result = await sendHttpRequest(this.transport, {
+      method: 'GET',
+      path: '/group/maps',
+      responseSchema: groupMapListSchema,
+    });
+    return result.map(({ maps }) => maps);
+  }
+
+  updateGroupMap(
+    id: string,
+    body: Pick<GroupMap, 'rowOrder'>
+  ): ApiResult<GroupMap> {
+    return sendHttpRequest(this.transport, {
+      method: 'PATCH',
+      path: `/group/maps/${id}`,
+      body,
+      responseSchema: groupMapSchema,
+    });
+  }
+
+  deleteGroupMap(id: string): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'DELETE',
+      path: `/group/maps/${id}`,
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  getConsoleConfig(): ApiResult<ConsoleConfig> {
+    return sendHttpRequest(this.transport, {
+      method: 'GET',
+      path: '/console/config',
+      responseSchema: consoleConfigSchema,
     });
   }
 }

@@ -1,5 +1,6 @@
 export * from './api-client';
 export type { DisconnectReason } from './disconnect-reason';
+export * from './group-map-url';
 export * from './http-request';
 export * from './invite-link';
 export * from './live-connection';

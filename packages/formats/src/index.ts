@@ -20,12 +20,15 @@ export {
 } from './exchange-file/exchange-file-error';
 export * from './exchange-file/format-exchange-file';
 export * from './exchange-file/parse-exchange-file';
+export * from './map-archive/format-byte-size';
 export * from './map-archive/inspect-map-archive';
 export type { MapArchiveError } from './map-archive/map-archive-error';
 export { flipBoundsRows, type RowOrder } from './map-archive/tile-bounds';
 export {
   type ArchiveEntry,
+  listTiles,
   normalizeEntryPath,
+  type Tile,
 } from './map-archive/tile-listing';
 export {
   formatPositionComment,

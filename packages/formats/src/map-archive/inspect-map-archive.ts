@@ -101,6 +101,11 @@ export async function inspectMapArchive(
   });
 }
 
+/** Returns the name in the metadata, or else `fileName` without `.zip`. */
+export function getMapName(layout: MapArchiveLayout, fileName: string): string {
+  return layout.name ?? fileName.replace(/\.zip$/i, '');
+}
+
 function validateEntryCount(
   entries: readonly ArchiveEntry[]
 ): Result<readonly ArchiveEntry[], MapArchiveError> {

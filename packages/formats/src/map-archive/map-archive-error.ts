@@ -1,5 +1,6 @@
 export interface MapArchiveError {
   readonly code:
+    | 'corrupt'
     | 'empty'
     | 'too-many-entries'
     | 'unsafe-path'

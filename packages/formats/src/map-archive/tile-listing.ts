@@ -14,8 +14,8 @@ export interface ArchiveEntry {
   readonly size: number;
 }
 
-export interface Tile {
-  readonly entry: ArchiveEntry;
+export interface Tile<Entry = ArchiveEntry> {
+  readonly entry: Entry;
   /** The path below the root prefix, with forward slashes. */
   readonly relativePath: string;
   readonly zoom: number;
@@ -24,10 +24,10 @@ export interface Tile {
   readonly extension: string;
 }
 
-export interface TileListing {
+export interface TileListing<Entry = ArchiveEntry> {
   /** The directories above the zoom level: empty, or ending in a slash. */
   readonly rootPrefix: string;
-  readonly tiles: readonly [Tile, ...Tile[]];
+  readonly tiles: readonly [Tile<Entry>, ...Tile<Entry>[]];
   readonly emptyTilePaths: readonly string[];
 }
 
@@ -42,11 +42,11 @@ export function normalizeEntryPath(path: string): string {
 }
 
 /** Finds the one `z/x/y` tile set among `entries`. */
-export function listTiles(
-  entries: readonly ArchiveEntry[]
-): Result<TileListing, MapArchiveError> {
+export function listTiles<Entry extends ArchiveEntry>(
+  entries: readonly Entry[]
+): Result<TileListing<Entry>, MapArchiveError> {
   const rootPrefixes = new Set<string>();
-  const allTiles: Tile[] = [];
+  const allTiles: Tile<Entry>[] = [];
 
   for (const entry of entries) {
     const path = normalizeEntryPath(entry.path);
@@ -86,7 +86,7 @@ export function listTiles(
   });
 }
 
-function parseTilePath(path: string, entry: ArchiveEntry): Tile | null {
+function parseTilePath<Entry>(path: string, entry: Entry): Tile<Entry> | null {
   const match = TILE_PATH_PATTERN.exec(path);
   if (match === null || path.includes('__MACOSX/')) return null;
 

@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -56,6 +57,7 @@ export async function createHttpServer(
   });
 
   await server.register(helmet);
+  await server.register(cookie);
   await server.register(rateLimit, { global: false });
   await server.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_SIZE_BYTES },

@@ -1,12 +1,21 @@
 import type { FastifyRequest } from 'fastify';
 
+import type { ServerConfig } from '../../config';
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import type { HttpServer } from '../../core/http/http-server';
 import { createRateLimiter } from '../../core/http/rate-limiter';
 import type { Caller } from './caller';
 import { hashSecret } from './hash-secret';
+import { SessionCookie } from './session-cookie';
 import { findCaller } from './sessions';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Exempts a route from the request limit per user. */
+    isHighVolume?: boolean;
+  }
+}
 
 const MAX_REQUESTS_PER_USER_MINUTE = 300;
 
@@ -18,8 +27,9 @@ export function getCaller(request: FastifyRequest): Caller {
 /** Requires a valid session for every route of `scope`, and limits its rate. */
 export function requireAuthentication(
   scope: HttpServer,
-  database: Database
+  { database, config }: { database: Database; config: ServerConfig }
 ): void {
+  const sessionCookie = new SessionCookie(config.PUBLIC_URL);
   const limitUserRequests = createRateLimiter(scope, {
     maxCount: MAX_REQUESTS_PER_USER_MINUTE,
     windowMinutes: 1,
@@ -29,12 +39,16 @@ export function requireAuthentication(
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
     const { authorization = '' } = request.headers;
-    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const token =
+      /^Bearer +(\S+)$/i.exec(authorization)?.[1] ??
+      sessionCookie.readToken(request);
     const caller = token && (await findCaller(database, hashSecret(token)));
     if (!caller) {
       throw new RequestError('unauthorized', 'token is missing or expired');
     }
     request.setDecorator('caller', caller);
-    await limitUserRequests(request);
+    if (!request.routeOptions.config.isHighVolume) {
+      await limitUserRequests(request);
+    }
   });
 }

@@ -1,8 +1,10 @@
 import {
   codeRequestSchema,
+  type VerifyRequest,
   verifyRequestSchema,
   verifyResponseSchema,
 } from '@northing/protocol';
+import type { FastifyRequest } from 'fastify';
 
 import type { ServerConfig } from '../../config';
 import type { Database } from '../../core/database/open-database';
@@ -14,6 +16,7 @@ import {
   createRateLimiter,
 } from '../../core/http/rate-limiter';
 import type { Mailer } from '../../core/mailer';
+import { SessionCookie } from './session-cookie';
 import { createSession } from './sessions';
 import {
   CODE_LIFETIME_MINUTES,
@@ -34,12 +37,27 @@ export function registerSignInRoutes(
   server: HttpServer,
   { database, mailer, config }: SignInDependencies
 ): void {
+  const sessionCookie = new SessionCookie(config.PUBLIC_URL);
   const limitFailedAttempts = createFailedAttemptLimiter(server);
   const limitCodeRequests = createRateLimiter(server, {
     maxCount: MAX_CODES_PER_EMAIL,
     windowMinutes: CODE_LIFETIME_MINUTES,
     getKey: (request) => codeRequestSchema.parse(request.body).email,
   });
+
+  /** Redeems the request's code, and returns the token of a new session. */
+  async function startSession(
+    request: FastifyRequest<{ Body: VerifyRequest }>
+  ): Promise<string> {
+    await limitFailedAttempts(request, async () => {
+      if (!(await redeemSignInCode(database, request.body))) {
+        throw new RequestError('invalid-code', 'code is wrong or expired');
+      }
+    });
+
+    const userId = await findOrCreateUser(database, request.body.email);
+    return createSession(database, userId);
+  }
 
   server.post(
     '/auth/code',
@@ -69,15 +87,16 @@ export function registerSignInRoutes(
         response: { 200: verifyResponseSchema },
       },
     },
-    async (request) => {
-      await limitFailedAttempts(request, async () => {
-        if (!(await redeemSignInCode(database, request.body))) {
-          throw new RequestError('invalid-code', 'code is wrong or expired');
-        }
-      });
+    async (request) => ({ token: await startSession(request) })
+  );
 
-      const userId = await findOrCreateUser(database, request.body.email);
-      return { token: await createSession(database, userId) };
+  server.post(
+    '/auth/cookie',
+    { schema: { body: verifyRequestSchema } },
+    async (request, reply) => {
+      sessionCookie.requireOwnOrigin(request);
+      sessionCookie.writeToken(reply, await startSession(request));
+      return reply.code(204).send();
     }
   );
 }

@@ -62,6 +62,12 @@ export const account = {
   'serverError.invalid-fix-time':
     'The time in this message cannot be right. The sender’s clock may be wrong.',
   'serverError.request-too-large': 'This is over the server’s limit of 1 MB.',
+  'serverError.invalid-origin':
+    'Use the server’s official address. Whoever runs the server has it.',
+  'serverError.too-many-maps': 'A group can have 20 maps. Delete one first.',
+  'serverError.map-too-large':
+    'This map is over the limit of 2 GB. Split it into smaller areas.',
+  'serverError.invalid-map-archive': 'This is not a valid map archive.',
   'serverError.rate-limited': 'Too many tries. Wait a few minutes.',
   'serverError.internal-error': 'The server has a problem right now.',
   'serverError.mail-unavailable':

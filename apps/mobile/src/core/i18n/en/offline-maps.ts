@@ -7,6 +7,11 @@ export const offlineMaps = {
   'offlineMaps.empty.title': 'No offline maps yet',
   'offlineMaps.empty.message':
     'Add a zip of map tiles (z/x/y.png) from your files, and the map works without coverage.',
+  'offlineMaps.groupMaps': 'From your group',
+  'offlineMaps.groupMapsUnavailable':
+    'Cannot check for your group’s maps right now.',
+  'offlineMaps.download': 'Download {name}',
+  'offlineMaps.downloading': 'Downloading · {percent}%',
   'offlineMaps.checking': 'Checking the archive…',
   'offlineMaps.unpacking': 'Unpacking · {percent}%',
   'offlineMaps.cancelling': 'Cancelling…',
@@ -22,6 +27,8 @@ export const offlineMaps = {
   'offlineMaps.deleteMessage':
     'This frees {size}. You need the zip to add the map again.',
 
+  'offlineMaps.error.downloadFailed':
+    'The download did not finish. Check your coverage and try again.',
   'offlineMaps.error.unreadableFile':
     'Could not read that file. Save it on this phone and pick it again.',
   'offlineMaps.error.corrupt':

@@ -62,6 +62,15 @@ export const deviceMapArchiveStorage: MapArchiveStorage = {
     }
   },
 
+  async downloadArchive({ archive, toPath, signal, onProgress }) {
+    await createParentDirectory(toPath);
+    await File.downloadFileAsync(archive.url, new File(getUri(toPath)), {
+      headers: archive.headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  },
+
   // `Paths.availableDiskSpace` includes Android's system reserve.
   getFreeBytes: () => FileSystem.getFreeDiskStorageAsync(),
 

@@ -1,3 +1,4 @@
+import { getMapName } from '@northing/formats';
 import { ok } from 'neverthrow';
 
 import { createId } from '@/core/create-id';
@@ -30,7 +31,8 @@ export async function installMap(
   );
   // The next start repeats a failed cleanup.
   await Promise.allSettled([
-    dependencies.storage.releaseArchive(request.archive),
+    'uri' in request.archive &&
+      dependencies.storage.releaseArchive(request.archive),
     deleteUnregisteredFiles(dependencies),
   ]);
 
@@ -62,20 +64,25 @@ async function stageAndRegisterMap(
   }
 
   const { layout, tileDirectory } = staging.value;
-  const id = createId();
+  const { archive } = request;
+  // A group map keeps its id, and the row order that the leader set.
+  const { id, name, bounds, rowOrder } =
+    'groupMap' in archive
+      ? archive.groupMap
+      : { ...layout, id: createId(), name: getMapName(layout, archive.name) };
   const map: OfflineMap = {
     id,
-    name: layout.name ?? request.archive.name.replace(/\.zip$/i, ''),
+    name,
     path: `${MAPS_DIRECTORY}/${id}`,
     minZoom: layout.minZoom,
     maxZoom: layout.maxZoom,
-    bounds: layout.bounds,
+    bounds,
     sizeBytes: layout.unpackedSizeBytes,
     active: true,
     attribution: layout.attribution,
     tileExtension: layout.tileExtension,
     tileSize: layout.tileSize,
-    rowOrder: layout.rowOrder,
+    rowOrder,
     isRowOrderStated: layout.isRowOrderStated,
   };
   await storage.movePath(tileDirectory, map.path);

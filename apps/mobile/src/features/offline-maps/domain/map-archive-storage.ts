@@ -6,6 +6,18 @@ export interface PickedArchive {
   readonly sizeBytes: number | null;
 }
 
+export interface RemoteArchive {
+  readonly url: string;
+  readonly headers: Readonly<Record<string, string>>;
+}
+
+export interface Download {
+  readonly archive: RemoteArchive;
+  readonly toPath: string;
+  readonly signal: AbortSignal;
+  readonly onProgress: (writtenByteCount: number) => void;
+}
+
 export interface Extraction {
   readonly archivePath: string;
   readonly outputDirectory: string;
@@ -22,6 +34,8 @@ export interface MapArchiveStorage {
   /** Deletes any temporary copy that the picker made. */
   releaseArchive(archive: PickedArchive): Promise<void>;
   copyArchive(archive: PickedArchive, toPath: string): Promise<void>;
+  /** Rejects after an abort, and for an HTTP status other than 2xx. */
+  downloadArchive(download: Download): Promise<void>;
   getFreeBytes(): Promise<number>;
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
   /**

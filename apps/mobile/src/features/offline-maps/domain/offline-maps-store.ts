@@ -4,16 +4,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
 
+import type { ArchiveSource } from './archive-source';
 import {
   deleteUnregisteredFiles,
   installMap,
   type MapFileDependencies,
 } from './install-map';
-import type { PickedArchive } from './map-archive-storage';
 import type { OfflineMap } from './offline-map';
+import type { ImportPhase } from './stage-archive';
 
 export interface RunningImport {
-  readonly status: 'checking' | 'unpacking' | 'cancelling';
+  readonly status: ImportPhase | 'cancelling';
   readonly fileName: string;
   readonly percent: number;
 }
@@ -27,7 +28,7 @@ export interface OfflineMapsStore {
   readonly store: StoreApi<OfflineMapsState>;
   /** Resolves with `null` if the import is cancelled or another one runs. */
   readonly importArchive: (
-    archive: PickedArchive
+    archive: ArchiveSource
   ) => AppResult<OfflineMap | null>;
   readonly pickAndImportArchive: () => AppResult<OfflineMap | null>;
   readonly cancelImport: () => void;
@@ -58,20 +59,20 @@ export async function createOfflineMapsStore(
     });
   }
 
-  function setProgress(fraction: number): void {
+  function setProgress(status: ImportPhase, fraction: number): void {
     const { mapImport } = store.getState();
     const percent = Math.floor(fraction * 100);
     if (mapImport.status === 'idle' || mapImport.status === 'cancelling')
       return;
-    if (percent > mapImport.percent) {
+    if (status !== mapImport.status || percent > mapImport.percent) {
       store.setState({
-        mapImport: { ...mapImport, status: 'unpacking', percent },
+        mapImport: { ...mapImport, status, percent },
       });
     }
   }
 
   async function importArchive(
-    archive: PickedArchive
+    archive: ArchiveSource
   ): AppResult<OfflineMap | null> {
     if (importController !== null) return ok(null);
     importController = new AbortController();

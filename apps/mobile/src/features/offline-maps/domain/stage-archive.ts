@@ -1,4 +1,5 @@
 import {
+  formatByteSize,
   inspectMapArchive,
   type MapArchiveLayout,
   normalizeEntryPath,
@@ -7,12 +8,8 @@ import { err, ok } from 'neverthrow';
 
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
 
-import { formatByteSize } from './format-byte-size';
-import type {
-  Extraction,
-  MapArchiveStorage,
-  PickedArchive,
-} from './map-archive-storage';
+import type { ArchiveSource } from './archive-source';
+import type { Extraction, MapArchiveStorage } from './map-archive-storage';
 import { STAGING_DIRECTORY } from './offline-map';
 
 const ARCHIVE_PATH = `${STAGING_DIRECTORY}/archive.zip`;
@@ -25,10 +22,12 @@ const FILE_OVERHEAD_BYTES = 4096;
 /** Stays free, so that a map cannot prevent saving objects and tracks. */
 const RESERVED_BYTES = 20_000_000;
 
+export type ImportPhase = 'downloading' | 'checking' | 'unpacking';
+
 export interface StagingRequest {
-  readonly archive: PickedArchive;
+  readonly archive: ArchiveSource;
   readonly signal: AbortSignal;
-  readonly onProgress: (fraction: number) => void;
+  readonly onProgress: (phase: ImportPhase, fraction: number) => void;
 }
 
 interface StagedMap {
@@ -45,9 +44,10 @@ export async function stageArchive(
   storage: MapArchiveStorage,
   request: StagingRequest
 ): AppResult<StagedMap | null> {
-  const copyResult = await copyToStaging(storage, request.archive);
+  const copyResult = await copyToStaging(storage, request);
   if (copyResult.isErr()) return err(copyResult.error);
 
+  request.onProgress('checking', 0);
   const inspection = await inspectStagedArchive(storage);
   if (inspection.isErr()) return err(inspection.error);
   const layout = inspection.value;
@@ -84,11 +84,23 @@ async function checkFreeSpace(
 
 async function copyToStaging(
   storage: MapArchiveStorage,
-  archive: PickedArchive
+  { archive, signal, onProgress }: StagingRequest
 ): AppResult {
   const spaceCheck = await checkFreeSpace(storage, archive.sizeBytes ?? 0);
   if (spaceCheck.isErr()) return spaceCheck;
 
+  if ('groupMap' in archive) {
+    onProgress('downloading', 0);
+    return catchAsError('offlineMaps.error.downloadFailed', () =>
+      storage.downloadArchive({
+        archive,
+        toPath: ARCHIVE_PATH,
+        signal,
+        onProgress: (writtenByteCount) =>
+          onProgress('downloading', writtenByteCount / archive.sizeBytes),
+      })
+    );
+  }
   return catchAsError('offlineMaps.error.unreadableFile', () =>
     storage.copyArchive(archive, ARCHIVE_PATH)
   );
@@ -127,7 +139,7 @@ async function extractTiles(
   await extractEntries(storage, {
     outputDirectory: CONTENT_DIRECTORY,
     signal,
-    onProgress,
+    onProgress: (fraction) => onProgress('unpacking', fraction),
   });
 
   const root = `${CONTENT_DIRECTORY}/${layout.rootPrefix}`;

@@ -1,3 +1,4 @@
+import { formatByteSize } from '@northing/formats';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 
@@ -6,7 +7,6 @@ import { SwitchRow } from '@/core/components/switch-row';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 
-import { formatByteSize } from '../domain/format-byte-size';
 import type { OfflineMap } from '../domain/offline-map';
 import { useOfflineMapsFeature } from './offline-maps-context';
 

@@ -1,3 +1,4 @@
+import { formatByteSize } from '@northing/formats';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
@@ -6,7 +7,6 @@ import { IconButton } from '@/core/components/icon-button';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 
-import { formatByteSize } from '../../domain/format-byte-size';
 import type { OfflineMap } from '../../domain/offline-map';
 import { useOfflineMapsFeature } from '../offline-maps-context';
 
