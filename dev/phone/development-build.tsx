@@ -6,7 +6,7 @@ import { createServiceLoader } from '@/create-service-loader';
 
 import { FakeLicenceStore } from '../fakes/fake-licence-store';
 
-const loadServices = createServiceLoader(async () => {
+export const loadServices = createServiceLoader(async () => {
   const adapters = await createDeviceAdapters();
   const licenceStore = new FakeLicenceStore(adapters.keyValueStorage);
   return { ...adapters, licenceStore };

@@ -4,32 +4,45 @@ import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 
 import { SqliteTrackRepository } from './data/sqlite-track-repository';
+import { connectRecorder } from './domain/connect-recorder';
+import { createRecorder, type Recorder } from './domain/recorder';
+import { IDLE_STATE } from './domain/recording-store';
+import { recoverRecording } from './domain/recover-recording';
 import {
   createShownTrackStore,
   type ShownTrackStore,
 } from './domain/shown-track-store';
 import { createTracksStore, type TracksStore } from './domain/tracks-store';
 
-export interface TracksFeature extends TracksStore, ShownTrackStore {}
+export interface TracksFeature extends TracksStore, ShownTrackStore {
+  readonly recorder: Recorder;
+}
 
 interface TracksDependencies extends CoreServices {
-  readonly licence: LicenceFeature;
+  readonly licence: Pick<LicenceFeature, 'getLimits'>;
   readonly location: LocationFeature;
 }
 
 export async function createTracksFeature(
-  dependencies: TracksDependencies
+  services: TracksDependencies
 ): Promise<TracksFeature> {
-  const { database, clock, toasts } = dependencies;
-  const repository = new SqliteTrackRepository(database);
+  const repository = new SqliteTrackRepository(services.database);
+  const dependencies = { ...services, repository };
   const summaries = await repository.listTracks();
   const tracks = createTracksStore(
     summaries.filter(({ state }) => state === 'finished'),
-    { repository, database, clock }
-  );
-  toasts.reportFailure(
-    catchAsError('error.saveFailed', () => repository.purgeDeletedTracks())
+    dependencies
   );
 
-  return { ...tracks, ...createShownTrackStore(tracks) };
+  const unfinishedTrack = summaries.find(({ state }) => state !== 'finished');
+  const recorderState = unfinishedTrack
+    ? await recoverRecording(unfinishedTrack, dependencies)
+    : IDLE_STATE;
+  const recorder = createRecorder(recorderState, { ...dependencies, tracks });
+  connectRecorder(recorder, dependencies);
+
+  services.toasts.reportFailure(
+    catchAsError('error.saveFailed', () => repository.purgeDeletedTracks())
+  );
+  return { ...tracks, ...createShownTrackStore(tracks), recorder };
 }

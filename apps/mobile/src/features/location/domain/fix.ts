@@ -28,8 +28,12 @@ export function isFixSuperseded(
     return fix.lat === latestFix.lat && fix.lon === latestFix.lon;
   }
   // After the clock is set back, `latestFix` would supersede every new fix.
-  const isLatestInFuture = latestFix.timeMs - nowMs > MAX_CLOCK_SKEW_MS;
-  return fix.timeMs < latestFix.timeMs && !isLatestInFuture;
+  return fix.timeMs < latestFix.timeMs && !isInFuture(latestFix.timeMs, nowMs);
+}
+
+/** Allows for the skew between the receiver's clock and the phone's. */
+export function isInFuture(timeMs: number, nowMs: number): boolean {
+  return timeMs - nowMs > MAX_CLOCK_SKEW_MS;
 }
 
 /** Only a fresh fix may be used to measure, mark or guide. */

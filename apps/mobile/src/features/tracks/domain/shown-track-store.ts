@@ -7,9 +7,14 @@ import type { AppResult } from '@/core/errors/app-error';
 import { buildTrackLine, type TrackLine } from './track-line';
 import type { TracksStore } from './tracks-store';
 
+/** The finished track that the map draws. */
+export interface ShownTrack {
+  readonly id: string;
+  readonly line: TrackLine;
+}
+
 interface ShownTrackState {
-  /** The finished track that the map draws. */
-  readonly shownTrack: { readonly id: string; readonly line: TrackLine } | null;
+  readonly shownTrack: ShownTrack | null;
 }
 
 export interface ShownTrackStore {

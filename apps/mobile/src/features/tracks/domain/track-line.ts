@@ -19,6 +19,23 @@ export function buildTrackLine(points: readonly TrackPoint[]): TrackLine {
   return { closedChunks: chunks.slice(0, -1), openChunk: chunks.at(-1) ?? [] };
 }
 
+export function extendTrackLine(
+  { closedChunks, openChunk }: TrackLine,
+  point: TrackPoint
+): TrackLine {
+  const lastPoint = openChunk.at(-1);
+  if (lastPoint === undefined) return { closedChunks, openChunk: [point] };
+
+  const isSameSegment = lastPoint.segmentIndex === point.segmentIndex;
+  if (isSameSegment && openChunk.length < MAX_CHUNK_POINT_COUNT) {
+    return { closedChunks, openChunk: [...openChunk, point] };
+  }
+  return {
+    closedChunks: [...closedChunks, openChunk],
+    openChunk: isSameSegment ? [lastPoint, point] : [point],
+  };
+}
+
 function splitIntoChunks(segment: readonly TrackPoint[]): Chunk[] {
   const chunks: Chunk[] = [];
   const step = MAX_CHUNK_POINT_COUNT - 1;

@@ -1,7 +1,9 @@
 import { calculateLineLengthM } from '@northing/geo';
-import type { Track, TrackPoint } from '@northing/protocol';
+import { nameSchema, type Track, type TrackPoint } from '@northing/protocol';
+import { err, ok, type Result } from 'neverthrow';
 
 import { createId } from '@/core/create-id';
+import type { AppError } from '@/core/errors/app-error';
 
 /** A track without its points, which are loaded on demand. */
 export interface TrackSummary extends Omit<Track, 'points'> {
@@ -11,6 +13,13 @@ export interface TrackSummary extends Omit<Track, 'points'> {
 }
 
 export type TrackContent = Pick<Track, 'name' | 'points'>;
+
+export function parseTrackName(text: string): Result<string, AppError> {
+  const name = nameSchema.safeParse(text);
+  return name.success
+    ? ok(name.data)
+    : err({ textKey: 'tracks.error.invalidName' });
+}
 
 /** Groups consecutive `points` that have the same `segmentIndex`. */
 export function splitIntoSegments(

@@ -1,6 +1,7 @@
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
+import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 
 import type { TrackSummary } from '../domain/track';
 import { useTracksFeature } from './tracks-context';
@@ -8,7 +9,8 @@ import { useTracksFeature } from './tracks-context';
 /** Each action reports its own failure. */
 interface TrackActions {
   /** Returns to the map, which draws and fits `track`. */
-  readonly showTrackOnMap: (track: TrackSummary) => Promise<void>;
+  readonly showTrackOnMap: (track: TrackSummary) => void;
+  readonly isLoadingTrack: boolean;
   /** Resolves to `true` if `track` was deleted. */
   readonly deleteTrackWithUndo: (track: TrackSummary) => Promise<boolean>;
 }
@@ -16,12 +18,14 @@ interface TrackActions {
 export function useTrackActions(): TrackActions {
   const { toasts } = useCore();
   const { showTrack, deleteTrack, restoreTrack } = useTracksFeature();
+  const showMutation = useResultMutation({
+    run: (track: TrackSummary) => showTrack(track.id),
+    onSuccess: (bounds) => showOnMap({ bounds }),
+  });
 
   return {
-    showTrackOnMap: async (track) => {
-      const result = await showTrack(track.id);
-      result.match((bounds) => showOnMap({ bounds }), toasts.showError);
-    },
+    showTrackOnMap: showMutation.submit,
+    isLoadingTrack: showMutation.isPending,
     deleteTrackWithUndo: async (track) => {
       const result = await deleteTrack(track);
       result.match(

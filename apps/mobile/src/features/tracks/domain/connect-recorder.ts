@@ -1,0 +1,57 @@
+import type { Ticker } from '@/core/clock/ticker';
+import { t } from '@/core/i18n/translate';
+import type { Toasts } from '@/core/toasts/toasts';
+import type { LocationFeature } from '@/features/location/create-location-feature';
+
+import { SEGMENT_GAP_MS } from './append-fix';
+import { formatDuration } from './format-duration';
+import type { Recorder } from './recorder';
+import type { RecorderState } from './recording-store';
+
+interface ConnectionDependencies {
+  readonly location: LocationFeature;
+  readonly ticker: Ticker;
+  readonly toasts: Toasts;
+}
+
+/**
+ * Feeds `recorder` with fixes and with the time while it runs. Both apply the
+ * limit: timers stop in Android's background, and fixes stop indoors.
+ */
+export function connectRecorder(
+  recorder: Recorder,
+  { location, ticker, toasts }: ConnectionDependencies
+): void {
+  let unsubscribeTicker: (() => void) | null = null;
+
+  function synchronizeSubscriptions({ recording }: RecorderState): void {
+    const isRunning = recording?.track.state === 'recording';
+    if (isRunning && unsubscribeTicker === null) {
+      unsubscribeTicker = ticker.subscribe(() =>
+        toasts.reportFailure(recorder.enforceLimit())
+      );
+      toasts.reportFailure(location.holdBackgroundUpdates('recording'));
+    } else if (!isRunning && unsubscribeTicker !== null) {
+      unsubscribeTicker();
+      unsubscribeTicker = null;
+      toasts.reportFailure(location.releaseBackgroundUpdates('recording'));
+    }
+  }
+
+  function reportGap(state: RecorderState, previous: RecorderState): void {
+    const from = previous.recording?.lastPosition;
+    const to = state.recording?.lastPosition;
+    if (!from || !to || to.timeMs - from.timeMs < SEGMENT_GAP_MS) return;
+
+    const duration = formatDuration((to.timeMs - from.timeMs) / 1000);
+    toasts.showMessage(t('tracks.recorder.gapEnded', { duration }));
+  }
+
+  synchronizeSubscriptions(recorder.store.getState());
+  recorder.store.subscribe(synchronizeSubscriptions);
+  recorder.store.subscribe(reportGap);
+  location.fixStream.subscribe(async (fix) => {
+    const result = await recorder.recordFix(fix);
+    if (result.isErr()) toasts.showError(result.error);
+  });
+}

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openTrackScreen(trackId: string): void {
+  router.navigate(`/tracks/${trackId}`);
+}

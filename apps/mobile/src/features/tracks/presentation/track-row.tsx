@@ -1,0 +1,43 @@
+import { formatDistance } from '@northing/geo';
+import { format } from 'date-fns/format';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+
+import { IconBadge } from '@/core/components/badge';
+import { ListRow } from '@/core/components/list-row';
+import { t } from '@/core/i18n/translate';
+import { useSetting } from '@/features/settings/presentation/settings-context';
+
+import { formatDuration } from '../domain/format-duration';
+import type { TrackSummary } from '../domain/track';
+import { openTrackScreen } from './open-track-screen';
+
+interface TrackRowProps {
+  readonly track: TrackSummary;
+  readonly hasChevron?: boolean;
+}
+
+/** Describes a finished track, and opens its screen. */
+export function TrackRow({
+  track,
+  hasChevron = true,
+}: TrackRowProps): ReactNode {
+  const units = useSetting('units');
+  // An imported track may have no times.
+  const textKey =
+    track.durationSec > 0 ? 'tracks.row.timed' : 'tracks.row.untimed';
+
+  return (
+    <ListRow
+      leading={<IconBadge icon={Footprints} color="track" />}
+      title={track.name}
+      subtitle={t(textKey, {
+        distance: formatDistance(track.distanceM, units),
+        duration: formatDuration(track.durationSec),
+        date: format(track.startedAt, 'd MMM yyyy'),
+      })}
+      trailing={hasChevron ? undefined : null}
+      onPress={() => openTrackScreen(track.id)}
+    />
+  );
+}

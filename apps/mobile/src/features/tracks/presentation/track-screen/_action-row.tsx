@@ -1,0 +1,51 @@
+import { spacing } from '@northing/design';
+import { router } from 'expo-router';
+import MapIcon from 'lucide-react-native/icons/map';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
+import { t } from '@/core/i18n/translate';
+
+import type { TrackSummary } from '../../domain/track';
+import { useTrackActions } from '../use-track-actions';
+
+export function ActionRow({
+  track,
+}: {
+  readonly track: TrackSummary;
+}): ReactNode {
+  const { showTrackOnMap, isLoadingTrack, deleteTrackWithUndo } =
+    useTrackActions();
+
+  async function handleDelete(): Promise<void> {
+    if (await deleteTrackWithUndo(track)) router.back();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        icon={MapIcon}
+        label={t('tracks.show')}
+        isDisabled={track.pointCount === 0}
+        isPending={isLoadingTrack}
+        onPress={() => showTrackOnMap(track)}
+        style={styles.mainButton}
+      />
+      <IconButton
+        variant="square"
+        icon={Trash}
+        color="danger"
+        label={t('common.delete')}
+        onPress={handleDelete}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainButton: { flexGrow: 1 },
+});

@@ -1,0 +1,29 @@
+import { spacing } from '@northing/design';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LabeledValue } from '@/core/components/labeled-value';
+
+interface FigureGridProps {
+  readonly figures: readonly {
+    readonly label: string;
+    readonly value: string;
+  }[];
+}
+
+export function FigureGrid({ figures }: FigureGridProps): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {figures.map((figure) => (
+        <View key={figure.label} style={styles.cell}>
+          <LabeledValue {...figure} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { width: '50%', paddingRight: spacing.sm },
+});

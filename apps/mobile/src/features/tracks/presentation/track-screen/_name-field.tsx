@@ -1,0 +1,38 @@
+import { type ReactNode, useState } from 'react';
+
+import { TextField } from '@/core/components/text-field';
+import { useCore } from '@/core/core-context';
+import { t } from '@/core/i18n/translate';
+
+import { parseTrackName, type TrackSummary } from '../../domain/track';
+import { useTracksFeature } from '../tracks-context';
+
+/** Saves each valid change, so that leaving the screen loses no text. */
+export function NameField({
+  track,
+}: {
+  readonly track: TrackSummary;
+}): ReactNode {
+  const { toasts } = useCore();
+  const { saveSummary } = useTracksFeature();
+  const [text, setText] = useState(track.name);
+  const name = parseTrackName(text);
+
+  function handleChange(newText: string): void {
+    setText(newText);
+    const newName = parseTrackName(newText);
+    if (newName.isOk()) {
+      toasts.reportFailure(saveSummary({ ...track, name: newName.value }));
+    }
+  }
+
+  return (
+    <TextField
+      label={t('tracks.details.name')}
+      value={text}
+      error={name.isErr() ? name.error : null}
+      returnKeyType="done"
+      onChangeText={handleChange}
+    />
+  );
+}
