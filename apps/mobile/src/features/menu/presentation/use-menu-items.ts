@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Footprints from 'lucide-react-native/icons/footprints';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Server from 'lucide-react-native/icons/server';
@@ -9,6 +10,7 @@ import { useAccount } from '@/features/account/presentation/account-context';
 import { useGroupState } from '@/features/group/presentation/group-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
+import { useTracksStatus } from '@/features/tracks/presentation/use-tracks-status';
 
 interface MenuItem {
   /** The route's path without its leading slash. */
@@ -20,6 +22,7 @@ interface MenuItem {
 
 export function useMenuItems(): MenuItem[] {
   const objectCount = useObjectsState((state) => state.objectsById.size);
+  const tracksStatus = useTracksStatus();
   const activeMap = useActiveOfflineMap();
   const group = useAccount()?.group;
   const connectionStatus = useGroupState((state) => state.connection.status);
@@ -30,6 +33,12 @@ export function useMenuItems(): MenuItem[] {
       icon: MapPin,
       title: t('objects.title'),
       status: formatCount('objects.savedCount', objectCount),
+    },
+    {
+      id: 'tracks',
+      icon: Footprints,
+      title: t('tracks.title'),
+      status: tracksStatus,
     },
     {
       id: 'offline-maps',

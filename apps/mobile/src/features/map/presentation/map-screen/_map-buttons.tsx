@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
 import { t } from '@/core/i18n/translate';
+import { RecordButton } from '@/features/tracks/presentation/record-button';
 
 import { useCameraState, useMapFeature } from '../map-context';
 import { useDisplayedFix } from './_use-displayed-fix';
@@ -18,6 +19,7 @@ export function MapButtons(): ReactNode {
   return (
     <Panel>
       <NorthButton />
+      <RecordButton />
       <IconButton
         variant="map"
         icon={isCentered ? LocateFixed : Locate}

@@ -16,6 +16,7 @@ import { ObjectDraftLayer } from '../layers/object-draft-layer';
 import { ObjectLayer } from '../layers/object-layer';
 import { OwnPositionLayer } from '../layers/own-position-layer';
 import { SelectionLine } from '../layers/selection-line';
+import { TrackLayer } from '../layers/track-layer';
 import { useCameraState, useMapFeature } from '../map-context';
 import { useSheetPositionHandler } from '../use-active-sheet';
 import { useAddPoint } from './_use-add-point';
@@ -81,6 +82,7 @@ export function MapView({
       onCameraMove={cameraController.handleCameraMove}
       onCameraIdle={cameraController.handleCameraIdle}
     >
+      <TrackLayer />
       <SelectionLine />
       <ObjectLayer />
       <EntityLayer />

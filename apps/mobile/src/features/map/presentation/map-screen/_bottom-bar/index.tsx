@@ -10,11 +10,13 @@ import { useLocationState } from '@/features/location/presentation/location-cont
 
 import { CoordinateRow } from './_coordinate-row';
 import { SelectionRow } from './_selection-row';
+import { TrackRows } from './_track-rows';
 
 export function BottomBar(): ReactNode {
   return (
     <Panel>
       <SelectionRow />
+      <TrackRows />
       <LocationStatusRow />
       <CoordinateRow />
     </Panel>
