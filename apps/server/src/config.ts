@@ -6,6 +6,12 @@ export const databaseConfigSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
 
+const portSchema = z.coerce
+  .number('must be an integer from 0 to 65535')
+  .int()
+  .min(0)
+  .max(65_535);
+
 export const serverConfigSchema = databaseConfigSchema.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -17,12 +23,12 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     error: 'must be an http:// or https:// URL',
   }),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce
-    .number('must be an integer from 0 to 65535')
-    .int()
-    .min(0)
-    .max(65_535)
-    .default(3000),
+  PORT: portSchema.default(3000),
+  TRACKER_HOST: z.string().optional(),
+  GT06_PORT: portSchema.optional(),
+  H02_PORT: portSchema.optional(),
+  GPS103_PORT: portSchema.optional(),
+  TELTONIKA_PORT: portSchema.optional(),
   TRUST_PROXY: z.string().default('loopback'),
   MAP_DIRECTORY: z.string().default('data/maps'),
   GOOGLE_MAP_TILES_API_KEY: z.string().optional(),

@@ -20,6 +20,8 @@ import { registerPositionRoutes } from './features/positions/position-routes';
 import { PositionWriter } from './features/positions/position-writer';
 import { RealtimeHub } from './features/realtime/realtime-hub';
 import { registerSocketRoute } from './features/realtime/socket-route';
+import { registerTrackerGateway } from './features/trackers/tracker-gateway';
+import { registerTrackerRoutes } from './features/trackers/tracker-routes';
 
 /**
  * The composition root. Migrates the database and returns a server that is not
@@ -42,6 +44,13 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
   });
   await registerConsoleFiles(server, config);
   registerSignInRoutes(server, { database, mailer, config });
+  const { getEndpoints } = await registerTrackerGateway(server, {
+    config,
+    database,
+    eventBus,
+    hub,
+    positionWriter,
+  });
 
   await server.register(async (authenticatedScope: HttpServer) => {
     requireAuthentication(authenticatedScope, { database, config });
@@ -51,6 +60,7 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
     registerPositionRoutes(authenticatedScope, { database, hub });
     registerConsoleConfigRoute(authenticatedScope, config);
     await registerMapRoutes(authenticatedScope, { database, archives });
+    registerTrackerRoutes(authenticatedScope, { database, getEndpoints });
     registerSocketRoute(authenticatedScope, { database, hub });
   });
 

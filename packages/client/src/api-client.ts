@@ -22,6 +22,11 @@ import {
   pricesSchema,
   type RelayedPosition,
   type Role,
+  type Tracker,
+  type TrackerCreation,
+  type TrackerEndpoints,
+  trackerEndpointsSchema,
+  trackerSchema,
   type VerifyRequest,
   verifyResponseSchema,
 } from '@northing/protocol';
@@ -187,6 +192,31 @@ export class ApiClient {
       method: 'GET',
       path: `/group/positions?${parameters.toString()}`,
       responseSchema: positionHistoryPageSchema,
+    });
+  }
+
+  addTracker(body: TrackerCreation): ApiResult<Tracker> {
+    return sendHttpRequest(this.transport, {
+      method: 'POST',
+      path: '/group/trackers',
+      body,
+      responseSchema: trackerSchema,
+    });
+  }
+
+  removeTracker(id: string): ApiResult<undefined> {
+    return sendHttpRequest(this.transport, {
+      method: 'DELETE',
+      path: `/group/trackers/${encodeURIComponent(id)}`,
+      responseSchema: emptyBodySchema,
+    });
+  }
+
+  getTrackerEndpoints(): ApiResult<TrackerEndpoints> {
+    return sendHttpRequest(this.transport, {
+      method: 'GET',
+      path: '/group/tracker-endpoints',
+      responseSchema: trackerEndpointsSchema,
     });
   }
 

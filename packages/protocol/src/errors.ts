@@ -15,6 +15,8 @@ export const ERROR_STATUS_BY_CODE = {
   'not-found': 404,
   'already-in-group': 409,
   'group-full': 409,
+  'imei-in-use': 409,
+  'tracker-limit': 409,
   'last-leader': 409,
   'too-many-maps': 409,
   'request-too-large': 413,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { nameSchema, timestampSchema } from './primitives';
+import { trackerSchema } from './tracker';
 
 export const MAX_GROUP_MEMBER_COUNT = 1000;
 export const INVITE_CODE_LENGTH = 10;
@@ -33,6 +34,7 @@ export type Member = Readonly<z.infer<typeof memberSchema>>;
 
 export const groupSchema = groupSummarySchema.extend({
   members: z.array(memberSchema),
+  trackers: z.array(trackerSchema).default([]),
 });
 export type Group = Readonly<z.infer<typeof groupSchema>>;
 

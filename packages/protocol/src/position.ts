@@ -24,6 +24,8 @@ export const positionReportSchema = ownPositionSchema.extend({
   entityId: z.string(),
   entityType: z.enum(['member', 'tracker']),
   name: z.string(),
+  /** Of a tracker only. */
+  icon: z.string().optional(),
   /** The name of the member who received this position by SMS. */
   relayedBy: z.string().optional(),
 });

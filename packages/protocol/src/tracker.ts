@@ -29,16 +29,16 @@ export const TCP_TRACKER_PROTOCOLS = [
 ] as const;
 export type TcpTrackerProtocol = (typeof TCP_TRACKER_PROTOCOLS)[number];
 
-/**
- * A 15-digit IMEI, or the 10-digit id that H02 devices send in its place.
- * Ignores the prefix and the separators that device labels print.
- */
+/** A 15-digit IMEI, or the 10-digit id that H02 devices send in its place. */
+export const IMEI_PATTERN = /^(\d{15}|\d{10})$/;
+
+/** Ignores the prefix and the separators that device labels print. */
 export const imeiSchema = z
   .string()
   .overwrite((text) =>
     text.replace(/^\s*(imei|id)\s*:?|[\s./\u2010-\u2015-]/gi, '')
   )
-  .regex(/^(\d{15}|\d{10})$/, 'must be 15 digits, or 10 for an H02 device');
+  .regex(IMEI_PATTERN, 'must be 15 digits, or 10 for an H02 device');
 
 export const trackerCreationSchema = z.object({
   imei: imeiSchema,

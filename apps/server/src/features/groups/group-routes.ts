@@ -11,6 +11,7 @@ import type { HttpServer } from '../../core/http/http-server';
 import { createFailedAttemptLimiter } from '../../core/http/rate-limiter';
 import { getCaller } from '../auth/authentication';
 import { requireGroup, requireLeader } from '../auth/caller';
+import { listTrackers } from '../trackers/tracker-management';
 import { createInvite, revokeInvites } from './invites';
 import { createGroup, joinGroup, listMembers } from './membership';
 
@@ -36,8 +37,14 @@ export function registerGroupRoutes(
     '/group',
     { schema: { response: { 200: groupSchema } } },
     async (request) => {
-      const { id, name } = requireGroup(getCaller(request));
-      return { id, name, members: await listMembers(database, id) };
+      const caller = getCaller(request);
+      const { id, name } = requireGroup(caller);
+      return {
+        id,
+        name,
+        members: await listMembers(database, id),
+        trackers: await listTrackers(database, caller),
+      };
     }
   );
 

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import { type MemberKey, requireMember } from '../groups/membership';
-import { readEntityNames } from './entity-names';
+import { readEntityLabels } from './entity-labels';
 import { convertToReports, type PositionRow } from './position-queries';
 import { positions } from './position-tables';
 
@@ -23,8 +23,8 @@ export async function readPositionHistory(
 ): Promise<PositionHistoryPage> {
   const { from, to, entityId, cursor } = query;
   const { role, joinedAt } = await requireMember(database, reader);
-  const names = await readEntityNames(database, reader.groupId);
-  if (entityId && !names.has(entityId)) {
+  const labels = await readEntityLabels(database, reader.groupId);
+  if (entityId && !labels.has(entityId)) {
     return { positions: [], nextCursor: null };
   }
 
@@ -36,7 +36,7 @@ export async function readPositionHistory(
         eq(positions.groupId, reader.groupId),
         entityId
           ? eq(positions.entityId, entityId)
-          : inArray(positions.entityId, [...names.keys()]),
+          : inArray(positions.entityId, [...labels.keys()]),
         role === 'leader' ? undefined : gte(positions.at, joinedAt),
         from ? gte(positions.at, new Date(from)) : undefined,
         to ? lte(positions.at, new Date(to)) : undefined,
@@ -50,7 +50,7 @@ export async function readPositionHistory(
   const lastRow = pageRows.at(-1);
   const hasNextPage = lastRow && rows.length > pageRows.length;
   return {
-    positions: convertToReports(pageRows, names),
+    positions: convertToReports(pageRows, labels),
     nextCursor: hasNextPage ? formatPageCursor(lastRow) : null,
   };
 }

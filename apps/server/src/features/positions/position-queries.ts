@@ -3,7 +3,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { members } from '../groups/group-tables';
-import { type EntityNames, readEntityNames } from './entity-names';
+import { type EntityLabels, readEntityLabels } from './entity-labels';
 import { latestPositions, positions } from './position-tables';
 
 export interface GroupPosition {
@@ -78,22 +78,22 @@ export async function listLatestPositions(
     .select()
     .from(latestPositions)
     .where(eq(latestPositions.groupId, groupId));
-  return convertToReports(rows, await readEntityNames(database, groupId));
+  return convertToReports(rows, await readEntityLabels(database, groupId));
 }
 
-/** Omits the rows of entities that are not in `names`. */
+/** Omits the rows of entities that are not in `labels`. */
 export function convertToReports(
   rows: readonly PositionRow[],
-  names: EntityNames
+  labels: EntityLabels
 ): PositionReport[] {
   return rows.flatMap((row) => {
-    const name = names.get(row.entityId);
-    if (name === undefined) return [];
+    const label = labels.get(row.entityId);
+    if (label === undefined) return [];
 
     return {
       entityId: row.entityId,
       entityType: row.entityType,
-      name,
+      ...label,
       lat: row.lat,
       lon: row.lon,
       speed: row.speed,

@@ -29,6 +29,16 @@ export class PositionWriter {
     else this.droppedCount++;
   }
 
+  /**
+   * Resolves when `positions` are committed, in one batch with those of other
+   * callers. It drops nothing, and leaves half of the queue to `enqueue`.
+   */
+  async commit(positions: readonly GroupPosition[]): Promise<void> {
+    while (this.queue.length >= MAX_QUEUE_LENGTH / 2) await this.flush();
+    this.queue.push(...positions);
+    await this.flush();
+  }
+
   /** Resolves when every position queued before the call is committed. */
   flush(): Promise<void> {
     const writeQueue = (): Promise<void> => this.writeQueue();

@@ -55,6 +55,10 @@ export const account = {
     'That invite code is wrong or too old. Ask your leader for a new one.',
   'serverError.not-found': 'The server could not find this.',
   'serverError.already-in-group': 'You are already in a group.',
+  'serverError.imei-in-use':
+    'This tracker is already in a group. Remove it there, or ask the server’s operator to release it.',
+  'serverError.tracker-limit':
+    'A group can have 1,000 trackers. Remove one first.',
   'serverError.group-full':
     'This group has reached its limit of 1,000 members.',
   'serverError.last-leader':
