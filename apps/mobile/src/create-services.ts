@@ -78,7 +78,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     location,
     account,
   });
-  const map = await createMapFeature({ ...base, location });
+  const map = await createMapFeature({ ...base, location, routes });
 
   return {
     core,

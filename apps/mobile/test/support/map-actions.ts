@@ -11,6 +11,13 @@ export function getMapCenter() {
   return { lat: latitude, lon: longitude };
 }
 
+export function pressMap({ lat, lon }) {
+  const coordinate = { latitude: lat, longitude: lon };
+  return runAction(() =>
+    getMapProps().onPress({ nativeEvent: { coordinate } })
+  );
+}
+
 export function longPressMap({ lat, lon }) {
   const coordinate = { latitude: lat, longitude: lon };
   return runAction(() =>

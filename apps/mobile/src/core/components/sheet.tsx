@@ -19,6 +19,8 @@ interface SheetProps {
   readonly onClose: () => void;
   /** Pass `false` while `onClose` might leave the sheet mounted. */
   readonly isSwipeToCloseEnabled?: boolean;
+  /** The content scrolls or drags by itself, so only the handle moves the sheet. */
+  readonly hasNestedScroll?: boolean;
   readonly children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function Sheet({
   title,
   onClose,
   isSwipeToCloseEnabled = true,
+  hasNestedScroll = false,
   children,
 }: SheetProps): ReactNode {
   const palette = usePalette();
@@ -41,6 +44,7 @@ export function Sheet({
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
         enablePanDownToClose={isSwipeToCloseEnabled}
+        enableContentPanningGesture={!hasNestedScroll}
         keyboardBlurBehavior="restore"
         onClose={onClose}
         topInset={insets.top + spacing.md}

@@ -9,6 +9,7 @@ import {
   type KeyValueStorage,
 } from '@/core/storage/stored-value';
 import type { LocationFeature } from '@/features/location/create-location-feature';
+import type { RoutesFeature } from '@/features/routes/create-routes-feature';
 
 import {
   type CameraController,
@@ -36,12 +37,14 @@ interface MapDependencies {
   readonly mapEngine: MapEngine;
   readonly keyValueStorage: KeyValueStorage;
   readonly location: LocationFeature;
+  readonly routes: RoutesFeature;
 }
 
 export async function createMapFeature({
   mapEngine,
   keyValueStorage,
   location,
+  routes,
 }: MapDependencies): Promise<MapFeature> {
   const storedCamera = createStoredValue(keyValueStorage, {
     key: 'camera.v1',
@@ -60,6 +63,12 @@ export async function createMapFeature({
     selection: null,
     overlay: null,
   }));
+
+  routes.guidanceController.store.subscribe(({ guidance }, previous) => {
+    const hasStarted =
+      guidance !== null && guidance.sourceId !== previous.guidance?.sourceId;
+    if (hasStarted) cameraController.followPosition();
+  });
 
   return {
     engine: mapEngine,

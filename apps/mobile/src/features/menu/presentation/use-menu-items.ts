@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import RouteIcon from 'lucide-react-native/icons/route';
 import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
 
@@ -10,6 +11,7 @@ import { useAccount } from '@/features/account/presentation/account-context';
 import { useGroupState } from '@/features/group/presentation/group-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
+import { useRoutesStatus } from '@/features/routes/presentation/use-routes-status';
 import { useTracksStatus } from '@/features/tracks/presentation/use-tracks-status';
 
 interface MenuItem {
@@ -22,6 +24,7 @@ interface MenuItem {
 
 export function useMenuItems(): MenuItem[] {
   const objectCount = useObjectsState((state) => state.objectsById.size);
+  const routesStatus = useRoutesStatus();
   const tracksStatus = useTracksStatus();
   const activeMap = useActiveOfflineMap();
   const group = useAccount()?.group;
@@ -33,6 +36,12 @@ export function useMenuItems(): MenuItem[] {
       icon: MapPin,
       title: t('objects.title'),
       status: formatCount('objects.savedCount', objectCount),
+    },
+    {
+      id: 'routes',
+      icon: RouteIcon,
+      title: t('routes.title'),
+      status: routesStatus,
     },
     {
       id: 'tracks',

@@ -36,6 +36,7 @@ export interface GuidanceController {
   readonly store: StoreApi<GuidanceState>;
   /** Without location access, opens its prompt and resolves to `false`. */
   readonly startGuidance: (guidance: Guidance) => Promise<boolean>;
+  /** A route that is already being followed keeps its progress. */
   readonly followRoute: (route: Route) => Promise<boolean>;
   /** Guides to one position. It takes no route slot. */
   readonly goTo: (target: GuidanceTarget) => Promise<boolean>;
@@ -131,7 +132,14 @@ export async function createGuidanceController({
     store,
     startGuidance,
     updateGuidance,
-    followRoute: (route) => startGuidance(buildRouteGuidance(route)),
+    followRoute: (route) => {
+      const { guidance } = store.getState();
+      return startGuidance(
+        guidance?.sourceId === route.id && isGuiding(guidance)
+          ? guidance
+          : buildRouteGuidance(route)
+      );
+    },
     goTo: (target) => startGuidance(buildTargetGuidance(target)),
     stopGuidance: () => void setGuidance(null),
     moveTarget: (move) =>

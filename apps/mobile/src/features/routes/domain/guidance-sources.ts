@@ -1,7 +1,12 @@
 import type { LatLon } from '@northing/geo';
 import type { Route, Waypoint } from '@northing/protocol';
 
-import { getTarget, type Guidance, hasRoute } from './guidance';
+import {
+  getPreviousWaypoint,
+  getTarget,
+  type Guidance,
+  hasRoute,
+} from './guidance';
 
 export interface GuidanceTarget {
   readonly name: string;
@@ -60,19 +65,25 @@ export function synchronizeWithRoutes(
   return { ...guidance, name, waypoints, targetIndex };
 }
 
-/** A target that was moved or removed is replaced by the one at its index. */
 function findTargetIndex(
   guidance: Guidance,
   waypoints: readonly Waypoint[]
 ): number {
-  const { targetIndex } = guidance;
-  const target = getTarget(guidance);
-  // A route can visit one position twice, so the nearest index wins.
-  const [matchingIndex] = waypoints
-    .flatMap(({ lat, lon }, index) =>
-      lat === target.lat && lon === target.lon ? [index] : []
-    )
-    .sort((a, b) => Math.abs(a - targetIndex) - Math.abs(b - targetIndex));
+  const { targetIndex, direction } = guidance;
 
-  return matchingIndex ?? Math.min(targetIndex, waypoints.length - 1);
+  // A route can visit one position twice, so the nearest index wins.
+  function findIndex(position: LatLon | null): number | undefined {
+    return waypoints
+      .flatMap(({ lat, lon }, index) =>
+        lat === position?.lat && lon === position.lon ? [index] : []
+      )
+      .sort((a, b) => Math.abs(a - targetIndex) - Math.abs(b - targetIndex))[0];
+  }
+
+  // A moved or removed target gives way to what follows the last one passed.
+  const previousIndex = findIndex(getPreviousWaypoint(guidance));
+  const index =
+    findIndex(getTarget(guidance)) ??
+    (previousIndex === undefined ? targetIndex : previousIndex + direction);
+  return Math.max(0, Math.min(index, waypoints.length - 1));
 }

@@ -16,8 +16,6 @@ export interface RouteDraft {
   readonly waypoints: readonly DraftWaypoint[];
   /** Earlier values of `waypoints`, the latest last. */
   readonly undoStack: readonly (readonly DraftWaypoint[])[];
-  /** The waypoint whose form is open. */
-  readonly selectedKey: string | null;
 }
 
 /** Builds a route named with the lowest number that is not in use. */
@@ -46,15 +44,18 @@ export function buildDraft(route: Route): RouteDraft {
       key: String(index),
     })),
     undoStack: [],
-    selectedKey: null,
   };
 }
 
-/** A cleared route name reverts to the original one. */
+/** A cleared name reverts to the original one. */
+export function getDraftName(draft: RouteDraft): string {
+  return normalizeName(draft.name) || draft.original.name;
+}
+
 export function convertToRoute(draft: RouteDraft): Route {
   return {
     ...draft.original,
-    name: normalizeName(draft.name) || draft.original.name,
+    name: getDraftName(draft),
     waypoints: draft.waypoints.map(({ lat, lon, name }) => ({
       lat,
       lon,
@@ -104,9 +105,13 @@ export function undoWaypointChange(draft: RouteDraft): RouteDraft {
 
 export function removeWaypoint(draft: RouteDraft, key: string): RouteDraft {
   return setWaypoints(
-    { ...draft, selectedKey: null },
+    draft,
     draft.waypoints.filter((waypoint) => waypoint.key !== key)
   );
+}
+
+export function reverseWaypoints(draft: RouteDraft): RouteDraft {
+  return setWaypoints(draft, [...draft.waypoints].reverse());
 }
 
 export function moveWaypoint(

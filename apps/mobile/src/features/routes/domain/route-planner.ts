@@ -18,7 +18,14 @@ import {
 } from './route-draft';
 import type { RoutesStore } from './routes-store';
 
+type PlannerPage =
+  | { readonly name: 'overview' | 'details' }
+  | { readonly name: 'waypoint'; readonly key: string };
+
+const OVERVIEW_PAGE: PlannerPage = { name: 'overview' };
+
 export interface PlannerState {
+  readonly page: PlannerPage;
   /** The planner is open while it has a draft. */
   readonly draft: RouteDraft | null;
   /** Set while the user is asked whether to discard the changes to `draft`. */
@@ -30,6 +37,9 @@ export interface RoutePlanner {
   readonly openNewRoute: () => Result<void, AppError>;
   readonly openRoute: (route: Route) => void;
   readonly requestClose: () => void;
+  readonly showOverview: () => void;
+  readonly showDetails: () => void;
+  readonly showWaypoint: (key: string) => void;
   /** Replaces the draft without a question. `null` closes the planner. */
   readonly setDraft: (draft: RouteDraft | null) => void;
   readonly updateDraft: (update: (draft: RouteDraft) => RouteDraft) => void;
@@ -46,12 +56,13 @@ export function createRoutePlanner(
   clock: Clock
 ): RoutePlanner {
   const store = createStore<PlannerState>(() => ({
+    page: OVERVIEW_PAGE,
     draft: null,
     discardRequest: null,
   }));
 
   function setDraft(draft: RouteDraft | null): void {
-    store.setState({ draft, discardRequest: null });
+    store.setState({ page: OVERVIEW_PAGE, draft, discardRequest: null });
   }
 
   function requestDraft(nextDraft: RouteDraft | null): void {
@@ -79,6 +90,9 @@ export function createRoutePlanner(
     updateDraft,
     openRoute: (route) => requestDraft(buildDraft(route)),
     requestClose: () => requestDraft(null),
+    showOverview: () => store.setState({ page: OVERVIEW_PAGE }),
+    showDetails: () => store.setState({ page: { name: 'details' } }),
+    showWaypoint: (key) => store.setState({ page: { name: 'waypoint', key } }),
     openNewRoute: () => {
       if (routes.getRemainingCapacity() === 0) {
         return err(createLimitError('routeCount'));
@@ -100,6 +114,12 @@ export function createRoutePlanner(
       return ok();
     },
     saveDraft: async (draft) => {
+      // An unchanged route can be navigated even when the storage is full.
+      const isStored = routes.store
+        .getState()
+        .routesById.has(draft.original.id);
+      if (isStored && !isDraftModified(draft)) return ok(draft.original);
+
       const result = await routes.saveRoute(convertToRoute(draft));
       if (result.isOk()) {
         const original = result.value;

@@ -1,6 +1,7 @@
 export const MARKER_Z_INDEX = {
   object: 1,
-  entity: 2,
-  ownPosition: 3,
-  draft: 4,
+  waypoint: 2,
+  entity: 3,
+  ownPosition: 4,
+  draft: 5,
 } as const;

@@ -6,6 +6,7 @@ import { useMapFeature } from '../map-context';
 import { useActiveSheet } from '../use-active-sheet';
 import { LayersSheet } from './_layers-sheet';
 import { ObjectEditor } from './_object-editor';
+import { RoutePlanner } from './_route-planner';
 
 export function MapOverlays(): ReactNode {
   const { setOverlay } = useMapFeature();
@@ -19,6 +20,8 @@ export function MapOverlays(): ReactNode {
       return <LayersSheet onClose={closeOverlay} />;
     case 'object-editor':
       return <ObjectEditor />;
+    case 'route-planner':
+      return <RoutePlanner />;
     case null:
       return null;
   }

@@ -15,6 +15,7 @@ import { EntityLayer } from '../layers/entity-layer';
 import { ObjectDraftLayer } from '../layers/object-draft-layer';
 import { ObjectLayer } from '../layers/object-layer';
 import { OwnPositionLayer } from '../layers/own-position-layer';
+import { RouteLayer } from '../layers/route-layer';
 import { SelectionLine } from '../layers/selection-line';
 import { TrackLayer } from '../layers/track-layer';
 import { useCameraState, useMapFeature } from '../map-context';
@@ -83,6 +84,7 @@ export function MapView({
       onCameraIdle={cameraController.handleCameraIdle}
     >
       <TrackLayer />
+      <RouteLayer />
       <SelectionLine />
       <ObjectLayer />
       <EntityLayer />

@@ -1,13 +1,6 @@
 import { sizes } from '@northing/design';
 import { calculateBounds, fitCameraToBounds } from '@northing/geo';
-import {
-  type ReactNode,
-  useCallback,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-} from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { SheetHeightContext } from '@/core/components/sheet';
 import {
@@ -21,6 +14,7 @@ import {
 } from '@/features/objects/presentation/objects-context';
 
 import { useMapFeature } from '../map-context';
+import { useSheetHeight } from './_use-sheet-height';
 
 const MARGIN = sizes.mapButton;
 
@@ -29,15 +23,7 @@ export function ObjectEditor(): ReactNode {
   const { cameraController, setSelection } = useMapFeature();
   const { editor } = useObjectsFeature();
   const objectId = useEditorState(({ draft }) => draft?.original?.id);
-  const reportHeight = useContext(SheetHeightContext);
-  const [sheetHeight, setSheetHeight] = useState(0);
-  const handleHeight = useCallback(
-    (height: number) => {
-      setSheetHeight(height);
-      reportHeight?.(height);
-    },
-    [reportHeight]
-  );
+  const { sheetHeight, handleHeight } = useSheetHeight();
 
   function fitObject(object: EditableFields | null): void {
     const bounds = object && calculateBounds(getDraftCoords(object));
