@@ -64,8 +64,12 @@ export class FakeLocationProvider implements LocationProvider {
 
   /** Delivers `fix` to the watchers and to the task, as a phone does. */
   emitFix(fix: Fix): void {
-    for (const listener of this.fixListeners) listener(fix);
+    this.emitForegroundFix(fix);
     void this.emitBackgroundFixes([fix]);
+  }
+
+  emitForegroundFix(fix: Fix): void {
+    for (const listener of this.fixListeners) listener(fix);
   }
 
   async emitBackgroundFixes(fixes: readonly Fix[]): Promise<void> {

@@ -8,6 +8,9 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
 }));
 
 it.each([
@@ -34,6 +37,24 @@ it('watches without a distance filter or a settings dialog', async () => {
     distanceInterval: 0,
     mayShowUserSettingsDialog: false,
   });
+});
+
+it('starts the task with a foreground service and no automatic pause', async () => {
+  await expoLocationProvider.startBackgroundUpdates();
+
+  expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    foregroundService: { killServiceOnDestroy: false },
+  });
+});
+
+it('does not stop a task that is not registered', async () => {
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
+
+  await expoLocationProvider.stopBackgroundUpdates();
+
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });
 
 it.each([-1, 0, null])('converts the unknown value %s to null', (value) => {

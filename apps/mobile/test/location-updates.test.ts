@@ -1,0 +1,104 @@
+import { createToasts } from '@/core/toasts/toasts';
+import { createLocationFeature } from '@/features/location/create-location-feature';
+
+import { FakeLocationProvider } from '../../../dev/fakes/fake-location-provider';
+import { buildFix } from './support/builders';
+
+let provider;
+let location;
+
+beforeEach(async () => {
+  provider = new FakeLocationProvider();
+  location = createLocationFeature({
+    locationProvider: provider,
+    clock: Date,
+    toasts: createToasts(),
+  });
+  await location.setForeground(true);
+});
+
+describe('background updates', () => {
+  beforeEach(() => location.holdBackgroundUpdates('recording'));
+
+  it('continue while another subscriber holds them', async () => {
+    await location.holdBackgroundUpdates('guidance');
+
+    await location.releaseBackgroundUpdates('recording');
+
+    expect(provider.hasBackgroundUpdates).toBe(true);
+  });
+
+  it('stop when the last subscriber releases them', async () => {
+    await location.releaseBackgroundUpdates('recording');
+
+    expect(provider.hasBackgroundUpdates).toBe(false);
+  });
+
+  it('restart when the app is opened after the system ended them', async () => {
+    await location.setForeground(false);
+    provider.hasBackgroundUpdates = false;
+
+    await location.setForeground(true);
+
+    expect(provider.hasBackgroundUpdates).toBe(true);
+  });
+
+  it('restart when location services are switched on again', async () => {
+    provider.access = 'services-off';
+    provider.hasBackgroundUpdates = false;
+    await location.refreshAccess();
+
+    provider.access = 'granted';
+    await location.refreshAccess();
+
+    expect(provider.hasBackgroundUpdates).toBe(true);
+  });
+
+  it('do not ask for notifications again on a restart', async () => {
+    const request = jest.spyOn(provider, 'requestNotificationPermission');
+
+    await location.setForeground(false);
+    await location.setForeground(true);
+
+    expect(request).not.toHaveBeenCalled();
+  });
+});
+
+it('does not start the task while the app is in the background', async () => {
+  await location.setForeground(false);
+
+  await location.holdBackgroundUpdates('guidance');
+
+  expect(provider.hasBackgroundUpdates).toBe(false);
+});
+
+describe('a delayed batch that arrives after a newer foreground fix', () => {
+  const delayedFix = buildFix({ timeMs: Date.now() - 60_000 });
+  const newerFix = buildFix();
+  let listener;
+
+  beforeEach(async () => {
+    listener = jest.fn();
+    location.fixStream.subscribe(listener);
+    await location.holdBackgroundUpdates('recording');
+    provider.emitForegroundFix(newerFix);
+    await provider.emitBackgroundFixes([delayedFix]);
+  });
+
+  it('does not replace the displayed fix', () => {
+    expect(location.store.getState().fix).toBe(newerFix);
+  });
+
+  it('is the only source of the listeners', () => {
+    expect(listener.mock.calls).toEqual([[delayedFix]]);
+  });
+});
+
+it('displays new fixes after the clock is set back', () => {
+  const fix = buildFix();
+  provider.emitFix(buildFix({ timeMs: Date.now() + 3_600_000 }));
+
+  provider.emitFix(fix);
+
+  expect(location.store.getState().fix).toBe(fix);
+});
