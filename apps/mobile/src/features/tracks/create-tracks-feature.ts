@@ -18,7 +18,10 @@ export interface TracksFeature extends TracksStore, ShownTrackStore {
   readonly recorder: Recorder;
 }
 
-interface TracksDependencies extends CoreServices {
+interface TracksDependencies extends Pick<
+  CoreServices,
+  'clock' | 'ticker' | 'database' | 'toasts'
+> {
   readonly licence: Pick<LicenceFeature, 'getLimits'>;
   readonly location: LocationFeature;
 }
