@@ -6,3 +6,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('react-native-maps', () => jest.requireActual('./native-maps-mock'));
+jest.mock('react-native-sortables', () =>
+  jest.requireActual('./sortables-mock')
+);
