@@ -1,4 +1,4 @@
-import { str as calculateCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 
 const MAX_PART_LENGTH = 1000;
 const MAX_BODY_LENGTH = MAX_PART_LENGTH - '(9999/9999) #ffff\n'.length;
@@ -26,7 +26,7 @@ export function splitSmsParts(text: string): string[] {
 
 /** Returns the low 16 bits of the CRC-32 of `text`, in hexadecimal. */
 export function calculateMessageTag(text: string): string {
-  return (calculateCrc32(text) & 0xffff).toString(16).padStart(4, '0');
+  return (crc32.str(text) & 0xffff).toString(16).padStart(4, '0');
 }
 
 /** A body ends at a line break or, within an overlong line, after a `;`. */
