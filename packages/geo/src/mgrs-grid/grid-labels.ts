@@ -1,7 +1,6 @@
 import { calculateBounds } from '../bounds';
-import { formatMgrs } from '../coordinate-text/mgrs-reference';
 import type { LatLon } from '../lat-lon';
-import { SQUARE_SIZE_M } from '../utm';
+import { getMgrsSquareLetters, SQUARE_SIZE_M } from '../utm';
 import type { ViewportSize } from '../web-mercator';
 import { clipLatLonLine, clipPolyline } from './clip-polyline';
 import type { UtmLine } from './grid-lines';
@@ -35,12 +34,16 @@ export interface MgrsGridLabel {
 /** A rectangle on the screen, centred on the camera. */
 export interface LabelArea extends ViewportSize, ScreenProjection {}
 
+function formatGridZone(zone: number, bandLetter: string): string {
+  return String(zone).padStart(2, '0') + bandLetter;
+}
+
 export function buildZoneLabels({ zone, bounds }: ZoneRegion): MgrsGridLabel[] {
   const bands = BAND_RANGES.filter(
     ({ s, n }) => s >= bounds.s && n <= bounds.n
   );
   return bands.map(({ letter, s, n }) => {
-    const text = String(zone).padStart(2, '0') + letter;
+    const text = formatGridZone(zone, letter);
     const position = { lat: (s + n) / 2, lon: (bounds.w + bounds.e) / 2 };
     return { id: text, kind: 'zone', text, position };
   });
@@ -90,13 +93,14 @@ function buildSquareLabel(
     area.project(from),
     area.project(to)
   );
-  const text = formatMgrs(position)?.slice(0, '32V NM'.length);
-  if (text === undefined || widthDp < LABEL_WIDTH_DP) return null;
+  const band = BAND_RANGES.find(({ n }) => position.lat < n);
+  if (band === undefined || widthDp < LABEL_WIDTH_DP) return null;
 
+  const letters = getMgrsSquareLetters({ ...region, easting, northing });
   return {
     id: `${region.id}/${easting}/${Math.floor(northing / SQUARE_SIZE_M)}`,
     kind: 'square',
-    text,
+    text: `${formatGridZone(region.zone, band.letter)} ${letters}`,
     position,
   };
 }
