@@ -1,3 +1,4 @@
+import { signingKeySchema } from '@northing/protocol';
 import { z } from 'zod';
 
 export const databaseConfigSchema = z.object({
@@ -32,6 +33,10 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   TRUST_PROXY: z.string().default('loopback'),
   MAP_DIRECTORY: z.string().default('data/maps'),
   GOOGLE_MAP_TILES_API_KEY: z.string().optional(),
+  LICENCE_PRIVATE_KEY: signingKeySchema.optional(),
+  LICENCE_PRICE: z.string().optional(),
+  SUBSCRIPTION_PRICE: z.string().optional(),
+  PAYMENT_INSTRUCTIONS: z.string().optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -16,6 +16,10 @@ import { registerGroupRoutes } from './features/groups/group-routes';
 import { registerMemberRoutes } from './features/groups/member-routes';
 import { ArchiveDirectory } from './features/maps/archive-directory';
 import { registerMapRoutes } from './features/maps/map-routes';
+import {
+  registerLicenceRoutes,
+  registerSubscriptionOrderRoute,
+} from './features/orders/order-routes';
 import { registerPositionRoutes } from './features/positions/position-routes';
 import { PositionWriter } from './features/positions/position-writer';
 import { RealtimeHub } from './features/realtime/realtime-hub';
@@ -44,6 +48,7 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
   });
   await registerConsoleFiles(server, config);
   registerSignInRoutes(server, { database, mailer, config });
+  registerLicenceRoutes(server, { database, mailer, config, logger });
   const { getEndpoints } = await registerTrackerGateway(server, {
     config,
     database,
@@ -57,6 +62,12 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
     registerAccountRoutes(authenticatedScope, database);
     registerGroupRoutes(authenticatedScope, database);
     registerMemberRoutes(authenticatedScope, database);
+    registerSubscriptionOrderRoute(authenticatedScope, {
+      database,
+      mailer,
+      config,
+      logger,
+    });
     registerPositionRoutes(authenticatedScope, { database, hub });
     registerConsoleConfigRoute(authenticatedScope, config);
     await registerMapRoutes(authenticatedScope, { database, archives });

@@ -5,7 +5,7 @@ import type { ServerConfig } from '../config';
 /** Shorter than the clients' request timeout, so that they receive the cause. */
 const SMTP_TIMEOUT_MS = 8000;
 
-interface Mail {
+export interface Mail {
   readonly to: string;
   readonly subject: string;
   readonly text: string;
