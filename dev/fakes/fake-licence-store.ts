@@ -20,13 +20,22 @@ export class FakeLicenceStore implements LicenceStore {
     return this.storage.setItem(STORAGE_KEY, String(isFull));
   }
 
-  async purchase(): AppResult {
+  async getPrice(): AppResult<string> {
+    return ok('0 EUR');
+  }
+
+  async purchase(): AppResult<null> {
     if (this.isRefusing) return err({ textKey: 'licence.error.notForSale' });
-    return ok(await this.setFull(true));
+    await this.setFull(true);
+    return ok(null);
   }
 
   async restore(): AppResult {
     if (this.isRefusing) return err({ textKey: 'licence.error.invalidKey' });
     return ok(await this.setFull(true));
+  }
+
+  async resendKey(): AppResult {
+    return ok();
   }
 }

@@ -21,10 +21,11 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     fetch,
     guidanceHaptics: deviceGuidanceHaptics,
     keyValueStorage: AsyncStorage,
-    licenceStore: new SignedLicenceStore(
-      AsyncStorage,
-      buildConfig.licencePublicKey
-    ),
+    licenceStore: new SignedLicenceStore({
+      ...buildConfig,
+      fetch,
+      keyValueStorage: AsyncStorage,
+    }),
     locationProvider: expoLocationProvider,
     mapArchiveStorage: deviceMapArchiveStorage,
     mapEngine: createGoogleMapEngine(buildConfig),

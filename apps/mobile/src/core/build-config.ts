@@ -1,11 +1,17 @@
 import { parseServerAddress } from '@northing/client';
+import { signingKeySchema } from '@northing/protocol';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
 const extraSchema = z.object({
   defaultServerUrl: z.string().default(''),
-  licencePublicKey: z.string().default(''),
+  licencePublicKey: z
+    .string()
+    .trim()
+    .pipe(signingKeySchema)
+    .nullable()
+    .catch(null),
   hasMapKey: z.record(z.string(), z.boolean()),
 });
 
@@ -20,7 +26,7 @@ export function readBuildConfig(): BuildConfig {
   const extra = extraSchema.parse(Constants.expoConfig?.extra);
   return {
     defaultServerUrl: parseServerAddress(extra.defaultServerUrl).unwrapOr(null),
-    licencePublicKey: extra.licencePublicKey || null,
+    licencePublicKey: extra.licencePublicKey,
     hasMapKey: extra.hasMapKey[Platform.OS] ?? false,
   };
 }

@@ -5,10 +5,10 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/core/create-task-queue';
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import { convertApiError } from '@/core/server-calls/convert-api-error';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
-import { convertApiError } from './convert-api-error';
 import type { AccountState, Session, SessionRepository } from './session';
 
 type ServerCall<T> = (api: ApiClient) => ApiResult<T>;

@@ -8,11 +8,11 @@ import { err } from 'neverthrow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import { convertApiError } from '@/core/server-calls/convert-api-error';
 import type { StoredValue } from '@/core/storage/stored-value';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
-import { convertApiError } from './convert-api-error';
 import type { AccountState, Session } from './session';
 
 /** Identifies a code that was requested. */

@@ -15,3 +15,7 @@ export function useLicenceFeature(): LicenceFeature {
 export function useLimits(): TierLimits {
   return useStore(useLicenceFeature().store, selectLimits);
 }
+
+export function useIsLicensed(): boolean {
+  return useStore(useLicenceFeature().store, ({ full }) => full);
+}

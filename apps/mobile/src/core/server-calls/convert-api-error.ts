@@ -1,6 +1,6 @@
 import type { ApiError } from '@northing/client';
 
-import type { AppError } from '@/core/errors/app-error';
+import type { AppError } from '../errors/app-error';
 
 const TRANSIENT_CODES: readonly ApiError['code'][] = [
   'timeout',

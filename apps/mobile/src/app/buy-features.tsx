@@ -1,0 +1,1 @@
+export { BuyFeaturesScreen as default } from '@/features/licence/presentation/buy-features-screen';
