@@ -9,6 +9,7 @@ import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
 import { qrScanner } from './qr-scanner';
 import { routes } from './routes';
+import { settings } from './settings';
 import { tracks } from './tracks';
 
 /** Every text that a user sees. */
@@ -24,5 +25,6 @@ export const en = {
   ...offlineMaps,
   ...qrScanner,
   ...routes,
+  ...settings,
   ...tracks,
 };

@@ -1,26 +1,23 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Footprints from 'lucide-react-native/icons/footprints';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Server from 'lucide-react-native/icons/server';
+import SettingsIcon from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 
 import { formatCount, t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 import { useGroupState } from '@/features/group/presentation/group-context';
+import { useIsLicensed } from '@/features/licence/presentation/licence-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
 import { useRoutesStatus } from '@/features/routes/presentation/use-routes-status';
+import { useSettingsStatus } from '@/features/settings/presentation/use-settings-status';
 import { useTracksStatus } from '@/features/tracks/presentation/use-tracks-status';
 
-interface MenuItem {
-  /** The route's path without its leading slash. */
-  readonly id: string;
-  readonly icon: LucideIcon;
-  readonly title: string;
-  readonly status: string;
-}
+import type { MenuItem } from './menu-item';
 
 export function useMenuItems(): MenuItem[] {
   const objectCount = useObjectsState((state) => state.objectsById.size);
@@ -29,6 +26,9 @@ export function useMenuItems(): MenuItem[] {
   const activeMap = useActiveOfflineMap();
   const group = useAccount()?.group;
   const connectionStatus = useGroupState((state) => state.connection.status);
+  const settingsStatus = useSettingsStatus();
+  const isLicensed = useIsLicensed();
+  const lockedStatus = isLicensed ? null : t('licence.status.locked');
 
   return [
     {
@@ -59,13 +59,25 @@ export function useMenuItems(): MenuItem[] {
       id: 'group',
       icon: Users,
       title: t('group.title'),
-      status: group?.name ?? t('group.none'),
+      status: lockedStatus ?? group?.name ?? t('group.none'),
     },
     {
       id: 'server',
       icon: Server,
       title: t('connection.title'),
-      status: t(`connection.status.${connectionStatus}`),
+      status: lockedStatus ?? t(`connection.status.${connectionStatus}`),
+    },
+    {
+      id: 'settings',
+      icon: SettingsIcon,
+      title: t('settings.title'),
+      status: settingsStatus,
+    },
+    {
+      id: 'buy-features',
+      icon: KeyRound,
+      title: t('licence.title'),
+      status: t(isLicensed ? 'licence.status.full' : 'licence.status.free'),
     },
   ];
 }

@@ -6,15 +6,17 @@ import {
 import { z } from 'zod';
 
 export const BASE_LAYERS = ['terrain', 'satellite', 'none'] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark', 'night'] as const;
+export const MENU_STYLES = ['drawer', 'grid'] as const;
 
 /** A missing or invalid field takes its default without affecting the others. */
 export const settingsSchema = z.object({
   coordFormat: z.enum(COORDINATE_FORMATS).catch('mgrs'),
   units: z.enum(UNIT_SYSTEMS).catch('metric'),
   northReference: z.enum(NORTH_REFERENCES).catch('true'),
-  theme: z.enum(['system', 'light', 'dark', 'night']).catch('system'),
+  theme: z.enum(THEME_CHOICES).catch('system'),
   sendIntervalSec: z.int().min(5).max(300).catch(15),
-  menuStyle: z.enum(['drawer', 'grid']).catch('drawer'),
+  menuStyle: z.enum(MENU_STYLES).catch('drawer'),
   menuOrder: z.array(z.string()).readonly().catch([]),
   baseLayer: z.enum(BASE_LAYERS).catch('terrain'),
   showObjects: z.boolean().catch(true),

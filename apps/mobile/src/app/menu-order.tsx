@@ -1,0 +1,1 @@
+export { MenuOrderScreen as default } from '@/features/menu/presentation/menu-order-screen';

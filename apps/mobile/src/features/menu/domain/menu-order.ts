@@ -1,0 +1,40 @@
+const DEFAULT_MENU_ORDER = [
+  'objects',
+  'routes',
+  'tracks',
+  'offline-maps',
+  'group',
+  'range-finder',
+  'share',
+  'import',
+  'server',
+  'settings',
+  'buy-features',
+];
+
+/**
+ * Sorts `items` by `savedOrder`, whose unknown ids are ignored. Items that it
+ * omits follow in the default order.
+ */
+export function sortMenuItems<Item extends { readonly id: string }>(
+  items: readonly Item[],
+  savedOrder: readonly string[]
+): Item[] {
+  const order = [
+    ...savedOrder,
+    ...DEFAULT_MENU_ORDER,
+    ...items.map(({ id }) => id),
+  ];
+  return [...items].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
+}
+
+/** Returns `order` with the id at `fromIndex` moved to `toIndex`. */
+export function moveMenuItem(
+  order: readonly string[],
+  { fromIndex, toIndex }: { fromIndex: number; toIndex: number }
+): string[] {
+  const updatedOrder = [...order];
+  const movedIds = updatedOrder.splice(fromIndex, 1);
+  updatedOrder.splice(toIndex, 0, ...movedIds);
+  return updatedOrder;
+}
