@@ -13,6 +13,7 @@ const MAX_QUEUE_LENGTH = 100_000;
 export class PositionWriter {
   private readonly queue: GroupPosition[] = [];
   private latestFlush: Promise<void> = Promise.resolve();
+  private isFlushWaiting = false;
   private droppedCount = 0;
   private readonly timer = setInterval(
     () => void this.flushAndLog(),
@@ -41,6 +42,10 @@ export class PositionWriter {
 
   /** Resolves when every position queued before the call is committed. */
   flush(): Promise<void> {
+    // A flush that has not started yet will also write this caller's positions.
+    if (this.isFlushWaiting) return this.latestFlush;
+
+    this.isFlushWaiting = true;
     const writeQueue = (): Promise<void> => this.writeQueue();
     this.latestFlush = this.latestFlush.then(writeQueue, writeQueue);
     return this.latestFlush;
@@ -52,6 +57,7 @@ export class PositionWriter {
   }
 
   private async writeQueue(): Promise<void> {
+    this.isFlushWaiting = false;
     let remainingCount = this.queue.length;
     while (remainingCount > 0) {
       const batch = this.queue.slice(0, MAX_BATCH_SIZE);

@@ -16,7 +16,7 @@ import { latestPositions } from '../positions/position-tables';
 import type { RegisteredTracker } from './tracker-registry';
 import { trackerAlarms } from './tracker-tables';
 
-/** Devices repeat an SOS at intervals of up to 3 minutes. */
+/** An SOS this soon after the previous one belongs to the same emergency. */
 const REPETITION_WINDOW_MS = 10 * 60_000;
 
 interface TrackerSos {
@@ -55,43 +55,49 @@ async function upsertEmergency(
   { tracker, deviceTimeMs }: TrackerSos
 ): Promise<string> {
   const { groupId, name: updatedBy } = tracker;
-  const alarm = await findRecentAlarm(transaction, tracker.id);
-  if (deviceTimeMs !== null && alarm?.deviceTimeMs === deviceTimeMs) {
+  const [alarm] = await transaction
+    .select()
+    .from(trackerAlarms)
+    .where(eq(trackerAlarms.trackerId, tracker.id));
+  const isRepetition =
+    alarm !== undefined &&
+    Date.now() - alarm.receivedAt.getTime() < REPETITION_WINDOW_MS;
+  if (
+    isRepetition &&
+    deviceTimeMs !== null &&
+    deviceTimeMs === alarm.deviceTimeMs
+  ) {
     return alarm.emergencyId;
   }
 
-  const emergency = await buildTrackerEmergency(transaction, tracker);
-  const stored =
+  const previous =
     alarm &&
-    (await findStoredObject(transaction, { groupId, id: alarm.emergencyId }));
-  if (!stored || !isActiveEmergency(stored.object)) {
-    await storeObject(transaction, { groupId, updatedBy, object: emergency });
-    return emergency.id;
-  }
-
+    (await findActiveEmergency(transaction, {
+      groupId,
+      id: alarm.emergencyId,
+    }));
+  const emergency = await buildTrackerEmergency(transaction, tracker);
   const { coords, note, updatedAt } = emergency;
-  if (!isDeepStrictEqual(coords, stored.object.coords)) {
-    const object = { ...stored.object, coords, note, updatedAt };
-    await storeObject(transaction, { groupId, updatedBy, object });
+  const saveObject = (object: MapObject): Promise<unknown> =>
+    storeObject(transaction, { groupId, updatedBy, object });
+
+  if (previous && isRepetition) {
+    const hasMoved = !isDeepStrictEqual(coords, previous.coords);
+    if (hasMoved) await saveObject({ ...previous, coords, note, updatedAt });
+    return previous.id;
   }
-  return stored.object.id;
+  // Clients alert once per id, so a forgotten emergency is replaced, not reused.
+  if (previous) await saveObject({ ...previous, deleted: true, updatedAt });
+  await saveObject(emergency);
+  return emergency.id;
 }
 
-async function findRecentAlarm(
+async function findActiveEmergency(
   database: Database,
-  trackerId: string
-): Promise<TrackerAlarm | undefined> {
-  const windowStart = new Date(Date.now() - REPETITION_WINDOW_MS);
-  const [alarm] = await database
-    .select()
-    .from(trackerAlarms)
-    .where(
-      and(
-        eq(trackerAlarms.trackerId, trackerId),
-        gt(trackerAlarms.receivedAt, windowStart)
-      )
-    );
-  return alarm;
+  key: { groupId: string; id: string }
+): Promise<MapObject | null> {
+  const stored = await findStoredObject(database, key);
+  return stored && isActiveEmergency(stored.object) ? stored.object : null;
 }
 
 async function buildTrackerEmergency(

@@ -16,7 +16,7 @@ import { OSMAND_PATH, registerOsmandRoute } from './osmand-route';
 import { TrackerListener } from './tracker-listener';
 import { TrackerRegistry } from './tracker-registry';
 
-export const TRACKER_PORT_VARIABLES = {
+const TRACKER_PORT_VARIABLES = {
   gt06: 'GT06_PORT',
   h02: 'H02_PORT',
   gps103: 'GPS103_PORT',
