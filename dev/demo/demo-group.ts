@@ -1,5 +1,11 @@
 export const DEMO_GROUP_NAME = 'Ridge Search';
 
+export const DEMO_TRACKER = {
+  imei: '359999000000010',
+  name: 'Truck',
+  icon: 'truck',
+};
+
 export interface DemoUser {
   readonly email: string;
   readonly name: string;

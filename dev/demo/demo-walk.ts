@@ -12,6 +12,7 @@ const WALKING_SPEED_MPS = 1.8;
 interface CircularWalk {
   readonly center: LatLon;
   readonly radiusM: number;
+  readonly speedMps?: number;
 }
 
 interface WalkSample extends LatLon {
@@ -21,6 +22,12 @@ interface WalkSample extends LatLon {
 }
 
 export const OWN_WALK: CircularWalk = { center: DEMO_CENTER, radiusM: 120 };
+
+export const VEHICLE_CIRCUIT: CircularWalk = {
+  center: DEMO_CENTER,
+  radiusM: 420,
+  speedMps: 7,
+};
 
 export function createTeammateWalk(index: number): CircularWalk {
   return {
@@ -34,15 +41,15 @@ export function createTeammateWalk(index: number): CircularWalk {
 
 /** The position depends on `timeMs` only, so it is continuous across restarts. */
 export function sampleWalk(
-  { center, radiusM }: CircularWalk,
+  { center, radiusM, speedMps = WALKING_SPEED_MPS }: CircularWalk,
   timeMs: number
 ): WalkSample {
-  const angleRad = ((timeMs / 1000) * WALKING_SPEED_MPS) / radiusM;
+  const angleRad = ((timeMs / 1000) * speedMps) / radiusM;
   const bearingDeg = normalizeAngleDeg(toDegrees(angleRad));
   return {
     ...calculateDestination(center, { bearingDeg, distanceM: radiusM }),
     courseDeg: normalizeAngleDeg(bearingDeg + 90),
-    speedMps: WALKING_SPEED_MPS,
+    speedMps,
     altitudeM: 1350 + 25 * Math.sin(angleRad),
   };
 }

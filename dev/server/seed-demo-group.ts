@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Database } from '@northing/server/core/database/open-database';
 import type { Caller } from '@northing/server/features/auth/caller';
 import { hashSecret } from '@northing/server/features/auth/hash-secret';
@@ -15,9 +17,11 @@ import {
   joinGroup,
 } from '@northing/server/features/groups/membership';
 import { grantSubscription } from '@northing/server/features/groups/subscriptions';
+import { trackers } from '@northing/server/features/trackers/tracker-tables';
 
 import {
   DEMO_GROUP_NAME,
+  DEMO_TRACKER,
   type DemoUser,
   SIMULATED_TEAMMATES,
   TEST_LOGINS,
@@ -41,6 +45,7 @@ export async function seedDemoGroup(database: Database): Promise<string[]> {
     email: leader.email,
     endsAt: new Date(Date.now() + SUBSCRIPTION_LENGTH_MS),
   });
+  await seedTracker(database, group.id);
 
   async function seedMember(user: DemoUser): Promise<string> {
     const { token, caller } = await seedUser(database, user);
@@ -50,6 +55,13 @@ export async function seedDemoGroup(database: Database): Promise<string[]> {
 
   await seedMember(TEST_LOGINS.member);
   return Promise.all(SIMULATED_TEAMMATES.map(seedMember));
+}
+
+async function seedTracker(database: Database, groupId: string): Promise<void> {
+  await database
+    .insert(trackers)
+    .values({ ...DEMO_TRACKER, id: randomUUID(), groupId })
+    .onConflictDoNothing();
 }
 
 async function seedUser(

@@ -7,6 +7,7 @@ import { startMailInbox } from './mail-inbox';
 import { attachPreviewBridge } from './preview-bridge';
 import { seedDemoGroup } from './seed-demo-group';
 import { startSimulatedTeammate } from './simulated-teammate';
+import { startSimulatedVehicle } from './simulated-vehicle';
 
 /**
  * Starts the production server at `baseUrl`, with a local inbox and the demo
@@ -19,8 +20,13 @@ export async function startDevServer(
   const inbox = await startMailInbox(({ to, subject, text }) =>
     console.log(`\nMail to ${to}: ${subject}\n${text}`)
   );
+  const httpPort = Number(new URL(baseUrl).port);
   const config = parseConfig(serverConfigSchema, {
     LOG_LEVEL: 'warn',
+    GT06_PORT: String(httpPort + 1),
+    H02_PORT: String(httpPort + 2),
+    GPS103_PORT: String(httpPort + 3),
+    TELTONIKA_PORT: String(httpPort + 4),
     ...process.env,
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.smtpUrl,
@@ -38,8 +44,12 @@ export async function startDevServer(
   const stopFunctions = tokens.map((token, index) =>
     startSimulatedTeammate({ baseUrl, token }, index)
   );
+  if (config.GT06_PORT) {
+    const host = config.TRACKER_HOST ?? config.HOST;
+    stopFunctions.push(startSimulatedVehicle({ host, port: config.GT06_PORT }));
+  }
   return async () => {
-    for (const stopTeammate of stopFunctions) stopTeammate();
+    for (const stopSimulator of stopFunctions) stopSimulator();
     await server.close();
     await inbox.close();
   };

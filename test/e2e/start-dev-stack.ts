@@ -12,7 +12,14 @@ const FIRST_BUNDLE_TIMEOUT_MS = 600_000;
 /** Runs the entry of `npm run dev` on free ports and a temporary database. */
 export default async function startDevStack(config) {
   const database = await createTemporaryDatabase();
-  const ports = { PORT: await getPort(), METRO_PORT: await getPort() };
+  const ports = {
+    PORT: await getPort(),
+    METRO_PORT: await getPort(),
+    GT06_PORT: await getPort(),
+    H02_PORT: await getPort(),
+    GPS103_PORT: await getPort(),
+    TELTONIKA_PORT: await getPort(),
+  };
   process.env.SERVER_URL = `http://127.0.0.1:${ports.PORT}`;
   process.env.PREVIEW_URL = `http://localhost:${ports.METRO_PORT}`;
 
