@@ -6,7 +6,7 @@ import {
   isActiveEmergency,
   type MapObject,
 } from '@northing/protocol';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { lockGroup } from '../groups/lock-group';
