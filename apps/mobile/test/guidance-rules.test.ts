@@ -1,0 +1,231 @@
+import { createServices } from '@/create-services';
+import {
+  getTarget,
+  reverseDirection,
+  targetPreviousWaypoint,
+} from '@/features/routes/domain/guidance';
+
+import { buildFix } from './support/builders';
+import { buildPosition, buildRoute } from './support/route-builders';
+import { createTestDevice } from './support/test-device';
+
+// No test in this file mounts a screen.
+
+const [GATE, SADDLE, HUT] = buildRoute().waypoints;
+
+let device;
+let routes;
+let location;
+
+async function startProcess() {
+  ({ routes, location } = await createServices(device));
+}
+
+async function followRoute(route) {
+  await routes.saveRoute(route);
+  await routes.guidanceController.followRoute(route);
+  await jest.advanceTimersByTimeAsync(1);
+}
+
+async function moveTo(eastM, northM, overrides) {
+  device.locationProvider.emitFix(
+    buildFix({ ...buildPosition(eastM, northM), ...overrides })
+  );
+  await jest.advanceTimersByTimeAsync(1000);
+}
+
+function getGuidance() {
+  return routes.guidanceController.store.getState().guidance;
+}
+
+function getTargetName() {
+  return getTarget(getGuidance()).name;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  device = await createTestDevice();
+  await startProcess();
+  await location.setForeground(true);
+});
+
+describe('with the screen off, between Gate and Saddle', () => {
+  beforeEach(async () => {
+    await followRoute(buildRoute());
+    await location.setForeground(false);
+    await moveTo(0, 0);
+    device.guidanceSignals.length = 0;
+  });
+
+  it.each([
+    [25.5, 'Saddle'],
+    [24.5, 'Hut'],
+  ])('at %d m from Saddle, targets %s', async (distanceM, expected) => {
+    await moveTo(0, 1000 - distanceM);
+
+    expect(getTargetName()).toBe(expected);
+  });
+
+  it('signals a reached waypoint once', async () => {
+    await moveTo(0, 990);
+    await moveTo(0, 1000);
+
+    expect(device.guidanceSignals).toEqual(['reached']);
+  });
+
+  it('signals an overshot waypoint once', async () => {
+    await moveTo(-60, 1050);
+    await moveTo(-60, 1060);
+
+    expect(device.guidanceSignals).toEqual(['overshot']);
+  });
+
+  it('ignores a fix older than 30 s', async () => {
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    await moveTo(0, 1000, { timeMs: Date.now() - 31_000 });
+
+    expect(getTargetName()).toBe('Saddle');
+  });
+
+  it('ignores a fix that is accurate to only 500 m', async () => {
+    await moveTo(0, 1000, { accuracyM: 500 });
+
+    expect(getTargetName()).toBe('Saddle');
+  });
+
+  it.each([
+    ['beside the leg', 200, 600, 'approaching'],
+    ['abeam of Saddle', -60, 1000, 'approaching'],
+    ['beyond Saddle', -60, 1030, 'overshot'],
+    ['across the inside of the turn', 150, 950, 'overshot'],
+  ])('classifies a fix %s', async (_location, eastM, northM, expected) => {
+    await moveTo(eastM, northM);
+
+    expect(getGuidance().status).toBe(expected);
+  });
+
+  it('keeps a previous waypoint as the target while standing at it', async () => {
+    routes.guidanceController.updateGuidance(targetPreviousWaypoint);
+
+    await moveTo(0, 5);
+
+    expect(getTargetName()).toBe('Gate');
+  });
+
+  it('advances from a previous waypoint on returning to it', async () => {
+    routes.guidanceController.updateGuidance(targetPreviousWaypoint);
+
+    await moveTo(0, 100);
+    await moveTo(0, 5);
+
+    expect(getTargetName()).toBe('Saddle');
+  });
+
+  it('advances after the system restarts the process', async () => {
+    await startProcess();
+
+    await moveTo(0, 500);
+    await moveTo(0, 1000);
+
+    expect(getTargetName()).toBe('Hut');
+  });
+
+  it('advances although the progress cannot be stored', async () => {
+    jest
+      .spyOn(device.keyValueStorage, 'setItem')
+      .mockRejectedValue(new Error('disk is full'));
+
+    await moveTo(0, 1000);
+
+    expect(getTargetName()).toBe('Hut');
+  });
+
+  it('stops background updates on arrival', async () => {
+    await moveTo(0, 1000);
+    await moveTo(1000, 1000);
+
+    expect(device.locationProvider.hasBackgroundUpdates).toBe(false);
+  });
+
+  it.each([
+    ['an earlier waypoint', [SADDLE, HUT], 'Saddle'],
+    ['the target', [GATE, HUT], 'Hut'],
+  ])('follows an edit that removes %s', async (_edit, waypoints, expected) => {
+    await routes.saveRoute(buildRoute({ waypoints }));
+
+    expect(getTargetName()).toBe(expected);
+  });
+
+  it('keeps its progress when the same route is started again', async () => {
+    await moveTo(0, 500);
+
+    await followRoute(buildRoute());
+
+    expect(getTargetName()).toBe('Saddle');
+  });
+
+  it('ends when the route is deleted', async () => {
+    await routes.deleteRoute('ridge-id');
+
+    expect(getGuidance()).toBeNull();
+  });
+});
+
+it('does not arrive at the start of a loop', async () => {
+  await followRoute(buildRoute({ waypoints: [GATE, SADDLE, GATE] }));
+
+  await moveTo(0, 0);
+  await moveTo(0, 1);
+
+  expect(getTargetName()).toBe('Saddle');
+});
+
+it('detects no overshoot on the way out of an out-and-back route', async () => {
+  await followRoute(buildRoute({ waypoints: [GATE, SADDLE, GATE] }));
+
+  await moveTo(0, 0);
+  await moveTo(80, 800);
+
+  expect(getGuidance().status).toBe('approaching');
+});
+
+it('targets the far end when reversed before the first waypoint', async () => {
+  await followRoute(buildRoute());
+
+  routes.guidanceController.updateGuidance(reverseDirection);
+
+  expect(getTargetName()).toBe('Hut');
+});
+
+describe('going to a teammate', () => {
+  const FIRST_POSITION = buildPosition(0, 500);
+  const SECOND_POSITION = buildPosition(300, 0);
+
+  beforeEach(async () => {
+    await routes.guidanceController.goTo({
+      name: 'Alex',
+      position: FIRST_POSITION,
+      targetId: 'alex-id',
+    });
+  });
+
+  it.each([
+    ['alex-id', SECOND_POSITION],
+    ['mira-id', FIRST_POSITION],
+  ])('applies a move of %s only to its target', (targetId, expected) => {
+    routes.guidanceController.moveTarget({
+      targetId,
+      position: SECOND_POSITION,
+      timeMs: Date.now(),
+    });
+
+    expect(getTarget(getGuidance())).toMatchObject(expected);
+  });
+
+  it('arrives within 25 m', async () => {
+    await moveTo(0, 480);
+
+    expect(getGuidance().status).toBe('arrived');
+  });
+});
