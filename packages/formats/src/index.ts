@@ -14,6 +14,7 @@ export {
   convertTrackToLines,
 } from './content/line-objects';
 export * from './content/separate-duplicates';
+export { truncateText } from './content/text-fields';
 export {
   type ExchangeFileError,
   MAX_EXCHANGE_FILE_SIZE_BYTES,

@@ -8,6 +8,10 @@ export type ShareObject = Pick<
   'kind' | 'name' | 'symbol' | 'coords'
 >;
 
+export interface ParsedShareObject extends ShareObject {
+  readonly isNameShortened?: true;
+}
+
 /** `colour` and `createdAt` are `null` where the source does not state them. */
 export interface ExchangeObject extends ShareObject {
   readonly colour: string | null;

@@ -7,6 +7,7 @@ import type {
   ExchangeRoute,
   ExchangeTrack,
   ImportedContent,
+  ParsedShareObject,
   ShareObject,
 } from './exchange-content';
 import type { SourceItem } from './source-item';
@@ -53,7 +54,7 @@ export function convertContentToObjects(
  * become the segments of one track.
  */
 export function convertObjectsToContent(
-  objects: readonly ShareObject[]
+  objects: readonly ParsedShareObject[]
 ): ImportedContent {
   const items: (SourceItem & { segments: (readonly LatLon[])[] })[] = [];
   for (const object of objects) {
@@ -70,6 +71,8 @@ export function convertObjectsToContent(
 
   const builder = new ContentBuilder('Imported');
   for (const item of items) builder.addItem(item);
+  const shortened = objects.filter(({ isNameShortened }) => isNameShortened);
+  builder.addWarning('name-shortened', shortened.length);
   return builder.buildContent();
 }
 

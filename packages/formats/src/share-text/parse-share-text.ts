@@ -1,14 +1,12 @@
 import { parseCoordinate } from '@northing/geo';
 
-import { DEFAULT_IMPORT_SYMBOL } from '../content/exchange-content';
+import {
+  DEFAULT_IMPORT_SYMBOL,
+  type ParsedShareObject,
+} from '../content/exchange-content';
 import type { SharedPosition } from './format-share-text';
 import { type JoinedLine, joinSmsParts } from './join-sms-parts';
-import {
-  isT1Line,
-  type ParsedShareObject,
-  parseT1Line,
-  type SkipReason,
-} from './parse-t1-line';
+import { isT1Line, parseT1Line, type SkipReason } from './parse-t1-line';
 import { readSmsParts, type TextLine } from './read-sms-parts';
 
 /** The limit that an interface applies to pasted text. */

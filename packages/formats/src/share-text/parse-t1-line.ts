@@ -8,6 +8,7 @@ import { err, ok, type Result } from 'neverthrow';
 
 import {
   DEFAULT_IMPORT_SYMBOL,
+  type ParsedShareObject,
   type ShareObject,
 } from '../content/exchange-content';
 import { isValidPosition } from '../content/source-item';
@@ -28,10 +29,6 @@ export type SkipReason =
   | 'out-of-range'
   | 'wrong-vertex-count'
   | 'cut-off';
-
-export interface ParsedShareObject extends ShareObject {
-  readonly isNameShortened?: true;
-}
 
 interface Fields {
   readonly kind: string;

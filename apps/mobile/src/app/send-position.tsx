@@ -1,0 +1,1 @@
+export { SendPositionScreen as default } from '@/features/sharing/presentation/send-position-screen';

@@ -1,0 +1,1 @@
+export { ShareSelectionScreen as default } from '@/features/sharing/presentation/share-screen';

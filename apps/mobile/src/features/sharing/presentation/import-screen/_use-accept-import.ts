@@ -1,0 +1,36 @@
+import { formatInteger } from '@northing/geo';
+
+import { useCore } from '@/core/core-context';
+import { t } from '@/core/i18n/translate';
+import { showOnMap } from '@/core/navigation/show-on-map';
+import { useResultMutation } from '@/core/server-calls/use-result-mutation';
+import { useTracksFeature } from '@/features/tracks/presentation/tracks-context';
+
+import { calculateContentBounds, countItems } from '../../domain/import-plan';
+import type { ImportPreview } from '../../domain/write-import';
+import { useSharingFeature } from '../sharing-context';
+import { summarizeContent } from '../summarize-content';
+
+/** Returns the action that writes a preview and shows the result on the map. */
+export function useAcceptImport(): (preview: ImportPreview) => void {
+  const { toasts } = useCore();
+  const { showTrack } = useTracksFeature();
+  const { submit } = useResultMutation({
+    run: useSharingFeature().importer.acceptImport,
+    onSuccess: ({ accepted, omitted, trackIds: [trackId] }) => {
+      const omittedCount = countItems(omitted);
+      toasts.showMessage(
+        t(omittedCount > 0 ? 'import.addedWithOmissions' : 'import.added', {
+          summary: summarizeContent(accepted),
+          count: formatInteger(omittedCount),
+        })
+      );
+
+      // The map draws one finished track at a time.
+      if (trackId !== undefined) toasts.reportFailure(showTrack(trackId));
+      const bounds = calculateContentBounds(accepted);
+      if (bounds !== null) showOnMap({ bounds });
+    },
+  });
+  return submit;
+}
