@@ -7,6 +7,40 @@ const {
   LICENCE_PUBLIC_KEY,
 } = process.env;
 
+/** The files that the Import screen opens. `uti` identifies a type on iOS. */
+const FILE_TYPES = [
+  {
+    extension: 'gpx',
+    mimeType: 'application/gpx+xml',
+    uti: 'com.topografix.gpx',
+  },
+  {
+    extension: 'kml',
+    mimeType: 'application/vnd.google-earth.kml+xml',
+    uti: 'com.google.earth.kml',
+  },
+  {
+    extension: 'kmz',
+    mimeType: 'application/vnd.google-earth.kmz',
+    uti: 'com.google.earth.kmz',
+  },
+  {
+    extension: 'geojson',
+    mimeType: 'application/geo+json',
+    uti: 'public.geojson',
+  },
+];
+
+// Android has no built-in type for GPX or GeoJSON, so apps use generic ones.
+const ANDROID_MIME_TYPES = [
+  ...FILE_TYPES.map(({ mimeType }) => mimeType),
+  'application/gpx',
+  'application/json',
+  'application/octet-stream',
+  'application/xml',
+  'text/xml',
+];
+
 const config: ExpoConfig = {
   name: 'Northing',
   slug: 'northing',
@@ -18,6 +52,16 @@ const config: ExpoConfig = {
     package: 'app.northing',
     // A backup would copy positions and map tiles to a third party.
     allowBackup: false,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: ANDROID_MIME_TYPES.map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
       // The task manager delivers locations as persisted jobs, which need it.
@@ -28,6 +72,29 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.northing',
     supportsTablet: true,
     infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Map data',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [
+            ...FILE_TYPES.map(({ uti }) => uti),
+            'public.json',
+          ],
+        },
+      ],
+      // The system then copies an opened file into the app's inbox.
+      LSSupportsOpeningDocumentsInPlace: false,
+      UTImportedTypeDeclarations: FILE_TYPES.map(
+        ({ extension, mimeType, uti }) => ({
+          UTTypeIdentifier: uti,
+          UTTypeConformsTo: ['public.data', 'public.content'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': [extension],
+            'public.mime-type': [mimeType],
+          },
+        })
+      ),
       NSLocalNetworkUsageDescription:
         'Northing connects to your team’s server on this network.',
     },
@@ -44,6 +111,23 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['text/plain', ...ANDROID_MIME_TYPES],
+        },
+        ios: {
+          enabled: true,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsFileWithMaxCount: 1,
+          },
+        },
+      },
+    ],
     ['expo-splash-screen', { backgroundColor: '#0E5A47' }],
     [
       'expo-location',

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AppRoot } from '@/app-root';
 import type { Services } from '@/create-services';
 
+import { ComposerDialog } from './composer-dialog';
 import { ControlPanel } from './control-panel';
 import { installDemoMap } from './demo-actions';
 import { loadServices } from './preview-services';
@@ -29,6 +30,7 @@ export default function BrowserPreview(): ReactNode {
       <main className="preview-phone">
         <AppRoot loadServices={loadServices} />
       </main>
+      <ComposerDialog />
       {services && <ControlPanel services={services} />}
     </div>
   );

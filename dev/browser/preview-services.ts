@@ -7,6 +7,7 @@ import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-ha
 import { FakeLicenceStore } from '../fakes/fake-licence-store';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
 import { createBrowserMapStorage } from './browser-map-storage';
+import { browserImportReader, browserMessageComposer } from './browser-sharing';
 import { mapLibreEngine } from './maplibre/maplibre-engine';
 import { applyPendingReset } from './reset-preview';
 import { startSimulatedGps } from './simulated-gps';
@@ -24,11 +25,13 @@ export const loadServices = createServiceLoader(async () => {
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
     fetch: simulatedFetch,
     guidanceHaptics: deviceGuidanceHaptics,
+    importReader: browserImportReader,
     keyValueStorage: AsyncStorage,
     licenceStore,
     locationProvider: startSimulatedGps(),
     mapArchiveStorage: createBrowserMapStorage(),
     mapEngine: mapLibreEngine,
+    messageComposer: browserMessageComposer,
     openSocket: openSimulatedSocket,
     qrCamera: new FakeQrCamera(),
     sqlConnection: await openSqliteConnection(),

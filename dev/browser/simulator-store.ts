@@ -8,6 +8,7 @@ export interface SimulatorState {
   readonly access: LocationAccess;
   /** `silent` keeps sockets open and discards their data. */
   readonly network: 'online' | 'silent' | 'offline';
+  readonly messagingApps: 'installed' | 'missing';
   readonly isDemoMapPending: boolean;
 }
 
@@ -18,6 +19,7 @@ export const simulatorStore = createStore<SimulatorState>()(
       gps: 'walking',
       access: 'granted',
       network: 'online',
+      messagingApps: 'installed',
       isDemoMapPending: true,
     }),
     { name: 'simulator' }

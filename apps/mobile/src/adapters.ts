@@ -10,6 +10,8 @@ import type { LocationProvider } from '@/features/location/domain/location-provi
 import type { MapEngine } from '@/features/map/map-engine';
 import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
 import type { GuidanceHaptics } from '@/features/routes/domain/guidance-haptics';
+import type { ImportReader } from '@/features/sharing/domain/import-reader';
+import type { MessageComposer } from '@/features/sharing/domain/message-composer';
 
 /** Everything that touches the device. An entry point supplies all of it. */
 export interface Adapters {
@@ -17,11 +19,13 @@ export interface Adapters {
   readonly defaultServerUrl: string | null;
   readonly fetch: HttpTransport['fetch'];
   readonly guidanceHaptics: GuidanceHaptics;
+  readonly importReader: ImportReader;
   readonly keyValueStorage: KeyValueStorage;
   readonly licenceStore: LicenceStore;
   readonly locationProvider: LocationProvider;
   readonly mapArchiveStorage: MapArchiveStorage;
   readonly mapEngine: MapEngine;
+  readonly messageComposer: MessageComposer;
   readonly openSocket: OpenSocket;
   readonly qrCamera: QrCamera;
   readonly sqlConnection: SqlConnection;

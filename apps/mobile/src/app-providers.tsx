@@ -12,6 +12,7 @@ import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline
 import { RoutesContext } from '@/features/routes/presentation/routes-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SettingsThemeProvider } from '@/features/settings/presentation/settings-theme-provider';
+import { SharingContext } from '@/features/sharing/presentation/sharing-context';
 import { TracksContext } from '@/features/tracks/presentation/tracks-context';
 
 import type { Services } from './create-services';
@@ -35,6 +36,7 @@ export function AppProviders({
     bindContext(RoutesContext, services.routes),
     bindContext(TracksContext, services.tracks),
     bindContext(ObjectsContext, services.objects),
+    bindContext(SharingContext, services.sharing),
     bindContext(GroupContext, services.group),
     bindContext(MapContext, services.map),
   ];

@@ -10,6 +10,8 @@ import { expoLocationProvider } from '@/features/location/data/expo-location-pro
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
+import { deviceImportReader } from '@/features/sharing/data/device-import-reader';
+import { deviceMessageComposer } from '@/features/sharing/data/device-message-composer';
 
 import type { Adapters } from './adapters';
 
@@ -20,6 +22,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     defaultServerUrl: buildConfig.defaultServerUrl,
     fetch,
     guidanceHaptics: deviceGuidanceHaptics,
+    importReader: deviceImportReader,
     keyValueStorage: AsyncStorage,
     licenceStore: new SignedLicenceStore({
       ...buildConfig,
@@ -29,6 +32,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     locationProvider: expoLocationProvider,
     mapArchiveStorage: deviceMapArchiveStorage,
     mapEngine: createGoogleMapEngine(buildConfig),
+    messageComposer: deviceMessageComposer,
     openSocket: openNativeSocket,
     qrCamera: expoQrCamera,
     sqlConnection: await openSqliteConnection(),

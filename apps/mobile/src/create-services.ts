@@ -36,6 +36,10 @@ import {
   type SettingsFeature,
 } from '@/features/settings/create-settings-feature';
 import {
+  createSharingFeature,
+  type SharingFeature,
+} from '@/features/sharing/create-sharing-feature';
+import {
   createTracksFeature,
   type TracksFeature,
 } from '@/features/tracks/create-tracks-feature';
@@ -52,6 +56,7 @@ export interface Services {
   readonly routes: RoutesFeature;
   readonly tracks: TracksFeature;
   readonly objects: ObjectsFeature;
+  readonly sharing: SharingFeature;
   readonly group: GroupFeature;
   readonly map: MapFeature;
 }
@@ -72,6 +77,12 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const routes = await createRoutesFeature({ ...base, licence, location });
   const tracks = await createTracksFeature({ ...base, licence, location });
   const objects = await createObjectsFeature({ ...base, licence });
+  const sharing = await createSharingFeature({
+    ...base,
+    objects,
+    routes,
+    tracks,
+  });
   const group = await createGroupFeature({
     ...base,
     settings,
@@ -90,6 +101,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     tracks,
     routes,
     objects,
+    sharing,
     group,
     map,
   };

@@ -70,6 +70,12 @@ export function ControlPanel({
         onChange={(network) => simulatorStore.setState({ network })}
       />
       <OptionGroup
+        legend="SMS and e-mail apps"
+        values={['installed', 'missing']}
+        selectedValue={simulator.messagingApps}
+        onChange={(messagingApps) => simulatorStore.setState({ messagingApps })}
+      />
+      <OptionGroup
         legend="Theme"
         values={['system', 'light', 'dark', 'night']}
         selectedValue={theme}

@@ -1,9 +1,11 @@
 import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
 import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
 import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
+import { createFakeMessageComposer } from '../../../../dev/fakes/fake-message-composer';
 import { FakeQrCamera } from '../../../../dev/fakes/fake-qr-camera';
 import { FakeSocketServer } from '../../../../packages/client/test/fake-socket-server';
 import { FakeHttpServer } from './fake-http-server';
+import { FakeImportReader } from './fake-import-reader';
 import { openSqlJsConnection } from './sql-js-connection';
 
 export function createMemoryStorage() {
@@ -38,6 +40,8 @@ export async function createTestDevice({
     /** The `{ name, bytes }` that the document picker returns. */
     pickedFile: null,
     guidanceSignals: [],
+    composedMessages: [],
+    hasMessagingApps: true,
 
     clock: { now: () => Date.now() },
     defaultServerUrl: 'https://default.northing.test',
@@ -45,6 +49,7 @@ export async function createTestDevice({
     guidanceHaptics: {
       playSignal: async (signal) => void device.guidanceSignals.push(signal),
     },
+    importReader: new FakeImportReader(),
     keyValueStorage,
     licenceStore,
     locationProvider: new FakeLocationProvider(),
@@ -55,6 +60,10 @@ export async function createTestDevice({
           sizeBytes: device.pickedFile.bytes.length,
         },
       readArchive: async ({ bytes }) => bytes,
+    }),
+    messageComposer: createFakeMessageComposer({
+      hasMessagingApps: () => device.hasMessagingApps,
+      onMessage: (message) => device.composedMessages.push(message),
     }),
     openSocket: socketServer.openSocket,
     qrCamera: new FakeQrCamera(),

@@ -10,6 +10,7 @@ import { offlineMaps } from './offline-maps';
 import { qrScanner } from './qr-scanner';
 import { routes } from './routes';
 import { settings } from './settings';
+import { sharing } from './sharing';
 import { tracks } from './tracks';
 
 /** Every text that a user sees. */
@@ -26,5 +27,6 @@ export const en = {
   ...qrScanner,
   ...routes,
   ...settings,
+  ...sharing,
   ...tracks,
 };

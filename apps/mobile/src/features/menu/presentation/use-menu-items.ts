@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import Footprints from 'lucide-react-native/icons/footprints';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -5,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Server from 'lucide-react-native/icons/server';
 import SettingsIcon from 'lucide-react-native/icons/settings';
+import ShareIcon from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 
 import { formatCount, t } from '@/core/i18n/translate';
@@ -60,6 +62,18 @@ export function useMenuItems(): MenuItem[] {
       icon: Users,
       title: t('group.title'),
       status: lockedStatus ?? group?.name ?? t('group.none'),
+    },
+    {
+      id: 'share',
+      icon: ShareIcon,
+      title: t('share.title'),
+      status: t('share.menuStatus'),
+    },
+    {
+      id: 'import',
+      icon: Download,
+      title: t('import.title'),
+      status: t('import.menuStatus'),
     },
     {
       id: 'server',

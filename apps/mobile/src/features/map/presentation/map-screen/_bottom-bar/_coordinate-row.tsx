@@ -5,10 +5,13 @@ import {
   formatShortLength,
   type LatLon,
 } from '@northing/geo';
+import { router } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTimeSelector } from '@/core/clock/use-time-selector';
+import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
@@ -22,6 +25,11 @@ export function CoordinateRow(): ReactNode {
   return (
     <View style={styles.row}>
       {fix ? <FixReadout fix={fix} /> : <CenterReadout />}
+      <IconButton
+        icon={Send}
+        label={t('sendPosition.title')}
+        onPress={() => router.navigate('/send-position')}
+      />
     </View>
   );
 }
