@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressMap } from './support/map-actions';
 import {
+  emitFix,
   enterText,
   pressControl,
   renderApp,
@@ -61,6 +62,14 @@ describe('a new route', () => {
     expect(screen.getByText('400 m · 000° T')).toBeOnTheScreen();
     expect(screen.getByText('1.00 km · 090° T')).toBeOnTheScreen();
     expect(screen.getByText('3 waypoints · 1.40 km')).toBeOnTheScreen();
+  });
+
+  it('takes the own position from a press on its marker', async () => {
+    await emitFix(device, buildPosition(0, 400));
+
+    fireEvent.press(screen.getByLabelText('My position'));
+
+    expect(screen.getByText('2 waypoints · 400 m')).toBeOnTheScreen();
   });
 
   it('is listed after a restart', async () => {

@@ -10,6 +10,7 @@ import {
 } from '@/features/location/presentation/location-context';
 
 import { useMapFeature } from '../map-context';
+import { useSheetPositionHandler } from '../use-active-sheet';
 import { MARKER_Z_INDEX } from './marker-order';
 
 // Both are drawn in a 44 by 44 box whose centre is the position.
@@ -22,6 +23,7 @@ export function OwnPositionLayer(): ReactNode {
   const fix = useLocationState((state) => state.fix);
   const compassHeadingDeg = useLocationState((state) => state.headingDeg);
   const freshFix = useFreshFix();
+  const pickPosition = useSheetPositionHandler();
 
   const headingDeg = freshFix && (compassHeadingDeg ?? freshFix.courseDeg);
   const color = freshFix ? team : secondaryText;
@@ -60,6 +62,9 @@ export function OwnPositionLayer(): ReactNode {
         anchorY={sizes.badge / 2}
         zIndex={MARKER_Z_INDEX.ownPosition}
         rotationDeg={headingDeg ?? 0}
+        onPress={
+          pickPosition && freshFix ? () => pickPosition(freshFix) : undefined
+        }
       >
         {symbol}
       </Marker>

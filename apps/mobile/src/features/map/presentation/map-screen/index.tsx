@@ -10,6 +10,7 @@ import { SheetHeightContext } from '@/core/components/sheet';
 import { GuidancePanel } from '@/features/routes/presentation/guidance-panel';
 
 import { useCameraState, useMapFeature } from '../map-context';
+import { useSheetPositionHandler } from '../use-active-sheet';
 import { BottomBar } from './_bottom-bar';
 import { Crosshair } from './_crosshair';
 import { MapButtons } from './_map-buttons';
@@ -25,6 +26,7 @@ export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { setViewportSize } = useMapFeature().cameraController;
   const viewportHeight = useCameraState((state) => state.viewportSize.height);
+  const isPickingPositions = useSheetPositionHandler() !== null;
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
 
@@ -46,7 +48,7 @@ export function MapScreen(): ReactNode {
       <MapView padding={padding} />
       {sheetHeight === 0 && <Crosshair />}
       <SafeAreaView style={styles.controls}>
-        <GuidancePanel />
+        {!isPickingPositions && <GuidancePanel />}
         <TopBar />
         <View style={styles.mapArea}>
           <ScaleBar />

@@ -49,7 +49,10 @@ export function RouteOverview({
   );
 
   return (
-    <View style={isVisible ? styles.overview : styles.hidden}>
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.overview, !isVisible && styles.collapsed]}
+    >
       <View style={styles.row}>
         <Touchable style={styles.summary} onPress={showDetails}>
           <View style={styles.row}>
@@ -85,7 +88,8 @@ export function RouteOverview({
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
-  hidden: { display: 'none' },
+  // `display: 'none'` would destroy the native views and their measurements.
+  collapsed: { height: 0, marginBottom: -spacing.md, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   name: { flexShrink: 1 },
