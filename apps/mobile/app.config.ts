@@ -71,6 +71,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.northing',
     supportsTablet: true,
+    // Lets an emergency alert break through a Focus mode.
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
     infoPlist: {
       CFBundleDocumentTypes: [
         {

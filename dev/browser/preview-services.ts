@@ -4,6 +4,7 @@ import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
 import { createServiceLoader } from '@/create-service-loader';
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 
+import { FakeEmergencyNotifier } from '../fakes/fake-emergency-notifier';
 import { FakeLicenceStore } from '../fakes/fake-licence-store';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
 import { createBrowserMapStorage } from './browser-map-storage';
@@ -23,6 +24,7 @@ export const loadServices = createServiceLoader(async () => {
     clock: Date,
     // On the web, Metro's cache would keep an outdated app config.
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+    emergencyNotifier: new FakeEmergencyNotifier(),
     fetch: simulatedFetch,
     guidanceHaptics: deviceGuidanceHaptics,
     importReader: browserImportReader,
@@ -34,6 +36,7 @@ export const loadServices = createServiceLoader(async () => {
     messageComposer: browserMessageComposer,
     openSocket: openSimulatedSocket,
     qrCamera: new FakeQrCamera(),
+    readBatteryPercent: async () => 76,
     sqlConnection: await openSqliteConnection(),
     tokenStorage: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),

@@ -5,6 +5,8 @@ import type { SqlConnection } from '@/core/database/database';
 import type { QrCamera } from '@/core/qr-scanner/qr-camera';
 import type { KeyValueStorage } from '@/core/storage/stored-value';
 import type { TokenStorage } from '@/features/account/domain/session';
+import type { EmergencyNotifier } from '@/features/group/domain/emergency-notifier';
+import type { ReadBatteryPercent } from '@/features/group/domain/position-sender';
 import type { LicenceStore } from '@/features/licence/domain/licence-store';
 import type { LocationProvider } from '@/features/location/domain/location-provider';
 import type { MapEngine } from '@/features/map/map-engine';
@@ -17,6 +19,7 @@ import type { MessageComposer } from '@/features/sharing/domain/message-composer
 export interface Adapters {
   readonly clock: Clock;
   readonly defaultServerUrl: string | null;
+  readonly emergencyNotifier: EmergencyNotifier;
   readonly fetch: HttpTransport['fetch'];
   readonly guidanceHaptics: GuidanceHaptics;
   readonly importReader: ImportReader;
@@ -28,6 +31,7 @@ export interface Adapters {
   readonly messageComposer: MessageComposer;
   readonly openSocket: OpenSocket;
   readonly qrCamera: QrCamera;
+  readonly readBatteryPercent: ReadBatteryPercent;
   readonly sqlConnection: SqlConnection;
   readonly tokenStorage: TokenStorage;
 }

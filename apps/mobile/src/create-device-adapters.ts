@@ -4,7 +4,9 @@ import { readBuildConfig } from '@/core/build-config';
 import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
 import { expoQrCamera } from '@/core/qr-scanner/expo-qr-camera';
 import { secureTokenStorage } from '@/features/account/data/secure-token-storage';
+import { deviceEmergencyNotifier } from '@/features/group/data/device-emergency-notifier';
 import { openNativeSocket } from '@/features/group/data/open-native-socket';
+import { readDeviceBatteryPercent } from '@/features/group/data/read-device-battery-percent';
 import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
 import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
@@ -20,6 +22,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
   return {
     clock: Date,
     defaultServerUrl: buildConfig.defaultServerUrl,
+    emergencyNotifier: deviceEmergencyNotifier,
     fetch,
     guidanceHaptics: deviceGuidanceHaptics,
     importReader: deviceImportReader,
@@ -35,6 +38,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     messageComposer: deviceMessageComposer,
     openSocket: openNativeSocket,
     qrCamera: expoQrCamera,
+    readBatteryPercent: readDeviceBatteryPercent,
     sqlConnection: await openSqliteConnection(),
     tokenStorage: secureTokenStorage,
   };

@@ -88,6 +88,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     settings,
     location,
     account,
+    routes,
+    objects,
   });
   const map = await createMapFeature({ ...base, location, routes });
 

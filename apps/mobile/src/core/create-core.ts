@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Clock } from './clock/clock';
+import { createServerClock, type ServerClock } from './clock/server-clock';
 import { createTicker, type Ticker } from './clock/ticker';
 import {
   type Database,
@@ -8,10 +9,12 @@ import {
   type SqlConnection,
 } from './database/database';
 import type { QrCamera } from './qr-scanner/qr-camera';
+import type { KeyValueStorage } from './storage/stored-value';
 import { createToasts, type Toasts } from './toasts/toasts';
 
 export interface CoreServices {
   readonly clock: Clock;
+  readonly serverClock: ServerClock;
   readonly ticker: Ticker;
   readonly database: Database;
   readonly qrCamera: QrCamera;
@@ -21,17 +24,20 @@ export interface CoreServices {
 
 interface CoreDependencies {
   readonly clock: Clock;
+  readonly keyValueStorage: KeyValueStorage;
   readonly qrCamera: QrCamera;
   readonly sqlConnection: SqlConnection;
 }
 
 export async function createCore({
   clock,
+  keyValueStorage,
   qrCamera,
   sqlConnection,
 }: CoreDependencies): Promise<CoreServices> {
   return {
     clock,
+    serverClock: await createServerClock(clock, keyValueStorage),
     ticker: createTicker(clock),
     database: await openDatabase(sqlConnection),
     qrCamera,

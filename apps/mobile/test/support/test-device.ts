@@ -1,3 +1,4 @@
+import { FakeEmergencyNotifier } from '../../../../dev/fakes/fake-emergency-notifier';
 import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
 import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
 import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
@@ -45,6 +46,7 @@ export async function createTestDevice({
 
     clock: { now: () => Date.now() },
     defaultServerUrl: 'https://default.northing.test',
+    emergencyNotifier: new FakeEmergencyNotifier(),
     fetch: httpServer.fetch,
     guidanceHaptics: {
       playSignal: async (signal) => void device.guidanceSignals.push(signal),
@@ -67,6 +69,7 @@ export async function createTestDevice({
     }),
     openSocket: socketServer.openSocket,
     qrCamera: new FakeQrCamera(),
+    readBatteryPercent: async () => 76,
     sqlConnection: await openSqlJsConnection(),
     tokenStorage: {
       readToken: () => keychain.getItem('token'),

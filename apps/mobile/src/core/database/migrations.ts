@@ -60,4 +60,26 @@ export const MIGRATIONS: readonly string[] = [
     segmentIndex INTEGER NOT NULL,
     PRIMARY KEY (trackId, pointIndex)
   ) WITHOUT ROWID`,
+
+  `ALTER TABLE objects ADD COLUMN syncStatus TEXT NOT NULL DEFAULT 'current';
+  ALTER TABLE objects ADD COLUMN updatedBy TEXT;
+  CREATE TABLE groupScopes (
+    groupId TEXT PRIMARY KEY NOT NULL,
+    baseUrl TEXT NOT NULL,
+    userId TEXT NOT NULL,
+    cursor TEXT,
+    roster TEXT
+  );
+  CREATE TABLE latestReports (
+    id TEXT PRIMARY KEY NOT NULL,
+    groupId TEXT NOT NULL REFERENCES groupScopes ON DELETE CASCADE,
+    report TEXT NOT NULL
+  );
+  CREATE TABLE positionLog (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    groupId TEXT NOT NULL REFERENCES groupScopes ON DELETE CASCADE,
+    userId TEXT NOT NULL,
+    timeMs INTEGER NOT NULL,
+    position TEXT NOT NULL
+  )`,
 ];

@@ -2,70 +2,120 @@ import type { OpenSocket } from '@northing/client';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '@/core/clock/clock';
-import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import type { CoreServices } from '@/core/create-core';
 import {
   createStoredValue,
   type KeyValueStorage,
+  type StoredValue,
 } from '@/core/storage/stored-value';
 import type { AccountFeature } from '@/features/account/create-account-feature';
-import { selectAccount } from '@/features/account/domain/session';
 import type { LocationFeature } from '@/features/location/create-location-feature';
+import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
+import type { RoutesFeature } from '@/features/routes/create-routes-feature';
 import type { SettingsFeature } from '@/features/settings/create-settings-feature';
 
+import { SqliteGroupRepository } from './data/sqlite-group-repository';
+import { SqlitePositionLog } from './data/sqlite-position-log';
+import {
+  type EmergencyState,
+  startEmergencyAlerts,
+} from './domain/emergency-alerts';
+import type { EmergencyNotifier } from './domain/emergency-notifier';
 import { GroupConnection } from './domain/group-connection';
 import type { GroupState } from './domain/group-state';
 import { createMembership, type Membership } from './domain/membership';
-import { startPositionSender } from './domain/position-sender';
+import { PositionHistory } from './domain/position-history';
+import {
+  type ReadBatteryPercent,
+  startPositionSender,
+} from './domain/position-sender';
+import {
+  createRaiseEmergency,
+  type RaiseEmergency,
+} from './domain/raise-emergency';
+import { RosterLoader } from './domain/roster-loader';
+import { type SetSharing, startSharingConsent } from './domain/sharing-consent';
 
 export interface GroupFeature extends Membership {
   readonly store: StoreApi<GroupState>;
+  readonly emergencyStore: StoreApi<EmergencyState>;
   readonly connection: GroupConnection;
-  /** The choice holds for the current group only. */
-  readonly setSharing: (isSharing: boolean) => AppResult;
+  readonly emergencyNotifier: EmergencyNotifier;
+  readonly positionHistory: PositionHistory;
+  readonly rosterLoader: RosterLoader;
+  readonly raiseEmergency: RaiseEmergency;
+  readonly setSharing: SetSharing;
 }
 
-interface GroupDependencies {
-  readonly clock: Clock;
+interface GroupDependencies extends CoreServices {
+  readonly emergencyNotifier: EmergencyNotifier;
   readonly keyValueStorage: KeyValueStorage;
   readonly openSocket: OpenSocket;
+  readonly readBatteryPercent: ReadBatteryPercent;
   readonly settings: SettingsFeature;
   readonly location: LocationFeature;
   readonly account: AccountFeature;
+  readonly routes: RoutesFeature;
+  readonly objects: ObjectsFeature;
 }
 
 export async function createGroupFeature(
   dependencies: GroupDependencies
 ): Promise<GroupFeature> {
-  const { account, keyValueStorage } = dependencies;
-  const storedSharingGroupId = createStoredValue(keyValueStorage, {
-    key: 'sharingGroupId.v1',
-    schema: z.string().nullable(),
-    defaultValue: null,
-  });
+  const { database, keyValueStorage: storage, routes } = dependencies;
+  const storedSharingGroupId = createStoredId(storage, 'sharingGroupId.v1');
+  const storedOwnEmergencyId = createStoredId(storage, 'ownEmergencyId.v1');
   const sharingGroupId = await storedSharingGroupId.read();
   const store = createStore<GroupState>(() => ({
     connection: { status: 'disconnected', reason: 'signed-out' },
-    clockOffsetMs: 0,
+    roster: null,
     reportsByEntityId: new Map(),
     sharingGroupId,
   }));
 
-  const connection = new GroupConnection({ ...dependencies, store });
-  startPositionSender({ ...dependencies, store, connection });
+  const repository = new SqliteGroupRepository(database);
+  const services = {
+    store,
+    emergencyNotifier: dependencies.emergencyNotifier,
+    emergencyStore: startEmergencyAlerts(
+      dependencies,
+      await storedOwnEmergencyId.read()
+    ),
+    positionHistory: new PositionHistory(dependencies),
+    rosterLoader: new RosterLoader({ ...dependencies, store, repository }),
+  };
+  const base = { ...dependencies, ...services, repository };
+
+  const connection = new GroupConnection({
+    ...base,
+    openPositionLog: (scope) => new SqlitePositionLog(database, scope),
+    onEntityMove: ({ entityId, lat, lon, at }) =>
+      routes.guidanceController.moveTarget({
+        targetId: entityId,
+        position: { lat, lon },
+        timeMs: Date.parse(at) - dependencies.serverClock.getOffsetMs(),
+      }),
+  });
+  await connection.start();
+  startPositionSender({ ...base, connection });
 
   return {
-    store,
+    ...services,
+    ...createMembership(base),
     connection,
-    ...createMembership(account),
-    setSharing: (isSharing) => {
-      const group = selectAccount(account.store.getState())?.group;
-      const groupId = isSharing && group ? group.id : null;
-      // Sharing stops at once, even if the write fails.
-      store.setState({ sharingGroupId: groupId });
-      return catchAsError('error.saveFailed', () =>
-        storedSharingGroupId.write(groupId)
-      );
-    },
+    raiseEmergency: createRaiseEmergency({ ...base, storedOwnEmergencyId }),
+    setSharing: startSharingConsent({
+      ...base,
+      connection,
+      storedSharingGroupId,
+    }),
   };
+}
+
+function createStoredId(
+  storage: KeyValueStorage,
+  key: string
+): StoredValue<string | null> {
+  const schema = z.string().nullable();
+  return createStoredValue(storage, { key, schema, defaultValue: null });
 }

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { common } from './common';
+import { emergency } from './emergency';
 import { group } from './group';
 import { licence } from './licence';
 import { location } from './location';
@@ -17,6 +18,7 @@ import { tracks } from './tracks';
 export const en = {
   ...account,
   ...common,
+  ...emergency,
   ...group,
   ...licence,
   ...location,

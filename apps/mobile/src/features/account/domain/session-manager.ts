@@ -1,6 +1,6 @@
 import type { ApiClient, ApiResult, ServerEndpoint } from '@northing/client';
 import { type Account, nameSchema } from '@northing/protocol';
-import { err } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/core/create-task-queue';
@@ -9,7 +9,12 @@ import { convertApiError } from '@/core/server-calls/convert-api-error';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
-import type { AccountState, Session, SessionRepository } from './session';
+import {
+  type AccountState,
+  omitGroup,
+  type Session,
+  type SessionRepository,
+} from './session';
 
 type ServerCall<T> = (api: ApiClient) => ApiResult<T>;
 
@@ -23,6 +28,8 @@ export interface SessionManager {
   /** Calls the server as the signed-in user. A 401 ends the session. */
   readonly callServer: <T>(call: ServerCall<T>) => AppResult<T>;
   readonly refreshAccount: () => AppResult<Account>;
+  /** Records that the membership has ended, without needing the server. */
+  readonly clearGroup: () => AppResult;
   readonly renameAccount: (text: string) => AppResult<Account>;
   /** Ends the session on this phone, and on the server if it is reachable. */
   readonly signOut: () => AppResult;
@@ -79,16 +86,20 @@ export function createSessionManager({
     return result.mapErr(convertApiError);
   }
 
+  function saveAccount(session: Session): AppResult {
+    setSession(session);
+    return runWrite(() => repository.writeAccount(session));
+  }
+
   async function updateAccount(call: ServerCall<Account>): AppResult<Account> {
     const result = await callServer(call);
     const session = getSession();
     if (result.isErr() || session === null) return result;
 
-    const updatedSession = { ...session, account: result.value };
-    setSession(updatedSession);
-    const writeResult = await runWrite(() =>
-      repository.writeAccount(updatedSession)
-    );
+    const writeResult = await saveAccount({
+      ...session,
+      account: result.value,
+    });
     return writeResult.andThen(() => result);
   }
 
@@ -117,6 +128,10 @@ export function createSessionManager({
         setSession(session);
       }),
     refreshAccount: () => updateAccount((api) => api.getAccount()),
+    clearGroup: async () => {
+      const session = getSession();
+      return session === null ? ok() : saveAccount(omitGroup(session));
+    },
     renameAccount: async (text) => {
       const name = nameSchema.safeParse(text);
       if (!name.success) return err({ textKey: 'account.error.invalidName' });

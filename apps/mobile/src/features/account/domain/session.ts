@@ -35,3 +35,14 @@ export interface SessionRepository {
 export function selectAccount({ session }: AccountState): Account | null {
   return session.status === 'signed-in' ? session.account : null;
 }
+
+export function omitGroup(session: Session): Session {
+  const account = {
+    ...session.account,
+    group: null,
+    role: null,
+    subscriptionActive: false,
+    subscriptionEndsAt: null,
+  };
+  return { ...session, account };
+}

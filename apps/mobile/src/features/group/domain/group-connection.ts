@@ -1,101 +1,122 @@
-import {
-  type ConnectionState,
-  LiveConnection,
-  type OpenSocket,
-} from '@northing/client';
-import type { ClientEvent } from '@northing/protocol';
-import type { StoreApi } from 'zustand/vanilla';
+import type { ConnectionState } from '@northing/client';
+import type { OwnPosition } from '@northing/protocol';
 
-import type { Clock } from '@/core/clock/clock';
-import type { AccountFeature } from '@/features/account/create-account-feature';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import { t } from '@/core/i18n/translate';
 import { selectAccount, type Session } from '@/features/account/domain/session';
 
-import type { GroupState } from './group-state';
-import { reduceServerEvent } from './reduce-server-event';
+import { GroupSession, type GroupSessionDependencies } from './group-session';
+import { getGroupScope, reconcileScopes } from './reconcile-scopes';
 
-interface ConnectionDependencies {
-  readonly store: StoreApi<GroupState>;
-  readonly account: AccountFeature;
-  readonly openSocket: OpenSocket;
-  readonly clock: Clock;
-}
-
-/** Keeps one connection open for as long as the user is in one group. */
+/** Keeps one {@link GroupSession} for as long as the user is in one group. */
 export class GroupConnection {
-  private connection: LiveConnection | null = null;
-  /** Identifies the session and the group that `connection` serves. */
-  private scopeKey: string | null = null;
+  private groupSession: GroupSession | null = null;
+  /** Identifies the token and the group that `groupSession` serves. */
+  private sessionKey: string | null = null;
+  /** Counts changes of `sessionKey`, so that an overtaken start is abandoned. */
+  private generation = 0;
 
-  constructor(private readonly dependencies: ConnectionDependencies) {
-    dependencies.account.store.subscribe(() => this.followSession());
-    this.followSession();
+  constructor(private readonly dependencies: GroupSessionDependencies) {}
+
+  /** Follows the account from now on. Resolves when stored data is loaded. */
+  start(): Promise<void> {
+    this.dependencies.account.store.subscribe(() => void this.followAccount());
+    return this.followAccount();
   }
 
   /** Skips the backoff. */
   reconnect(): void {
-    this.connection?.connect();
+    if (this.groupSession) this.groupSession.connection.connect();
+    else void this.followAccount();
   }
 
-  /** Returns `false` if no socket is open. */
-  sendEvent(event: ClientEvent): boolean {
-    return this.connection?.send(event) ?? false;
+  runDueDeadlines(): void {
+    this.groupSession?.connection.runDueDeadlines();
   }
 
-  private followSession(): void {
-    const { store, account } = this.dependencies;
+  reportPosition(position: OwnPosition): AppResult {
+    return catchAsError('error.saveFailed', async () =>
+      this.groupSession?.uploader.reportPosition(position)
+    );
+  }
+
+  async discardUnsentPositions(): Promise<void> {
+    await this.groupSession?.uploader.discardLog();
+  }
+
+  private async followAccount(): Promise<void> {
+    const { account, toasts } = this.dependencies;
     const { session } = account.store.getState();
     const isSignedIn = session.status === 'signed-in';
-    const scopeKey = isSignedIn
+    const sessionKey = isSignedIn
       ? `${session.token}/${session.account.group?.id}`
       : null;
-    if (scopeKey === this.scopeKey) return;
+    if (sessionKey === this.sessionKey) return;
 
-    this.scopeKey = scopeKey;
-    this.connection?.close();
-    this.connection =
-      isSignedIn && session.account.group
-        ? this.createConnection(session)
-        : null;
-    store.setState({
-      reportsByEntityId: new Map(),
-      connection: {
-        status: 'disconnected',
-        reason: isSignedIn ? 'no-group' : 'signed-out',
-      },
-    });
-    this.connection?.connect();
+    this.sessionKey = sessionKey;
+    this.closeGroupSession(isSignedIn ? 'no-group' : 'signed-out');
+    if (!isSignedIn) return;
+
+    try {
+      await this.openGroupSession(session);
+    } catch (cause) {
+      // The next refresh of the account repeats the attempt.
+      this.sessionKey = null;
+      toasts.showError({ textKey: 'error.saveFailed', cause });
+    }
   }
 
-  private createConnection(session: Session): LiveConnection {
-    const { store, account, openSocket, clock } = this.dependencies;
-    return new LiveConnection({
-      baseUrl: session.baseUrl,
-      token: session.token,
-      openSocket,
-      getAccount: () => account.createApiClient(session).getAccount(),
-      onEvent: (event) =>
-        store.setState((state) =>
-          reduceServerEvent(state, { event, nowMs: clock.now() })
-        ),
-      onStateChange: (connection) => this.handleStateChange(connection),
+  private closeGroupSession(reason: 'no-group' | 'signed-out'): void {
+    this.generation++;
+    this.groupSession?.close();
+    this.groupSession = null;
+    this.dependencies.positionHistory.eraseAll();
+    this.dependencies.store.setState({
+      roster: null,
+      reportsByEntityId: new Map(),
+      connection: { status: 'disconnected', reason },
     });
+  }
+
+  private async openGroupSession(session: Session): Promise<void> {
+    const { dependencies, generation } = this;
+    const scope = getGroupScope(session);
+    await reconcileScopes(session, dependencies);
+    if (scope === null) return;
+
+    const snapshot = await dependencies.repository.readSnapshot(scope.groupId);
+    if (generation !== this.generation) return;
+
+    dependencies.store.setState({ roster: snapshot.roster });
+    this.groupSession = new GroupSession({
+      ...dependencies,
+      ...scope,
+      token: session.token,
+      snapshot,
+      onStateChange: (state) => this.handleStateChange(state),
+    });
+    this.groupSession.connection.connect();
   }
 
   private handleStateChange(connection: ConnectionState): void {
-    const { store, account } = this.dependencies;
+    const { store, account, toasts } = this.dependencies;
     store.setState({ connection });
 
-    const reason =
-      connection.status === 'disconnected' ? connection.reason : null;
-    const isSubscribed = selectAccount(
-      account.store.getState()
-    )?.subscriptionActive;
-    const isAccountOutdated =
-      reason === 'no-group' ||
-      (reason === 'subscription-expired' && isSubscribed) ||
-      (connection.status === 'live' && !isSubscribed);
+    const user = selectAccount(account.store.getState());
+    const detail =
+      connection.status === 'disconnected'
+        ? connection.reason
+        : connection.status;
+    const isSubscriptionOutdated =
+      detail === (user?.subscriptionActive ? 'subscription-expired' : 'live');
 
-    if (reason === 'signed-out') void account.discardRevokedSession();
-    else if (isAccountOutdated) void account.refreshAccount();
+    if (detail === 'signed-out') {
+      void account.discardRevokedSession();
+    } else if (detail === 'no-group' && user?.group) {
+      toasts.showMessage(t('group.left', { name: user.group.name }));
+      toasts.reportFailure(account.clearGroup());
+    } else if (isSubscriptionOutdated) {
+      void account.refreshAccount();
+    }
   }
 }

@@ -2,14 +2,19 @@ import type { OwnPosition } from '@northing/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/core/clock/clock';
+import type { ServerClock } from '@/core/clock/server-clock';
+import type { Toasts } from '@/core/toasts/toasts';
 import type { AccountFeature } from '@/features/account/create-account-feature';
-import { selectAccount } from '@/features/account/domain/session';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
 import type { SettingsFeature } from '@/features/settings/create-settings-feature';
 
 import type { GroupConnection } from './group-connection';
 import type { GroupState } from './group-state';
+import { isSharingActive } from './sharing-consent';
+
+/** Resolves with `null` if the level is unknown. */
+export type ReadBatteryPercent = () => Promise<number | null>;
 
 interface SenderDependencies {
   readonly store: StoreApi<GroupState>;
@@ -18,50 +23,62 @@ interface SenderDependencies {
   readonly location: LocationFeature;
   readonly settings: SettingsFeature;
   readonly clock: Clock;
+  readonly serverClock: ServerClock;
+  readonly toasts: Toasts;
+  readonly readBatteryPercent: ReadBatteryPercent;
 }
 
 /**
- * Sends the own position every `sendIntervalSec` while sharing is on. Fixes
- * drive the sending, because timers do not run in Android's background.
+ * Reports the own position every `sendIntervalSec` while sharing is on. Fixes
+ * drive the sending and the reconnection, because timers do not run in
+ * Android's background.
  */
-export function startPositionSender({
-  store,
-  connection,
-  account,
-  location,
-  settings,
-  clock,
-}: SenderDependencies): void {
-  let lastSentFixTimeMs = 0;
+export function startPositionSender(dependencies: SenderDependencies): void {
+  const { store, connection, location, settings, clock } = dependencies;
+  let lastReportedTimeMs = 0;
+  let consentTimeMs = 0;
 
-  function sendFix(fix: Fix): void {
-    const { sharingGroupId, clockOffsetMs } = store.getState();
-    const user = selectAccount(account.store.getState());
-    if (user?.group?.id !== sharingGroupId || !isFixFresh(fix, clock.now()))
-      return;
+  function isReportDue(fix: Fix): boolean {
+    const predatesConsent =
+      fix.timeMs < consentTimeMs && !isFixFresh(fix, clock.now());
+    if (predatesConsent || !isSharingActive(dependencies)) return false;
 
-    const isSent = connection.sendEvent({
-      type: 'position',
-      entityId: user.userId,
-      ...convertToOwnPosition(fix, clockOffsetMs),
-    });
-    if (isSent) lastSentFixTimeMs = fix.timeMs;
-  }
-
-  location.fixStream.subscribe((fix) => {
     const intervalMs = settings.store.getState().sendIntervalSec * 1000;
     // The difference is negative after the phone's clock is set back.
-    if (Math.abs(fix.timeMs - lastSentFixTimeMs) >= intervalMs) sendFix(fix);
-  });
+    return Math.abs(fix.timeMs - lastReportedTimeMs) >= intervalMs;
+  }
+
+  async function handleFix(fix: Fix): Promise<void> {
+    connection.runDueDeadlines();
+    if (!isReportDue(fix)) return;
+
+    lastReportedTimeMs = fix.timeMs;
+    const batteryPercent = await dependencies.readBatteryPercent();
+    if (!isSharingActive(dependencies)) return;
+
+    const result = await connection.reportPosition({
+      ...convertToOwnPosition(fix, dependencies.serverClock.getOffsetMs()),
+      batteryPercent,
+    });
+    if (result.isErr()) dependencies.toasts.showError(result.error);
+  }
+
+  location.fixStream.subscribe(handleFix);
 
   store.subscribe((state, previous) => {
+    if (state.sharingGroupId === previous.sharingGroupId) return;
+
+    lastReportedTimeMs = 0;
+    consentTimeMs = clock.now();
     const { fix } = location.store.getState();
-    if (state.connection !== previous.connection) lastSentFixTimeMs = 0;
-    if (state.sharingGroupId !== previous.sharingGroupId && fix) sendFix(fix);
+    if (fix) void handleFix(fix);
   });
 }
 
-function convertToOwnPosition(fix: Fix, clockOffsetMs: number): OwnPosition {
+export function convertToOwnPosition(
+  fix: Fix,
+  clockOffsetMs: number
+): OwnPosition {
   return {
     lat: fix.lat,
     lon: fix.lon,

@@ -15,7 +15,6 @@ import { useAccount } from '@/features/account/presentation/account-context';
 
 import { CONNECTION_APPEARANCE } from './connection-appearance';
 import { useGroupFeature, useGroupState, useIsSharing } from './group-context';
-import { useGroupQuery } from './use-group-query';
 import { useServerTimeSelector } from './use-report-age';
 
 /** The connection's status on the map, for a user who is in a group. */
@@ -37,7 +36,7 @@ export function ConnectionChip(): ReactNode {
         <Text variant="secondaryStrong">
           {t(`connection.status.${status}`)}
         </Text>
-        {status === 'live' && <ReportingCount groupId={group.id} />}
+        {status === 'live' && <ReportingCount />}
         {isSharing && (
           <View accessible role="img" aria-label={t('group.sharingIndicator')}>
             <Icon icon={RadioTower} color="team" size={sizes.smallIcon} />
@@ -48,9 +47,9 @@ export function ConnectionChip(): ReactNode {
   );
 }
 
-function ReportingCount({ groupId }: { readonly groupId: string }): ReactNode {
+function ReportingCount(): ReactNode {
   const { store } = useGroupFeature();
-  const members = useGroupQuery(groupId).data?.members ?? [];
+  const members = useGroupState((state) => state.roster)?.members ?? [];
   const freshCount = useServerTimeSelector(
     (nowMs) =>
       members.filter(({ userId }) => {

@@ -1,19 +1,26 @@
 import type { Group } from '@northing/protocol';
-import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { AppError } from '@/core/errors/app-error';
 import { useResultQuery } from '@/core/server-calls/use-result-query';
-import { useAccountFeature } from '@/features/account/presentation/account-context';
+
+import { useGroupFeature, useGroupState } from './group-context';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
-export function useGroupQuery(
-  groupId: string
-): UseQueryResult<Group, AppError> {
-  const { callServer } = useAccountFeature();
-  return useResultQuery({
+interface GroupQuery {
+  /** The latest response, which may be from before a restart. */
+  readonly data: Group | null;
+  readonly error: AppError | null;
+  readonly refetch: () => Promise<unknown>;
+}
+
+export function useGroupQuery(groupId: string): GroupQuery {
+  const { rosterLoader } = useGroupFeature();
+  const data = useGroupState((state) => state.roster);
+  const { error, refetch } = useResultQuery({
     queryKey: ['group', groupId],
-    load: () => callServer((api) => api.getGroup()),
+    load: () => rosterLoader.loadRoster(),
     refetchIntervalMs: REFETCH_INTERVAL_MS,
   });
+  return { data, error, refetch };
 }

@@ -5,16 +5,15 @@ import {
 } from '@northing/client';
 
 import { useTimeSelector } from '@/core/clock/use-time-selector';
-
-import { useGroupFeature } from './group-context';
+import { useCore } from '@/core/core-context';
 
 /** {@link useTimeSelector} on the server's clock. */
 export function useServerTimeSelector<T extends string | number | null>(
   selector: (serverNowMs: number) => T
 ): T {
-  const { store } = useGroupFeature();
+  const { serverClock } = useCore();
   return useTimeSelector((nowMs) =>
-    selector(nowMs + store.getState().clockOffsetMs)
+    selector(nowMs + serverClock.getOffsetMs())
   );
 }
 

@@ -1,3 +1,4 @@
+import { stampEdit } from '@northing/client';
 import { DEFAULT_SYMBOL, OBJECT_COLORS } from '@northing/design';
 import type { MapObject } from '@northing/protocol';
 
@@ -35,12 +36,15 @@ export function buildRevision(
   object: MapObject,
   { nowMs, ...changes }: ObjectChanges & { readonly nowMs: number }
 ): MapObject {
-  const updatedAtMs = Math.max(nowMs, Date.parse(object.updatedAt) + 1);
-  return {
-    ...object,
-    ...changes,
-    updatedAt: new Date(updatedAtMs).toISOString(),
-  };
+  // A local version is stamped by the phone's clock, which a group ignores.
+  const isEnteringGroup = object.groupId === null && Boolean(changes.groupId);
+  const updatedAt = stampEdit(isEnteringGroup ? null : object, nowMs);
+  return { ...object, ...changes, updatedAt };
+}
+
+/** The new id keeps later versions in the group from overwriting the copy. */
+export function buildLocalCopy(object: MapObject): MapObject {
+  return { ...object, id: createId(), groupId: null };
 }
 
 /** Returns a name such as `Point 3`, with the lowest number not in use. */

@@ -10,6 +10,7 @@ import { createLimitError } from '@/features/licence/domain/tier-limits';
 
 import {
   buildDefaultName,
+  buildLocalCopy,
   buildObject,
   buildRevision,
   type ObjectChanges,
@@ -28,7 +29,10 @@ export interface ObjectOperations {
     position: LatLon,
     fields?: ObjectChanges
   ) => AppResult<MapObject>;
-  /** Applies `changes` to the latest version. Restores a deleted `object`. */
+  /**
+   * Applies `changes` to the latest version. Restores a deleted `object`.
+   * Clearing `groupId` deletes the group's object and returns a local copy.
+   */
   readonly updateObject: (
     object: MapObject,
     changes: ObjectChanges
@@ -41,26 +45,38 @@ export interface ObjectOperations {
 export interface OperationDependencies {
   readonly database: Database;
   readonly clock: Clock;
+  readonly serverClock: Clock;
   readonly licence: Pick<LicenceFeature, 'getLimits'>;
 }
 
 export function createObjectOperations(
   { store, writeObjects }: ObjectsStore,
-  { database, clock, licence }: OperationDependencies
+  { database, clock, serverClock, licence }: OperationDependencies
 ): ObjectOperations {
   function getRemainingCapacity(): number {
     const { size } = store.getState().objectsById;
     return Math.max(0, licence.getLimits().objectCount - size);
   }
 
+  function getEditTimeMs({ groupId }: ObjectChanges): number {
+    return groupId ? serverClock.now() : clock.now();
+  }
+
   async function writeWithinLimit(
     transaction: Transaction,
     object: MapObject
   ): AppResult<MapObject> {
-    const isAddition =
-      !object.deleted && !store.getState().objectsById.has(object.id);
+    const storedVersion = store.getState().objectsById.get(object.id);
+    const isAddition = !object.deleted && storedVersion === undefined;
     if (isAddition && getRemainingCapacity() === 0) {
       return err(createLimitError('objectCount'));
+    }
+    if (storedVersion?.groupId && object.groupId === null) {
+      const nowMs = serverClock.now();
+      const deletion = buildRevision(storedVersion, { deleted: true, nowMs });
+      const localCopy = buildLocalCopy(object);
+      await writeObjects(transaction, [deletion, localCopy]);
+      return ok(localCopy);
     }
     await writeObjects(transaction, [object]);
     return ok(object);
@@ -82,7 +98,7 @@ export function createObjectOperations(
     return saveObject(() => {
       const objects = store.getState().objectsById.values();
       const name = fields.name || buildDefaultName(fields.kind, objects);
-      return buildObject({ ...fields, name }, clock.now());
+      return buildObject({ ...fields, name }, getEditTimeMs(fields));
     });
   }
 
@@ -90,13 +106,11 @@ export function createObjectOperations(
     object: MapObject,
     changes: ObjectChanges
   ): AppResult<MapObject> {
-    return saveObject(() =>
-      buildRevision(store.getState().objectsById.get(object.id) ?? object, {
-        deleted: false,
-        ...changes,
-        nowMs: clock.now(),
-      })
-    );
+    return saveObject(() => {
+      const latest = store.getState().objectsById.get(object.id) ?? object;
+      const nowMs = getEditTimeMs({ ...latest, ...changes });
+      return buildRevision(latest, { deleted: false, ...changes, nowMs });
+    });
   }
 
   return {

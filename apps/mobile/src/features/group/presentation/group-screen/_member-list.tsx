@@ -25,7 +25,7 @@ export function MemberList({
 }): ReactNode {
   const isLeader = useAccount()?.role === 'leader';
   const isLive = useGroupState((state) => state.connection.status === 'live');
-  const { data, error, isPending, refetch } = useGroupQuery(groupId);
+  const { data, error, refetch } = useGroupQuery(groupId);
   const members = data?.members ?? [];
 
   return (
@@ -42,7 +42,7 @@ export function MemberList({
           {!isLive && <ConnectionCard />}
           <SharingCard />
           <SectionLabel text={t('group.members')} />
-          {isPending && <LoadingIndicator />}
+          {!data && !error && <LoadingIndicator />}
           {error && !data && (
             <Card>
               <Notice

@@ -1,0 +1,85 @@
+import {
+  type Account,
+  buildEmergency,
+  type OwnPosition,
+} from '@northing/protocol';
+import { err } from 'neverthrow';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Clock } from '@/core/clock/clock';
+import type { ServerClock } from '@/core/clock/server-clock';
+import { createId } from '@/core/create-id';
+import type { Database } from '@/core/database/database';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import type { StoredValue } from '@/core/storage/stored-value';
+import type { LocationFeature } from '@/features/location/create-location-feature';
+import { type Fix, isFixFresh } from '@/features/location/domain/fix';
+import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
+
+import type { EmergencyState } from './emergency-alerts';
+import type { GroupState } from './group-state';
+import { convertToOwnPosition } from './position-sender';
+
+/** Queues an emergency of `user` like any other group object. */
+export type RaiseEmergency = (user: Account) => AppResult;
+
+interface EmergencyDependencies {
+  readonly store: StoreApi<GroupState>;
+  readonly emergencyStore: StoreApi<EmergencyState>;
+  readonly storedOwnEmergencyId: StoredValue<string | null>;
+  readonly database: Database;
+  readonly objects: ObjectsFeature;
+  readonly location: LocationFeature;
+  readonly clock: Clock;
+  readonly serverClock: ServerClock;
+}
+
+export function createRaiseEmergency(
+  dependencies: EmergencyDependencies
+): RaiseEmergency {
+  const { emergencyStore, objects, location, clock, serverClock } =
+    dependencies;
+  /** An emergency that was raised without a fresh fix. */
+  let unlocatedId: string | null = null;
+
+  function findLastKnownPosition(userId: string): OwnPosition | null {
+    const { fix } = location.store.getState();
+    if (fix) return convertToOwnPosition(fix, serverClock.getOffsetMs());
+    return dependencies.store.getState().reportsByEntityId.get(userId) ?? null;
+  }
+
+  async function locateEmergency(fix: Fix): Promise<void> {
+    const { emergencies } = emergencyStore.getState();
+    const emergency = emergencies.find(({ id }) => id === unlocatedId);
+    if (!emergency || !isFixFresh(fix, clock.now())) return;
+
+    const coords = [{ lat: fix.lat, lon: fix.lon }];
+    const result = await objects.updateObject(emergency, { coords, note: '' });
+    if (result.isOk()) unlocatedId = null;
+  }
+
+  location.fixStream.subscribe(locateEmergency);
+
+  return async ({ userId, name, group }) => {
+    if (group === null) return err({ textKey: 'serverError.group-required' });
+
+    const id = createId();
+    const emergency = buildEmergency({
+      id,
+      name,
+      groupId: group.id,
+      position: findLastKnownPosition(userId),
+      nowMs: serverClock.now(),
+    });
+    const { fix } = location.store.getState();
+    unlocatedId = fix && isFixFresh(fix, clock.now()) ? null : id;
+    emergencyStore.setState({ ownEmergencyId: id });
+
+    return catchAsError('error.saveFailed', async () => {
+      await dependencies.database.runTransaction((transaction) =>
+        objects.writeObjects(transaction, [emergency])
+      );
+      await dependencies.storedOwnEmergencyId.write(id);
+    });
+  };
+}
