@@ -103,6 +103,15 @@ describe('separateDuplicates', () => {
     ).toEqual([]);
   });
 
+  it('compares names across no-break spaces and Unicode forms', () => {
+    const objects = [{ ...CAMP, name: 'Cafe\u0301\u00A01' }];
+    const stored = { ...CAMP, name: 'Café 1' };
+
+    expect(findDuplicates({ objects }, { objects: [stored] }).objects).toEqual(
+      objects
+    );
+  });
+
   it('finds an equal route', () => {
     expect(
       findDuplicates({ routes: [ROUTE] }, { routes: [ROUTE] }).routes

@@ -57,7 +57,7 @@ export function separateDuplicates(
 }
 
 function getObjectKey(object: ShareObject): string {
-  return formatObjectLine(object).normalize();
+  return formatObjectLine(object).normalize('NFKC');
 }
 
 function getRouteKey(route: ExchangeRoute): string {

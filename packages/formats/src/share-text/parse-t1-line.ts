@@ -70,6 +70,9 @@ function splitFields(text: string): Result<Fields, SkipReason> {
   }
 
   const [, kind = '', ...rest] = text.split(separator);
+  const hasTrailingSeparator =
+    rest.at(-1) === '' && isVertexList(rest.at(-2) ?? '');
+  if (hasTrailingSeparator) rest.pop();
   if (rest.length < 3) return err('missing-field');
 
   const name = convertToSingleLine(rest.slice(0, -2).join(separator));
@@ -77,11 +80,19 @@ function splitFields(text: string): Result<Fields, SkipReason> {
 
   const [symbol = '', coordinates = ''] = rest.slice(-2);
   return ok({
-    kind: kind.trim().toLowerCase(),
+    kind: kind.normalize('NFKC').trim().toLowerCase(),
     name,
     symbol: convertToSingleLine(symbol),
-    coordinates: coordinates.trim().replace(/[\u2010-\u2015\u2212]/g, '-'),
+    coordinates: normalizeCoordinates(coordinates),
   });
+}
+
+/** Undoes typographic minus signs and the full stop that a keyboard appends. */
+function normalizeCoordinates(text: string): string {
+  return text
+    .trim()
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/(\.\d+)\.$/, '$1');
 }
 
 function parseObject(fields: Fields): Result<ParsedShareObject, SkipReason> {

@@ -157,9 +157,9 @@ async function buildPreview(
 ): AppResult<ImportPreview> {
   if (isDraftEmpty(draft)) return err({ textKey: 'import.error.nothingFound' });
 
-  const names = new Set(draft.tracks.map(({ name }) => name.normalize()));
+  const names = new Set(draft.tracks.map(({ name }) => name.normalize('NFKC')));
   const summaries = [...tracks.store.getState().tracksById.values()].filter(
-    ({ name }) => names.has(name.normalize())
+    ({ name }) => names.has(name.normalize('NFKC'))
   );
   const loaded = await loadTracks(summaries, tracks);
   return loaded.map((sameNameTracks) => ({ draft, fileName, sameNameTracks }));
