@@ -1,8 +1,12 @@
+import { signLicenceKey } from '@northing/protocol';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import type { AppResult } from '@/core/errors/app-error';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import { LICENCE_STORAGE_KEY } from '@/features/licence/data/signed-licence-store';
 
-import { licenceStore, loadServices } from './preview-services';
+import { DEMO_SIGNING_KEYS } from '../demo/demo-sales';
+import { loadServices } from './preview-services';
 import { simulatorStore } from './simulator-store';
 
 /** Installs the demo map through the app's own import, once. */
@@ -20,8 +24,27 @@ export async function installDemoMap(): Promise<void> {
 }
 
 export async function setLicence(isFull: boolean): Promise<void> {
-  await licenceStore.setFull(isFull);
+  const key = signLicenceKey(
+    'demo@northing.test',
+    DEMO_SIGNING_KEYS.privateKey
+  );
+  await AsyncStorage.setItem(LICENCE_STORAGE_KEY, isFull ? key : '');
   await (await loadServices()).licence.refreshLicence();
+}
+
+export function confirmPayments(): AppResult {
+  return catchAsError('serverError.unreachable', async () => {
+    const { account, core } = await loadServices();
+    const response = await fetch(`${account.defaultServerUrl}/dev/payments`, {
+      method: 'POST',
+    });
+    const { orderCount } = z
+      .object({ orderCount: z.number() })
+      .parse(await response.json());
+    core.toasts.showMessage(
+      `Orders confirmed: ${orderCount}. The terminal shows their mails.`
+    );
+  });
 }
 
 /** Runs the real sign-in, taking the code from the development inbox. */

@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
 import { createServiceLoader } from '@/create-service-loader';
+import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 
+import { DEMO_SIGNING_KEYS } from '../demo/demo-sales';
 import { FakeEmergencyNotifier } from '../fakes/fake-emergency-notifier';
-import { FakeLicenceStore } from '../fakes/fake-licence-store';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
 import { createBrowserMapStorage } from './browser-map-storage';
 import { browserImportReader, browserMessageComposer } from './browser-sharing';
@@ -16,20 +17,25 @@ import { openSimulatedSocket, simulatedFetch } from './simulated-network';
 
 const TOKEN_KEY = 'sessionToken';
 
-export const licenceStore = new FakeLicenceStore(AsyncStorage);
+// On the web, Metro's cache would keep an outdated app config.
+const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? null;
 
 export const loadServices = createServiceLoader(async () => {
   await applyPendingReset();
   return {
     clock: Date,
-    // On the web, Metro's cache would keep an outdated app config.
-    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+    defaultServerUrl,
     emergencyNotifier: new FakeEmergencyNotifier(),
     fetch: simulatedFetch,
     guidanceHaptics: deviceGuidanceHaptics,
     importReader: browserImportReader,
     keyValueStorage: AsyncStorage,
-    licenceStore,
+    licenceStore: new SignedLicenceStore({
+      defaultServerUrl,
+      fetch: simulatedFetch,
+      keyValueStorage: AsyncStorage,
+      licencePublicKey: DEMO_SIGNING_KEYS.publicKey,
+    }),
     locationProvider: startSimulatedGps(),
     mapArchiveStorage: createBrowserMapStorage(),
     mapEngine: mapLibreEngine,

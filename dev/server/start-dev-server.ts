@@ -2,8 +2,10 @@ import { parseConfig, serverConfigSchema } from '@northing/server/config';
 import { openDatabase } from '@northing/server/core/database/open-database';
 import { createServer } from '@northing/server/create-server';
 
+import { DEMO_SALES_CONFIG } from '../demo/demo-sales';
 import { ensureDevDatabase } from './dev-database';
 import { startMailInbox } from './mail-inbox';
+import { registerPaymentRoute } from './payment-route';
 import { attachPreviewBridge } from './preview-bridge';
 import { seedDemoGroup } from './seed-demo-group';
 import { startSimulatedTeammate } from './simulated-teammate';
@@ -28,6 +30,7 @@ export async function startDevServer(
     GPS103_PORT: String(httpPort + 3),
     TELTONIKA_PORT: String(httpPort + 4),
     ...process.env,
+    ...DEMO_SALES_CONFIG,
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Northing <server@northing.test>',
@@ -38,7 +41,7 @@ export async function startDevServer(
   attachPreviewBridge(server, inbox);
   const database = await openDatabase(databaseUrl, server.log);
   const tokens = await seedDemoGroup(database);
-  await database.$client.end();
+  registerPaymentRoute(server, { database, config });
   await server.listen({ host: config.HOST, port: config.PORT });
 
   const stopFunctions = tokens.map((token, index) =>
@@ -51,6 +54,7 @@ export async function startDevServer(
   return async () => {
     for (const stopSimulator of stopFunctions) stopSimulator();
     await server.close();
+    await database.$client.end();
     await inbox.close();
   };
 }

@@ -5,7 +5,7 @@ import type { Services } from '@/create-services';
 import { selectAccount } from '@/features/account/domain/session';
 
 import { TEST_LOGINS } from '../../demo/demo-group';
-import { setLicence, signInTestUser } from '../demo-actions';
+import { confirmPayments, setLicence, signInTestUser } from '../demo-actions';
 import { resetPreview } from '../reset-preview';
 import { simulatorStore } from '../simulator-store';
 import { OptionGroup } from './_option-group';
@@ -42,6 +42,12 @@ export function ControlPanel({
         selectedValue={isFull ? 'full' : 'free'}
         onChange={(tier) => setLicence(tier === 'full')}
       />
+      <fieldset>
+        <legend>Orders</legend>
+        <button onClick={() => toasts.reportFailure(confirmPayments())}>
+          Confirm payments
+        </button>
+      </fieldset>
       <OptionGroup
         legend="GPS"
         values={['walking', 'standing', 'inaccurate', 'no-fix']}
