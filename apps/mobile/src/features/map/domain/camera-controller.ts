@@ -2,7 +2,6 @@ import {
   calculateDistanceM,
   calculateMetersPerDp,
   fitCameraToBounds,
-  type LatLon,
   type ViewportSize,
 } from '@northing/geo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -11,6 +10,7 @@ import type { MapFocus } from '@/core/navigation/show-on-map';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 
 import type { Camera } from '../map-engine';
+import { calculateTurnDeg, createHeadingFollower } from './heading-follower';
 
 /** About 1:25,000, the scale of a walking map. */
 const DETAIL_ZOOM = 15;
@@ -20,6 +20,9 @@ const MIN_FOLLOW_ZOOM = 8;
 
 /** A pinch shifts the centre by less than this, and keeps following. */
 const PAN_THRESHOLD_DP = 40;
+
+/** A pinch turns the map by less than this, and keeps heading-up. */
+const ROTATION_THRESHOLD_DEG = 15;
 
 /** Applies until the first layout. */
 const INITIAL_VIEWPORT_SIZE: ViewportSize = { width: 390, height: 844 };
@@ -38,12 +41,16 @@ export interface CameraState {
   /** The latest camera that the engine was asked to move to. */
   readonly requestedCamera: Camera | null;
   readonly isFollowing: boolean;
+  /** While following, the map also turns with the user. */
+  readonly isHeadingUp: boolean;
   readonly viewportSize: ViewportSize;
 }
 
 export interface CameraController {
   readonly store: StoreApi<CameraState>;
   readonly followPosition: () => void;
+  readonly followHeading: () => void;
+  /** Turns the map north-up, and ends heading-up. */
   readonly resetHeading: () => void;
   readonly fitFocus: (focus: MapFocus, viewport: ViewportSize) => void;
   readonly setViewportSize: (size: ViewportSize) => void;
@@ -62,11 +69,12 @@ export function createCameraController(
     idleCamera: initialCamera,
     requestedCamera: null,
     isFollowing: true,
+    isHeadingUp: false,
     viewportSize: INITIAL_VIEWPORT_SIZE,
   }));
   /** Where the camera rests, or will rest after a running animation. */
   let targetCamera = initialCamera;
-  let gestureOrigin: LatLon | null = null;
+  let gestureOrigin: Camera | null = null;
 
   function requestCamera(changes: Partial<Camera>): void {
     targetCamera = { ...targetCamera, ...changes };
@@ -92,15 +100,35 @@ export function createCameraController(
 
     targetCamera = camera;
     const panDistanceDp =
-      calculateDistanceM(gestureOrigin, camera.center) /
+      calculateDistanceM(gestureOrigin.center, camera.center) /
       calculateMetersPerDp(camera);
+    const rotationDeg = calculateTurnDeg(
+      gestureOrigin.headingDeg,
+      camera.headingDeg
+    );
     if (panDistanceDp > PAN_THRESHOLD_DP)
       store.setState({ isFollowing: false });
+    if (rotationDeg > ROTATION_THRESHOLD_DEG)
+      store.setState({ isHeadingUp: false });
   }
 
+  function canFollow(): boolean {
+    return store.getState().isFollowing && gestureOrigin === null;
+  }
+
+  const updateHeading = createHeadingFollower({
+    getTargetHeadingDeg: () => {
+      if (!store.getState().isHeadingUp || !canFollow()) return null;
+      const { headingDeg, fix } = location.store.getState();
+      return headingDeg ?? fix?.courseDeg ?? null;
+    },
+    getCameraHeadingDeg: () => targetCamera.headingDeg,
+    turnCamera: (headingDeg) => requestCamera({ headingDeg }),
+  });
+  location.store.subscribe(updateHeading);
+
   location.store.subscribe(({ fix }, previous) => {
-    const canFollow = store.getState().isFollowing && gestureOrigin === null;
-    if (fix === null || fix === previous.fix || !canFollow) return;
+    if (fix === null || fix === previous.fix || !canFollow()) return;
 
     if (previous.fix === null) followPosition();
     else requestCamera({ center: fix });
@@ -114,7 +142,15 @@ export function createCameraController(
       // A covered screen can report an empty layout.
       if (viewportSize.width > 0) store.setState({ viewportSize });
     },
-    resetHeading: () => requestCamera({ headingDeg: 0 }),
+    followHeading: () => {
+      store.setState({ isHeadingUp: true });
+      followPosition();
+      updateHeading();
+    },
+    resetHeading: () => {
+      store.setState({ isHeadingUp: false });
+      requestCamera({ headingDeg: 0 });
+    },
     fitFocus: ({ bounds, minZoom = 0 }, viewport) => {
       const { center, zoom } = fitCameraToBounds(bounds, viewport);
       store.setState({ isFollowing: false });
@@ -125,7 +161,7 @@ export function createCameraController(
       });
     },
     handleGestureStart: () => {
-      gestureOrigin ??= store.getState().camera.center;
+      gestureOrigin ??= store.getState().camera;
     },
     handleCameraIdle: (camera) => {
       handleCameraMove(camera);

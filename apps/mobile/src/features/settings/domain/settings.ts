@@ -9,6 +9,16 @@ export const BASE_LAYERS = ['terrain', 'satellite', 'none'] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark', 'night'] as const;
 export const MENU_STYLES = ['drawer', 'grid'] as const;
 
+export const LAYER_SETTING_NAMES = [
+  'showObjects',
+  'showRoutes',
+  'showTracks',
+  'showGrid',
+  'showTeam',
+  'showPositionHistory',
+] as const;
+export type LayerSettingName = (typeof LAYER_SETTING_NAMES)[number];
+
 /** A missing or invalid field takes its default without affecting the others. */
 export const settingsSchema = z.object({
   coordFormat: z.enum(COORDINATE_FORMATS).catch('mgrs'),

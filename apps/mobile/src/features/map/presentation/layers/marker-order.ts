@@ -1,4 +1,5 @@
 export const MARKER_Z_INDEX = {
+  gridLabel: 0,
   object: 1,
   waypoint: 2,
   entity: 3,

@@ -16,6 +16,8 @@ import {
   useUpdateSettings,
 } from '@/features/settings/presentation/settings-context';
 
+import { LayerToggles } from './_layer-toggles';
+
 export function LayersSheet({
   onClose,
 }: {
@@ -27,6 +29,8 @@ export function LayersSheet({
 
   return (
     <Sheet title={t('map.layers')} onClose={onClose}>
+      <SectionLabel text={t('map.overlays')} />
+      <LayerToggles />
       <SectionLabel text={t('map.onlineMap')} />
       <SegmentedControl
         label={t('map.onlineMap')}

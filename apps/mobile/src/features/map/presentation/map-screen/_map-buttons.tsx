@@ -1,5 +1,3 @@
-import Locate from 'lucide-react-native/icons/locate';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,23 +8,14 @@ import { t } from '@/core/i18n/translate';
 import { RecordButton } from '@/features/tracks/presentation/record-button';
 
 import { useCameraState, useMapFeature } from '../map-context';
-import { useDisplayedFix } from './_use-displayed-fix';
+import { FollowButton } from './_follow-button';
 
 export function MapButtons(): ReactNode {
-  const { followPosition } = useMapFeature().cameraController;
-  const isCentered = useDisplayedFix() !== null;
-
   return (
     <Panel>
       <NorthButton />
       <RecordButton />
-      <IconButton
-        variant="map"
-        icon={isCentered ? LocateFixed : Locate}
-        color={isCentered ? 'team' : 'text'}
-        label={t('map.center')}
-        onPress={followPosition}
-      />
+      <FollowButton />
     </Panel>
   );
 }

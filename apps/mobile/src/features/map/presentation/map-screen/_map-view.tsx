@@ -12,8 +12,10 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import type { MapCanvasHandle, MapCanvasProps } from '../../map-engine';
 import { EntityLayer } from '../layers/entity-layer';
+import { GridLayer } from '../layers/grid-layer';
 import { ObjectDraftLayer } from '../layers/object-draft-layer';
 import { ObjectLayer } from '../layers/object-layer';
+import { OptionalLayer } from '../layers/optional-layer';
 import { OwnPositionLayer } from '../layers/own-position-layer';
 import { RouteLayer } from '../layers/route-layer';
 import { SelectionLine } from '../layers/selection-line';
@@ -22,10 +24,17 @@ import { useCameraState, useMapFeature } from '../map-context';
 import { useSheetPositionHandler } from '../use-active-sheet';
 import { useAddPoint } from './_use-add-point';
 
+interface MapViewProps {
+  readonly padding: MapCanvasProps['padding'];
+  /** The distance from the top edge to the end of the top controls. */
+  readonly topControlsHeight: number;
+}
+
 /** Each layer subscribes to its own state, so an update skips the others. */
 export function MapView({
   padding,
-}: Pick<MapCanvasProps, 'padding'>): ReactNode {
+  topControlsHeight,
+}: MapViewProps): ReactNode {
   const { engine, cameraController, setSelection, saveCamera } =
     useMapFeature();
   const { getTileUrlTemplate } = useOfflineMapsFeature();
@@ -64,6 +73,10 @@ export function MapView({
     });
   });
 
+  const cameraCenterY = (padding.top + height - padding.bottom) / 2;
+  const labelAreaHeight =
+    2 * Math.max(0, cameraCenterY - Math.max(padding.top, topControlsHeight));
+
   return (
     <engine.MapCanvas
       ref={canvasRef}
@@ -83,11 +96,20 @@ export function MapView({
       onCameraMove={cameraController.handleCameraMove}
       onCameraIdle={cameraController.handleCameraIdle}
     >
-      <TrackLayer />
+      <OptionalLayer settingName="showGrid">
+        <GridLayer labelAreaHeight={labelAreaHeight} />
+      </OptionalLayer>
+      <OptionalLayer settingName="showTracks">
+        <TrackLayer />
+      </OptionalLayer>
       <RouteLayer />
       <SelectionLine />
-      <ObjectLayer />
-      <EntityLayer />
+      <OptionalLayer settingName="showObjects" selectionType="object">
+        <ObjectLayer />
+      </OptionalLayer>
+      <OptionalLayer settingName="showTeam" selectionType="entity">
+        <EntityLayer />
+      </OptionalLayer>
       <ObjectDraftLayer />
       <OwnPositionLayer />
     </engine.MapCanvas>

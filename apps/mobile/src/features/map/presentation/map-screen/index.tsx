@@ -27,6 +27,7 @@ export function MapScreen(): ReactNode {
   const { setViewportSize } = useMapFeature().cameraController;
   const viewportHeight = useCameraState((state) => state.viewportSize.height);
   const isPickingPositions = useSheetPositionHandler() !== null;
+  const [topControlsHeight, setTopControlsHeight] = useState(0);
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
 
@@ -45,12 +46,17 @@ export function MapScreen(): ReactNode {
       style={styles.screen}
       onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
     >
-      <MapView padding={padding} />
+      <MapView padding={padding} topControlsHeight={topControlsHeight} />
       {sheetHeight === 0 && <Crosshair />}
       <SafeAreaView style={styles.controls}>
         {!isPickingPositions && <GuidancePanel />}
         <TopBar />
-        <View style={styles.mapArea}>
+        <View
+          style={styles.mapArea}
+          onLayout={({ nativeEvent }) =>
+            setTopControlsHeight(nativeEvent.layout.y)
+          }
+        >
           <ScaleBar />
           <MapButtons />
         </View>

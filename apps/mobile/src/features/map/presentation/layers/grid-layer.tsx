@@ -1,0 +1,64 @@
+import { applyAlpha, palettes } from '@northing/design';
+import { calculateMgrsGrid } from '@northing/geo';
+import { memo, type ReactNode } from 'react';
+
+import { usePalette, useThemeName } from '@/core/theme/theme-context';
+import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
+import { useSetting } from '@/features/settings/presentation/settings-context';
+
+import { useCameraState, useMapFeature } from '../map-context';
+import { GridLabelMarker } from './grid-label-marker';
+
+/** Each label is a native marker, which is costly to draw. */
+const MAX_LABEL_COUNT = 14;
+
+const LINE_STYLES = {
+  zone: { width: 2.5, alpha: 0.75 },
+  square: { width: 1.5, alpha: 0.65 },
+  cell: { width: 1, alpha: 0.55 },
+};
+
+interface GridLayerProps {
+  /** The height around the camera's centre that no control covers. */
+  readonly labelAreaHeight: number;
+}
+
+export const GridLayer = memo(function GridLayer({
+  labelAreaHeight,
+}: GridLayerProps): ReactNode {
+  const { Line } = useMapFeature().engine;
+  const color = useLineColor();
+  const camera = useCameraState((state) => state.idleCamera);
+  const viewport = useCameraState((state) => state.viewportSize);
+  const { lines, labels } = calculateMgrsGrid({
+    camera,
+    viewport,
+    labelArea: { width: viewport.width, height: labelAreaHeight },
+    maxLabelCount: MAX_LABEL_COUNT,
+  });
+
+  return (
+    <>
+      {lines.map(({ id, kind, positions }) => (
+        <Line
+          key={id}
+          positions={positions}
+          color={applyAlpha(color, LINE_STYLES[kind].alpha)}
+          width={LINE_STYLES[kind].width}
+        />
+      ))}
+      {labels.map((label) => (
+        <GridLabelMarker key={label.id} {...label} />
+      ))}
+    </>
+  );
+});
+
+/** Dark lines would vanish on satellite imagery. */
+function useLineColor(): string {
+  const { mapLine } = usePalette();
+  const isNight = useThemeName() === 'night';
+  const isSatellite = useSetting('baseLayer') === 'satellite';
+  const offlineMap = useActiveOfflineMap();
+  return isSatellite && !isNight && !offlineMap ? palettes.light.card : mapLine;
+}
