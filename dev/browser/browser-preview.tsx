@@ -1,6 +1,7 @@
 import './preview.css';
 
 import { type ReactNode, useEffect, useState } from 'react';
+import { TextInput } from 'react-native';
 
 import { AppRoot } from '@/app-root';
 import type { Services } from '@/create-services';
@@ -10,6 +11,11 @@ import { ControlPanel } from './control-panel';
 import { installDemoMap } from './demo-actions';
 import { loadServices } from './preview-services';
 import { simulatorStore } from './simulator-store';
+
+// A sheet's text input calls this on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.activeElement,
+});
 
 export default function BrowserPreview(): ReactNode {
   const [services, setServices] = useState<Services | null>(null);
