@@ -58,7 +58,7 @@ export function MapScreen(): ReactNode {
           }
         >
           <ScaleBar />
-          <MapButtons />
+          {sheetHeight === 0 && <MapButtons />}
         </View>
         <View
           style={styles.bottomBar}

@@ -41,7 +41,12 @@ export function TargetReadout({
           {formatCaption(guidance)}
         </Text>
         {detail !== null && (
-          <Text variant="secondary" color="secondaryText" isTabular>
+          <Text
+            variant="secondary"
+            color="secondaryText"
+            isTabular
+            style={styles.detail}
+          >
             {`· ${detail}`}
           </Text>
         )}
@@ -88,5 +93,6 @@ const styles = StyleSheet.create({
   readout: { flex: 1, marginLeft: spacing.xs },
   caption: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
   values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

@@ -29,7 +29,11 @@ export function GuidancePanel(): ReactNode {
       {guidance.status === 'arrived' ? (
         <ArrivalNotice guidance={guidance} />
       ) : (
-        <ActiveGuidance guidance={guidance} />
+        // The key collapses the options when the overshoot question appears.
+        <ActiveGuidance
+          key={String(guidance.status === 'overshot')}
+          guidance={guidance}
+        />
       )}
     </Panel>
   );
@@ -57,7 +61,7 @@ function ActiveGuidance({
       </View>
       {(isTallWindow || isExpanded) && <GuidanceFigures guidance={guidance} />}
       {isExpanded && <GuidanceOptions guidance={guidance} />}
-      {guidance.status === 'overshot' && (
+      {guidance.status === 'overshot' && !isExpanded && (
         <OvershootQuestion guidance={guidance} />
       )}
     </>

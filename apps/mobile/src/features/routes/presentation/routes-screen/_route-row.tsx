@@ -59,5 +59,5 @@ export function RouteRow({ route }: { readonly route: Route }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  summary: { flex: 1 },
+  summary: { flex: 1, marginRight: -spacing.md },
 });
