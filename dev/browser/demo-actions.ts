@@ -37,6 +37,8 @@ export function confirmPayments(): AppResult {
     const { account, core } = await loadServices();
     const response = await fetch(`${account.defaultServerUrl}/dev/payments`, {
       method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: '{}',
     });
     const { orderCount } = z
       .object({ orderCount: z.number() })

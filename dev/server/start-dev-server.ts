@@ -41,7 +41,7 @@ export async function startDevServer(
   attachPreviewBridge(server, inbox);
   const database = await openDatabase(databaseUrl, server.log);
   const tokens = await seedDemoGroup(database);
-  registerPaymentRoute(server, { database, config });
+  registerPaymentRoute(server, { database, config, inbox });
   await server.listen({ host: config.HOST, port: config.PORT });
 
   const stopFunctions = tokens.map((token, index) =>
