@@ -106,6 +106,13 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     [
+      'react-native-ble-plx',
+      {
+        bluetoothAlwaysPermission:
+          'Northing receives readings from your laser range finder.',
+      },
+    ],
+    [
       'expo-camera',
       {
         cameraPermission:

@@ -14,6 +14,7 @@ import { mapLibreEngine } from './maplibre/maplibre-engine';
 import { applyPendingReset } from './reset-preview';
 import { startSimulatedGps } from './simulated-gps';
 import { openSimulatedSocket, simulatedFetch } from './simulated-network';
+import { startSimulatedBluetooth } from './simulated-range-finder';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -23,6 +24,7 @@ const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? null;
 export const loadServices = createServiceLoader(async () => {
   await applyPendingReset();
   return {
+    bleTransport: startSimulatedBluetooth(),
     clock: Date,
     defaultServerUrl,
     emergencyNotifier: new FakeEmergencyNotifier(),

@@ -2,6 +2,7 @@ import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
 import type { LocationAccess } from '@/features/location/domain/location-provider';
+import type { BluetoothStatus } from '@/features/range-finder/domain/ble-transport';
 
 export interface SimulatorState {
   readonly gps: 'walking' | 'standing' | 'inaccurate' | 'no-fix';
@@ -9,6 +10,8 @@ export interface SimulatorState {
   /** `silent` keeps sockets open and discards their data. */
   readonly network: 'online' | 'silent' | 'offline';
   readonly messagingApps: 'installed' | 'missing';
+  readonly bluetooth: BluetoothStatus;
+  readonly rangeFinder: 'in-range' | 'out-of-range';
   readonly isDemoMapPending: boolean;
 }
 
@@ -20,6 +23,8 @@ export const simulatorStore = createStore<SimulatorState>()(
       access: 'granted',
       network: 'online',
       messagingApps: 'installed',
+      bluetooth: 'ready',
+      rangeFinder: 'in-range',
       isDemoMapPending: true,
     }),
     { name: 'simulator' }

@@ -11,12 +11,14 @@ import type { LicenceStore } from '@/features/licence/domain/licence-store';
 import type { LocationProvider } from '@/features/location/domain/location-provider';
 import type { MapEngine } from '@/features/map/map-engine';
 import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
+import type { BleTransport } from '@/features/range-finder/domain/ble-transport';
 import type { GuidanceHaptics } from '@/features/routes/domain/guidance-haptics';
 import type { ImportReader } from '@/features/sharing/domain/import-reader';
 import type { MessageComposer } from '@/features/sharing/domain/message-composer';
 
 /** Everything that touches the device. An entry point supplies all of it. */
 export interface Adapters {
+  readonly bleTransport: BleTransport;
   readonly clock: Clock;
   readonly defaultServerUrl: string | null;
   readonly emergencyNotifier: EmergencyNotifier;

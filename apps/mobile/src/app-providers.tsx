@@ -9,6 +9,7 @@ import { LocationContext } from '@/features/location/presentation/location-conte
 import { MapContext } from '@/features/map/presentation/map-context';
 import { ObjectsContext } from '@/features/objects/presentation/objects-context';
 import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline-maps-context';
+import { RangeFinderContext } from '@/features/range-finder/presentation/range-finder-context';
 import { RoutesContext } from '@/features/routes/presentation/routes-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SettingsThemeProvider } from '@/features/settings/presentation/settings-theme-provider';
@@ -37,6 +38,7 @@ export function AppProviders({
     bindContext(TracksContext, services.tracks),
     bindContext(ObjectsContext, services.objects),
     bindContext(SharingContext, services.sharing),
+    bindContext(RangeFinderContext, services.rangeFinder),
     bindContext(GroupContext, services.group),
     bindContext(MapContext, services.map),
   ];

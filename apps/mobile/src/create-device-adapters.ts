@@ -11,6 +11,7 @@ import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store
 import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
+import { BlePlxTransport } from '@/features/range-finder/data/ble-plx-transport';
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 import { deviceImportReader } from '@/features/sharing/data/device-import-reader';
 import { deviceMessageComposer } from '@/features/sharing/data/device-message-composer';
@@ -20,6 +21,7 @@ import type { Adapters } from './adapters';
 export async function createDeviceAdapters(): Promise<Adapters> {
   const buildConfig = readBuildConfig();
   return {
+    bleTransport: new BlePlxTransport(),
     clock: Date,
     defaultServerUrl: buildConfig.defaultServerUrl,
     emergencyNotifier: deviceEmergencyNotifier,

@@ -28,6 +28,10 @@ import {
   type OfflineMapsFeature,
 } from '@/features/offline-maps/create-offline-maps-feature';
 import {
+  createRangeFinderFeature,
+  type RangeFinderFeature,
+} from '@/features/range-finder/create-range-finder-feature';
+import {
   createRoutesFeature,
   type RoutesFeature,
 } from '@/features/routes/create-routes-feature';
@@ -57,6 +61,7 @@ export interface Services {
   readonly tracks: TracksFeature;
   readonly objects: ObjectsFeature;
   readonly sharing: SharingFeature;
+  readonly rangeFinder: RangeFinderFeature;
   readonly group: GroupFeature;
   readonly map: MapFeature;
 }
@@ -83,6 +88,11 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     routes,
     tracks,
   });
+  const rangeFinder = await createRangeFinderFeature({
+    ...base,
+    location,
+    objects,
+  });
   const group = await createGroupFeature({
     ...base,
     settings,
@@ -104,6 +114,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     routes,
     objects,
     sharing,
+    rangeFinder,
     group,
     map,
   };

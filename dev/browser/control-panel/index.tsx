@@ -9,6 +9,7 @@ import { confirmPayments, setLicence, signInTestUser } from '../demo-actions';
 import { resetPreview } from '../reset-preview';
 import { simulatorStore } from '../simulator-store';
 import { OptionGroup } from './_option-group';
+import { RangeFinderControls } from './_range-finder-controls';
 
 export function ControlPanel({
   services,
@@ -81,6 +82,7 @@ export function ControlPanel({
         selectedValue={simulator.messagingApps}
         onChange={(messagingApps) => simulatorStore.setState({ messagingApps })}
       />
+      <RangeFinderControls />
       <OptionGroup
         legend="Theme"
         values={['system', 'light', 'dark', 'night']}

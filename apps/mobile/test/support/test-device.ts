@@ -1,3 +1,4 @@
+import { FakeBleTransport } from '../../../../dev/fakes/fake-ble-transport';
 import { FakeEmergencyNotifier } from '../../../../dev/fakes/fake-emergency-notifier';
 import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
 import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
@@ -44,6 +45,7 @@ export async function createTestDevice({
     composedMessages: [],
     hasMessagingApps: true,
 
+    bleTransport: new FakeBleTransport(),
     clock: { now: () => Date.now() },
     defaultServerUrl: 'https://default.northing.test',
     emergencyNotifier: new FakeEmergencyNotifier(),

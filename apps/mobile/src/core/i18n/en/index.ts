@@ -9,6 +9,7 @@ import { menu } from './menu';
 import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
 import { qrScanner } from './qr-scanner';
+import { rangeFinder } from './range-finder';
 import { routes } from './routes';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -27,6 +28,7 @@ export const en = {
   ...objects,
   ...offlineMaps,
   ...qrScanner,
+  ...rangeFinder,
   ...routes,
   ...settings,
   ...sharing,

@@ -1,3 +1,4 @@
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import Download from 'lucide-react-native/icons/download';
 import Footprints from 'lucide-react-native/icons/footprints';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -15,6 +16,7 @@ import { useGroupState } from '@/features/group/presentation/group-context';
 import { useIsLicensed } from '@/features/licence/presentation/licence-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
+import { useRangeFinderState } from '@/features/range-finder/presentation/range-finder-context';
 import { useRoutesStatus } from '@/features/routes/presentation/use-routes-status';
 import { useSettingsStatus } from '@/features/settings/presentation/use-settings-status';
 import { useTracksStatus } from '@/features/tracks/presentation/use-tracks-status';
@@ -25,6 +27,7 @@ export function useMenuItems(): MenuItem[] {
   const objectCount = useObjectsState((state) => state.objectsById.size);
   const routesStatus = useRoutesStatus();
   const tracksStatus = useTracksStatus();
+  const rangeDevice = useRangeFinderState((state) => state.pairedDevice);
   const activeMap = useActiveOfflineMap();
   const group = useAccount()?.group;
   const connectionStatus = useGroupState((state) => state.connection.status);
@@ -74,6 +77,12 @@ export function useMenuItems(): MenuItem[] {
       icon: Download,
       title: t('import.title'),
       status: t('import.menuStatus'),
+    },
+    {
+      id: 'range-finder',
+      icon: Binoculars,
+      title: t('rangeFinder.title'),
+      status: rangeDevice?.name ?? t('rangeFinder.notPaired'),
     },
     {
       id: 'server',

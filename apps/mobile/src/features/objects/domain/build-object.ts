@@ -47,13 +47,19 @@ export function buildLocalCopy(object: MapObject): MapObject {
   return { ...object, id: createId(), groupId: null };
 }
 
-/** Returns a name such as `Point 3`, with the lowest number not in use. */
 export function buildDefaultName(
   kind: MapObject['kind'],
   existingObjects: Iterable<MapObject>
 ): string {
+  return buildNumberedName(t(`objects.kind.${kind}`), existingObjects);
+}
+
+/** Returns a name such as `Point 3`, with the lowest number not in use. */
+export function buildNumberedName(
+  prefix: string,
+  existingObjects: Iterable<MapObject>
+): string {
   const usedNames = new Set(Array.from(existingObjects, ({ name }) => name));
-  const prefix = t(`objects.kind.${kind}`);
   let number = 1;
   while (usedNames.has(`${prefix} ${number}`)) number++;
   return `${prefix} ${number}`;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
 import { t } from '@/core/i18n/translate';
+import { RangeFinderButton } from '@/features/range-finder/presentation/range-finder-button';
 import { RecordButton } from '@/features/tracks/presentation/record-button';
 
 import { useCameraState, useMapFeature } from '../map-context';
@@ -14,6 +15,7 @@ export function MapButtons(): ReactNode {
   return (
     <Panel>
       <NorthButton />
+      <RangeFinderButton />
       <RecordButton />
       <FollowButton />
     </Panel>

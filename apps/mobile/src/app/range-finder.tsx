@@ -1,0 +1,1 @@
+export { RangeFinderScreen as default } from '@/features/range-finder/presentation/range-finder-screen';

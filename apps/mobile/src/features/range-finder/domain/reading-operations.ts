@@ -1,0 +1,96 @@
+import { OBJECT_COLORS } from '@northing/design';
+import type { NorthReference } from '@northing/geo';
+import type { MapObject } from '@northing/protocol';
+import { err, ok } from 'neverthrow';
+
+import type { Clock } from '@/core/clock/clock';
+import type { AppResult } from '@/core/errors/app-error';
+import { t } from '@/core/i18n/translate';
+import type { LocationFeature } from '@/features/location/create-location-feature';
+import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
+import { buildNumberedName } from '@/features/objects/domain/build-object';
+
+import { locateTarget } from './locate-target';
+import type { RangeFinderStore } from './range-finder-state';
+import type { LrfReading, Measurement } from './reading';
+
+export interface ReadingOperations {
+  /** Adds the current time and fix to `measurement`. */
+  readonly buildReading: (
+    measurement: Measurement,
+    northReference: NorthReference
+  ) => LrfReading;
+  readonly receiveMeasurement: (measurement: Measurement) => void;
+  /** Sets the azimuth of the current reading to the phone's true heading. */
+  readonly applyPhoneHeading: (headingDeg: number) => void;
+  /** Resolves with `null` if the location prompt opens instead. */
+  readonly markTarget: (
+    reading: LrfReading | null
+  ) => AppResult<MapObject | null>;
+}
+
+export interface ReadingDependencies {
+  readonly clock: Clock;
+  readonly location: Pick<LocationFeature, 'store' | 'ensureAccess'>;
+  readonly objects: Pick<ObjectsFeature, 'store' | 'addPoint'>;
+}
+
+export function createReadingOperations(
+  store: RangeFinderStore,
+  { clock, location, objects }: ReadingDependencies
+): ReadingOperations {
+  function buildReading(
+    measurement: Measurement,
+    northReference: NorthReference
+  ): LrfReading {
+    return {
+      ...measurement,
+      northReference,
+      at: new Date(clock.now()).toISOString(),
+      observerFix: location.store.getState().fix,
+    };
+  }
+
+  function receiveMeasurement(measurement: Measurement): void {
+    store.setState(({ pairedDevice }) => ({
+      reading: buildReading(
+        measurement,
+        pairedDevice?.northReference ?? 'magnetic'
+      ),
+      hasMeasurementError: false,
+    }));
+  }
+
+  function applyPhoneHeading(headingDeg: number): void {
+    store.setState(({ reading }) => ({
+      reading: reading && {
+        ...reading,
+        azimuthDeg: headingDeg,
+        northReference: 'true',
+        isAzimuthFromPhone: true,
+      },
+    }));
+  }
+
+  async function markTarget(
+    reading: LrfReading | null
+  ): AppResult<MapObject | null> {
+    if (!(await location.ensureAccess('marking'))) return ok(null);
+    if (reading === null)
+      return err({ textKey: 'rangeFinder.error.noReading' });
+
+    const { fix } = location.store.getState();
+    const target = locateTarget(reading, { fix, nowMs: clock.now() });
+    if (target.isErr()) return err(target.error);
+
+    const existingObjects = objects.store.getState().objectsById.values();
+    return objects.addPoint(target.value, {
+      name: buildNumberedName(t('rangeFinder.target'), existingObjects),
+      symbol: 'target',
+      colour: OBJECT_COLORS.red,
+      source: 'lrf',
+    });
+  }
+
+  return { buildReading, receiveMeasurement, applyPhoneHeading, markTarget };
+}

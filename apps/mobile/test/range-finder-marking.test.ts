@@ -1,0 +1,234 @@
+import {
+  calculateBearingDeg,
+  calculateDeclinationDeg,
+  calculateDistanceM,
+} from '@northing/geo';
+import { screen } from 'expo-router/testing-library';
+
+import {
+  advanceTime,
+  emitFix,
+  enterText,
+  pressControl,
+  restartApp,
+  runAction,
+} from './support/render-app';
+import {
+  renderPairedRangeFinder,
+  renderRangeFinder,
+} from './support/render-range-finder';
+
+const OBSERVER = { lat: 60, lon: 10 };
+
+function listObjects({ objects }) {
+  return [...objects.store.getState().objectsById.values()];
+}
+
+/** Marks the target, and returns where it lies from `OBSERVER`. */
+async function markTarget(services) {
+  await pressControl('Mark target');
+  const [target] = listObjects(services)[0].coords;
+  return {
+    distanceM: calculateDistanceM(OBSERVER, target),
+    bearingDeg: calculateBearingDeg(OBSERVER, target),
+  };
+}
+
+describe('acceptance check 8: a reading of 1000 m, 90° and 0°', () => {
+  it('stores a point 1000 m due east', async () => {
+    const { device, rangeFinder } = await renderPairedRangeFinder();
+    await pressControl('True north', 'radio');
+    await emitFix(device, { ...OBSERVER, accuracyM: 5 });
+
+    await runAction(() =>
+      rangeFinder.emitText(
+        '$PLTIT,HV,1000.00,M,90.00,D,0.00,D,1000.00,M*5E\r\n'
+      )
+    );
+    await pressControl('Mark target');
+
+    // At 60° N on the sphere, 1000 m are 0.017986° of longitude.
+    expect(listObjects(await restartApp(device))).toMatchObject([
+      {
+        kind: 'point',
+        name: 'Target 1',
+        source: 'lrf',
+        coords: [
+          { lat: expect.closeTo(60, 5), lon: expect.closeTo(10.017986, 5) },
+        ],
+      },
+    ]);
+  });
+});
+
+it('adds the declination to a magnetic azimuth', async () => {
+  const { device, services, emitShot } = await renderPairedRangeFinder();
+  const declinationDeg = calculateDeclinationDeg({
+    position: OBSERVER,
+    timeMs: Date.now(),
+  });
+  await emitFix(device, OBSERVER);
+
+  await emitShot({ azimuthDeg: 90 });
+
+  expect((await markTarget(services)).bearingDeg).toBeCloseTo(
+    90 + declinationDeg
+  );
+});
+
+it('reduces the distance by the inclination', async () => {
+  const { device, services, emitShot } = await renderPairedRangeFinder();
+  await emitFix(device, { ...OBSERVER, accuracyM: 50 });
+
+  await emitShot({ distanceM: 1000, inclinationDeg: -60 });
+
+  expect((await markTarget(services)).distanceM).toBeCloseTo(500);
+});
+
+it('measures from the position at the time of the shot', async () => {
+  const { device, services, emitShot } = await renderPairedRangeFinder();
+  await emitFix(device, OBSERVER);
+  await emitShot({ distanceM: 1000 });
+
+  await advanceTime(60_000);
+  await emitFix(device, { lat: 60, lon: 10.002 });
+
+  expect((await markTarget(services)).distanceM).toBeCloseTo(1000);
+});
+
+it('takes a missing azimuth from the compass of the phone', async () => {
+  const { device, services, emitShot } = await renderPairedRangeFinder({
+    deviceName: 'TP200i',
+  });
+  await emitFix(device, OBSERVER);
+  await emitShot();
+  await runAction(() =>
+    device.locationProvider.emitCompassReading({
+      headingDeg: 215,
+      northReference: 'true',
+    })
+  );
+
+  await pressControl('Use phone compass');
+
+  expect((await markTarget(services)).bearingDeg).toBeCloseTo(215);
+});
+
+describe('refusal', () => {
+  async function expectRefusal(services, reason) {
+    await pressControl('Mark target');
+    expect(services.core.toasts.store.getState().toast.text).toMatch(reason);
+    expect(listObjects(services)).toEqual([]);
+  }
+
+  it('names a missing reading', async () => {
+    await expectRefusal(
+      (await renderPairedRangeFinder()).services,
+      'No reading'
+    );
+  });
+
+  it('names a missing fix', async () => {
+    const { services, emitShot } = await renderPairedRangeFinder();
+    await emitShot();
+
+    await expectRefusal(services, 'No GPS fix');
+  });
+
+  it.each([
+    ['worse than 50 m', { fix: { accuracyM: 51 } }],
+    ['No GPS fix', { delayMs: 31_000 }],
+    ['no distance', { shot: { distanceM: null } }],
+    ['no azimuth', { deviceName: 'TP200i' }],
+  ])(
+    'says "%s" for %o',
+    async (reason, { fix, shot, deviceName, delayMs = 0 }) => {
+      const { device, services, emitShot } = await renderPairedRangeFinder({
+        deviceName,
+      });
+      await emitFix(device, fix);
+      await emitShot(shot);
+      await advanceTime(delayMs);
+
+      await expectRefusal(services, reason);
+    }
+  );
+
+  it('names a shot that long precedes the first fix', async () => {
+    const { device, services, emitShot } = await renderPairedRangeFinder();
+    await emitShot();
+    await advanceTime(31_000);
+    await emitFix(device);
+
+    await expectRefusal(services, 'not known when you measured');
+  });
+
+  it('offers the settings if location is denied', async () => {
+    const { device, services, emitShot } = await renderPairedRangeFinder();
+    await emitFix(device);
+    await emitShot();
+    device.locationProvider.access = 'denied';
+
+    await pressControl('Mark target');
+
+    expect(
+      screen.getByRole('button', { name: 'Open settings' })
+    ).toBeOnTheScreen();
+    expect(listObjects(services)).toEqual([]);
+  });
+
+  it('shows the upgrade prompt if the free tier is full', async () => {
+    const { device, services, emitShot } = await renderPairedRangeFinder({
+      isLicensed: false,
+    });
+    await runAction(() =>
+      Array.from({ length: 10 }, () => services.objects.addPoint(OBSERVER))
+    );
+    await emitFix(device);
+    await emitShot();
+
+    await pressControl('Mark target');
+
+    expect(services.core.toasts.store.getState().upgradeReason).toMatch('10');
+    expect(listObjects(services)).toHaveLength(10);
+  });
+});
+
+describe('a typed reading', () => {
+  it('marks a target without a device', async () => {
+    const { device, services } = await renderRangeFinder();
+    await emitFix(device, OBSERVER);
+    await pressControl('Type in', 'radio');
+
+    await enterText('Distance', '500');
+    await pressControl('Yards', 'radio');
+    await enterText('Azimuth', '180,5');
+    await pressControl('True north', 'radio');
+
+    expect(await markTarget(services)).toEqual({
+      distanceM: expect.closeTo(457.2),
+      bearingDeg: expect.closeTo(180.5),
+    });
+  });
+
+  it('shows the error of a field', async () => {
+    await renderRangeFinder();
+    await pressControl('Type in', 'radio');
+
+    await enterText('Azimuth', '400');
+    await pressControl('Mark target');
+
+    expect(screen.getByText('Type degrees from 0 to 360.')).toBeOnTheScreen();
+  });
+
+  it('is kept when the screen is closed', async () => {
+    await renderRangeFinder();
+    await pressControl('Type in', 'radio');
+    await enterText('Distance', '500');
+
+    await pressControl('Back');
+    await pressControl('Range finder');
+
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('500');
+  });
+});
