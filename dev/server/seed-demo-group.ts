@@ -69,9 +69,11 @@ async function seedUser(
   { email, name }: DemoUser
 ): Promise<SeededUser> {
   const userId = await findOrCreateUser(database, email);
-  await renameUser(database, { userId, name });
   const token = await createSession(database, userId);
   const caller = await findCaller(database, hashSecret(token));
   if (caller === null) throw new Error(`no session was stored for ${email}`);
-  return { token, caller };
+
+  const renamedCaller = { ...caller, name };
+  await renameUser(database, renamedCaller);
+  return { token, caller: renamedCaller };
 }
