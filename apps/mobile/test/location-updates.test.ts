@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createToasts } from '@/core/toasts/toasts';
 import { createLocationFeature } from '@/features/location/create-location-feature';
 
@@ -101,4 +103,15 @@ it('displays new fixes after the clock is set back', () => {
   provider.emitFix(fix);
 
   expect(location.store.getState().fix).toBe(fix);
+});
+
+it('delivers a whole batch while another listener is pending', async () => {
+  const fixes = [buildFix({ timeMs: 1000 }), buildFix({ timeMs: 2000 })];
+  const listener = jest.fn();
+  location.fixStream.subscribe(() => new Promise(jest.fn()));
+  location.fixStream.subscribe(listener);
+
+  void location.fixStream.publishFixes(fixes);
+
+  await waitFor(() => expect(listener).toHaveBeenCalledTimes(2));
 });

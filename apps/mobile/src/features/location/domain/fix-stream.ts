@@ -22,8 +22,7 @@ export function createFixStream(
   store: StoreApi<LocationState>,
   clock: Clock
 ): FixStream {
-  const listeners = new Set<FixListener>();
-  const enqueue = createTaskQueue();
+  const queuedListeners = new Set<(fix: Fix) => Promise<void>>();
   let lastPublishedFix: Fix | null = null;
 
   function displayFix(fix: Fix): void {
@@ -32,26 +31,28 @@ export function createFixStream(
     store.setState({ fix });
   }
 
-  async function notifyListeners(sortedFixes: readonly Fix[]): Promise<void> {
-    for (const fix of sortedFixes) {
-      const history = { latestFix: lastPublishedFix, nowMs: clock.now() };
-      if (isFixSuperseded(fix, history)) continue;
-      lastPublishedFix = fix;
-      await Promise.all([...listeners].map(async (listener) => listener(fix)));
-    }
+  function notifyListeners(fix: Fix): Promise<void>[] {
+    const history = { latestFix: lastPublishedFix, nowMs: clock.now() };
+    if (isFixSuperseded(fix, history)) return [];
+    lastPublishedFix = fix;
+    return [...queuedListeners].map((queuedListener) => queuedListener(fix));
   }
 
   return {
     displayFix,
     subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      // With a queue each, a slow or failing listener affects no other.
+      const enqueue = createTaskQueue();
+      const queuedListener = (fix: Fix): Promise<void> =>
+        enqueue(async () => listener(fix));
+      queuedListeners.add(queuedListener);
+      return () => queuedListeners.delete(queuedListener);
     },
-    publishFixes: (fixes) => {
+    publishFixes: async (fixes) => {
       const sortedFixes = [...fixes].sort((a, b) => a.timeMs - b.timeMs);
       const latestFix = sortedFixes.at(-1);
       if (latestFix) displayFix(latestFix);
-      return enqueue(() => notifyListeners(sortedFixes));
+      await Promise.all(sortedFixes.flatMap(notifyListeners));
     },
   };
 }
