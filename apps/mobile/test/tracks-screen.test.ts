@@ -65,14 +65,15 @@ it('reads no points of finished tracks at the start', async () => {
   );
 });
 
-it('stores a track of several insert batches in order', async () => {
-  const points = Array.from({ length: 2500 }, (_, index) =>
+it('loads a track of several batches and pages as it was stored', async () => {
+  const points = Array.from({ length: 5500 }, (_, index) =>
     buildTrackPoint(index)
   );
 
   await addTrack({ name: 'Long', points });
 
-  expect(await readStoredPoints(device)).toMatchObject(points);
+  const [{ id }] = await readStoredTracks(device);
+  expect((await services.tracks.loadPoints(id)).value).toEqual(points);
 });
 
 it('says so when a track has no altitudes', async () => {

@@ -22,6 +22,9 @@ const POINT_COLUMNS = 'lat, lon, alt, t, acc, segmentIndex';
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
 const POINT_BATCH_SIZE = 1000;
 
+/** Between two pages, a new fix is written and the screen responds. */
+const POINT_PAGE_SIZE = 5000;
+
 export class SqliteTrackRepository implements TrackRepository {
   constructor(private readonly database: Database) {}
 
@@ -33,11 +36,15 @@ export class SqliteTrackRepository implements TrackRepository {
     );
   }
 
-  listPoints(trackId: string, startIndex = 0): Promise<TrackPoint[]> {
-    return this.database.getAllAsync(
+  async listPoints(trackId: string, startIndex = 0): Promise<TrackPoint[]> {
+    const page = await this.database.getAllAsync<TrackPoint>(
       `SELECT ${POINT_COLUMNS} FROM trackPoints
-       WHERE trackId = ? AND pointIndex >= ? ORDER BY pointIndex`,
-      [trackId, startIndex]
+       WHERE trackId = ? AND pointIndex >= ? ORDER BY pointIndex LIMIT ?`,
+      [trackId, startIndex, POINT_PAGE_SIZE]
+    );
+    if (page.length < POINT_PAGE_SIZE) return page;
+    return page.concat(
+      await this.listPoints(trackId, startIndex + page.length)
     );
   }
 

@@ -14,14 +14,10 @@ import { openTrackScreen } from './open-track-screen';
 
 interface TrackRowProps {
   readonly track: TrackSummary;
-  readonly hasChevron?: boolean;
 }
 
 /** Describes a finished track, and opens its screen. */
-export function TrackRow({
-  track,
-  hasChevron = true,
-}: TrackRowProps): ReactNode {
+export function TrackRow({ track }: TrackRowProps): ReactNode {
   const units = useSetting('units');
   // An imported track may have no times.
   const textKey =
@@ -36,7 +32,6 @@ export function TrackRow({
         duration: formatDuration(track.durationSec),
         date: format(track.startedAt, 'd MMM yyyy'),
       })}
-      trailing={hasChevron ? undefined : null}
       onPress={() => openTrackScreen(track.id)}
     />
   );

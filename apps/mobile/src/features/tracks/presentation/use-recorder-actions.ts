@@ -21,10 +21,15 @@ export function useRecorderActions(): RecorderActions {
 
   return {
     startRecording: async () => {
+      const isNewTrack = recorder.store.getState().recording === null;
       const result = await recorder.startRecording();
       if (result.isErr()) {
         toasts.showError(result.error);
-      } else if (result.value && Number.isFinite(trackDurationSec)) {
+      } else if (
+        result.value &&
+        isNewTrack &&
+        Number.isFinite(trackDurationSec)
+      ) {
         const limit = formatDuration(trackDurationSec);
         toasts.showMessage(t('tracks.recorder.limit', { limit }));
       }

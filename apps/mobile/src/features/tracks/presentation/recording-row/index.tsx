@@ -105,5 +105,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });

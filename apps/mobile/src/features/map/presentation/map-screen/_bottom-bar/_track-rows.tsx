@@ -1,13 +1,17 @@
-import { spacing } from '@northing/design';
+import { sizes, spacing } from '@northing/design';
+import Footprints from 'lucide-react-native/icons/footprints';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/core/components/divider';
+import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
+import { Text } from '@/core/components/text';
+import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
+import { openTrackScreen } from '@/features/tracks/presentation/open-track-screen';
 import { RecordingRow } from '@/features/tracks/presentation/recording-row';
-import { TrackRow } from '@/features/tracks/presentation/track-row';
 import {
   useRecorderState,
   useShownTrack,
@@ -42,9 +46,15 @@ function ShownTrackRow(): ReactNode {
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.summary}>
-          <TrackRow track={track} hasChevron={false} />
-        </View>
+        <Touchable
+          style={styles.link}
+          onPress={() => openTrackScreen(track.id)}
+        >
+          <Icon icon={Footprints} color="track" />
+          <Text variant="heading" numberOfLines={1} style={styles.name}>
+            {track.name}
+          </Text>
+        </Touchable>
         <IconButton
           variant="plain"
           icon={X}
@@ -59,5 +69,13 @@ function ShownTrackRow(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  summary: { flex: 1, marginRight: -spacing.lg },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
+  },
+  name: { flex: 1 },
 });
