@@ -8,6 +8,7 @@ import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-ha
 import { DEMO_SIGNING_KEYS } from '../demo/demo-sales';
 import { FakeEmergencyNotifier } from '../fakes/fake-emergency-notifier';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
+import { silentRecordingNotifier } from '../fakes/silent-recording-notifier';
 import { createBrowserMapStorage } from './browser-map-storage';
 import { browserImportReader, browserMessageComposer } from './browser-sharing';
 import { mapLibreEngine } from './maplibre/maplibre-engine';
@@ -45,6 +46,7 @@ export const loadServices = createServiceLoader(async () => {
     openSocket: openSimulatedSocket,
     qrCamera: new FakeQrCamera(),
     readBatteryPercent: async () => 76,
+    recordingNotifier: silentRecordingNotifier,
     sqlConnection: await openSqliteConnection(),
     tokenStorage: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),

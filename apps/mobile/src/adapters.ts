@@ -15,6 +15,7 @@ import type { BleTransport } from '@/features/range-finder/domain/ble-transport'
 import type { GuidanceHaptics } from '@/features/routes/domain/guidance-haptics';
 import type { ImportReader } from '@/features/sharing/domain/import-reader';
 import type { MessageComposer } from '@/features/sharing/domain/message-composer';
+import type { RecordingNotifier } from '@/features/tracks/domain/recording-notifier';
 
 /** Everything that touches the device. An entry point supplies all of it. */
 export interface Adapters {
@@ -34,6 +35,7 @@ export interface Adapters {
   readonly openSocket: OpenSocket;
   readonly qrCamera: QrCamera;
   readonly readBatteryPercent: ReadBatteryPercent;
+  readonly recordingNotifier: RecordingNotifier;
   readonly sqlConnection: SqlConnection;
   readonly tokenStorage: TokenStorage;
 }

@@ -15,6 +15,7 @@ import { BlePlxTransport } from '@/features/range-finder/data/ble-plx-transport'
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 import { deviceImportReader } from '@/features/sharing/data/device-import-reader';
 import { deviceMessageComposer } from '@/features/sharing/data/device-message-composer';
+import { deviceRecordingNotifier } from '@/features/tracks/data/device-recording-notifier';
 
 import type { Adapters } from './adapters';
 
@@ -41,6 +42,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     openSocket: openNativeSocket,
     qrCamera: expoQrCamera,
     readBatteryPercent: readDeviceBatteryPercent,
+    recordingNotifier: deviceRecordingNotifier,
     sqlConnection: await openSqliteConnection(),
     tokenStorage: secureTokenStorage,
   };

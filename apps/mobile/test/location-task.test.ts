@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
@@ -6,6 +7,7 @@ import { createServiceLoader } from '@/create-service-loader';
 import { createServices } from '@/create-services';
 import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { defineLocationTask } from '@/features/location/data/location-task';
+import { deviceRecordingNotifier } from '@/features/tracks/data/device-recording-notifier';
 
 import { createTestDevice } from './support/test-device';
 import {
@@ -15,6 +17,12 @@ import {
 } from './support/track-helpers';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  getPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
@@ -56,11 +64,12 @@ beforeEach(async () => {
   device = await createTestDevice({
     isLicensed: false,
     locationProvider: expoLocationProvider,
+    recordingNotifier: deviceRecordingNotifier,
   });
   jest.useFakeTimers({ now: START_MS });
   const { tracks } = await createServices(device);
   await tracks.recorder.startRecording();
-  Location.stopLocationUpdatesAsync.mockClear();
+  jest.clearAllMocks();
   launchInBackground();
 });
 
@@ -111,6 +120,14 @@ it('stops the location updates at the limit', async () => {
   await deliverLocations([31]);
 
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+it('shows one notification at the limit', async () => {
+  await deliverLocations([31, 32]);
+
+  expect(scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ content: { title: 'Recording stopped' } }],
+  ]);
 });
 
 it('keeps recording after an error event without data', async () => {

@@ -5,6 +5,7 @@ import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provid
 import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
 import { createFakeMessageComposer } from '../../../../dev/fakes/fake-message-composer';
 import { FakeQrCamera } from '../../../../dev/fakes/fake-qr-camera';
+import { silentRecordingNotifier } from '../../../../dev/fakes/silent-recording-notifier';
 import { FakeSocketServer } from '../../../../packages/client/test/fake-socket-server';
 import { FakeHttpServer } from './fake-http-server';
 import { FakeImportReader } from './fake-import-reader';
@@ -72,6 +73,7 @@ export async function createTestDevice({
     openSocket: socketServer.openSocket,
     qrCamera: new FakeQrCamera(),
     readBatteryPercent: async () => 76,
+    recordingNotifier: silentRecordingNotifier,
     sqlConnection: await openSqlJsConnection(),
     tokenStorage: {
       readToken: () => keychain.getItem('token'),

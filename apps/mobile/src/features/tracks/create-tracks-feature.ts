@@ -1,11 +1,12 @@
 import type { CoreServices } from '@/core/create-core';
-import { catchAsError } from '@/core/errors/app-error';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 
 import { SqliteTrackRepository } from './data/sqlite-track-repository';
 import { connectRecorder } from './domain/connect-recorder';
 import { createRecorder, type Recorder } from './domain/recorder';
+import type { RecordingNotifier } from './domain/recording-notifier';
 import { IDLE_STATE } from './domain/recording-store';
 import { recoverRecording } from './domain/recover-recording';
 import {
@@ -16,6 +17,7 @@ import { createTracksStore, type TracksStore } from './domain/tracks-store';
 
 export interface TracksFeature extends TracksStore, ShownTrackStore {
   readonly recorder: Recorder;
+  readonly requestNotifications: () => AppResult;
 }
 
 interface TracksDependencies extends Pick<
@@ -24,6 +26,7 @@ interface TracksDependencies extends Pick<
 > {
   readonly licence: Pick<LicenceFeature, 'getLimits'>;
   readonly location: LocationFeature;
+  readonly recordingNotifier: RecordingNotifier;
 }
 
 export async function createTracksFeature(
@@ -47,5 +50,13 @@ export async function createTracksFeature(
   services.toasts.reportFailure(
     catchAsError('error.saveFailed', () => repository.purgeDeletedTracks())
   );
-  return { ...tracks, ...createShownTrackStore(tracks), recorder };
+  return {
+    ...tracks,
+    ...createShownTrackStore(tracks),
+    recorder,
+    requestNotifications: () =>
+      catchAsError('error.unexpected', () =>
+        services.recordingNotifier.requestPermission()
+      ),
+  };
 }

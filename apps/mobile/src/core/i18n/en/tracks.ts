@@ -29,6 +29,7 @@ export const tracks = {
     'GPS too weak to record for {duration}. Move to open sky.',
   'tracks.recorder.gapEnded':
     'GPS is back. Your track has a gap of {duration}.',
+  'tracks.recorder.stopped': 'Recording stopped',
   'tracks.recorder.saved': 'Track saved',
   'tracks.recorder.openSaved': 'View',
 

@@ -1,4 +1,5 @@
 import type { Ticker } from '@/core/clock/ticker';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 import type { Toasts } from '@/core/toasts/toasts';
 import type { LocationFeature } from '@/features/location/create-location-feature';
@@ -6,10 +7,12 @@ import type { LocationFeature } from '@/features/location/create-location-featur
 import { SEGMENT_GAP_MS } from './append-fix';
 import { formatDuration } from './format-duration';
 import type { Recorder } from './recorder';
+import type { RecordingNotifier } from './recording-notifier';
 import type { RecorderState } from './recording-store';
 
 interface ConnectionDependencies {
   readonly location: LocationFeature;
+  readonly recordingNotifier: RecordingNotifier;
   readonly ticker: Ticker;
   readonly toasts: Toasts;
 }
@@ -20,15 +23,27 @@ interface ConnectionDependencies {
  */
 export function connectRecorder(
   recorder: Recorder,
-  { location, ticker, toasts }: ConnectionDependencies
+  { location, recordingNotifier, ticker, toasts }: ConnectionDependencies
 ): void {
   let unsubscribeTicker: (() => void) | null = null;
+
+  async function reportOutcome(pendingResult: AppResult): Promise<void> {
+    const result = await pendingResult;
+    if (result.isOk()) return;
+    toasts.showError(result.error);
+    if (!result.error.isUpgradeRequired) return;
+
+    const notification = await catchAsError('error.unexpected', () =>
+      recordingNotifier.showStoppedNotification(t(result.error.textKey))
+    );
+    if (notification.isErr()) toasts.showError(notification.error);
+  }
 
   function synchronizeSubscriptions({ recording }: RecorderState): void {
     const isRunning = recording?.track.state === 'recording';
     if (isRunning && unsubscribeTicker === null) {
       unsubscribeTicker = ticker.subscribe(() =>
-        toasts.reportFailure(recorder.enforceLimit())
+        reportOutcome(recorder.enforceLimit())
       );
       toasts.reportFailure(location.holdBackgroundUpdates('recording'));
     } else if (!isRunning && unsubscribeTicker !== null) {
@@ -50,8 +65,5 @@ export function connectRecorder(
   synchronizeSubscriptions(recorder.store.getState());
   recorder.store.subscribe(synchronizeSubscriptions);
   recorder.store.subscribe(reportGap);
-  location.fixStream.subscribe(async (fix) => {
-    const result = await recorder.recordFix(fix);
-    if (result.isErr()) toasts.showError(result.error);
-  });
+  location.fixStream.subscribe((fix) => reportOutcome(recorder.recordFix(fix)));
 }

@@ -1,0 +1,37 @@
+import {
+  AndroidImportance,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
+
+import { t } from '@/core/i18n/translate';
+
+import type { RecordingNotifier } from '../domain/recording-notifier';
+
+const CHANNEL_ID = 'tracks';
+
+export const deviceRecordingNotifier: RecordingNotifier = {
+  async requestPermission() {
+    // Android has just asked, for the notification of its foreground service.
+    if (Platform.OS === 'ios') await requestPermissionsAsync();
+  },
+
+  async showStoppedNotification(body) {
+    if (AppState.currentState === 'active') return;
+    if (!(await getPermissionsAsync()).granted) return;
+
+    if (Platform.OS === 'android') {
+      await setNotificationChannelAsync(CHANNEL_ID, {
+        name: t('tracks.title'),
+        importance: AndroidImportance.HIGH,
+      });
+    }
+    await scheduleNotificationAsync({
+      content: { title: t('tracks.recorder.stopped'), body, sound: true },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  },
+};

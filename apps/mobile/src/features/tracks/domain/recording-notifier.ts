@@ -1,0 +1,6 @@
+/** Tells a user whose screen is off that recording has stopped. */
+export interface RecordingNotifier {
+  requestPermission(): Promise<void>;
+  /** Does nothing while the app is visible, or without the permission. */
+  showStoppedNotification(body: string): Promise<void>;
+}
