@@ -12,9 +12,10 @@ export {
   convertObjectsToContent,
   convertRouteToLine,
   convertTrackToLines,
+  splitSegments,
 } from './content/line-objects';
 export * from './content/separate-duplicates';
-export { truncateText } from './content/text-fields';
+export { normalizeText, truncateText } from './content/text-fields';
 export {
   type ExchangeFileError,
   MAX_EXCHANGE_FILE_SIZE_BYTES,

@@ -6,6 +6,7 @@ import type {
   ShareObject,
 } from './exchange-content';
 import { convertRouteToLine, convertTrackToLines } from './line-objects';
+import { normalizeText } from './text-fields';
 
 export interface SeparatedContent {
   readonly unique: ExchangeContent;
@@ -21,11 +22,13 @@ export function separateDuplicates(
   content: ExchangeContent,
   existing: ExchangeContent
 ): SeparatedContent {
+  // Only a track without times can be the simplified copy of a stored one.
+  const hasUntimedTrack = content.tracks.some(({ points }) => !points[0]?.t);
   const keys = new Set([
     ...existing.objects.map(getObjectKey),
     ...existing.routes.map(getRouteKey),
     ...existing.tracks.map(getTrackKey),
-    ...existing.tracks.map(getSimplifiedTrackKey),
+    ...(hasUntimedTrack ? existing.tracks.map(getSimplifiedTrackKey) : []),
   ]);
 
   function partitionItems<T>(items: readonly T[], getKey: (item: T) => string) {
@@ -57,7 +60,7 @@ export function separateDuplicates(
 }
 
 function getObjectKey(object: ShareObject): string {
-  return formatObjectLine(object).normalize('NFKC');
+  return normalizeText(formatObjectLine(object));
 }
 
 function getRouteKey(route: ExchangeRoute): string {

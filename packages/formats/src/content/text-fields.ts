@@ -11,3 +11,9 @@ export function truncateText(text: string, maxLength: number): string {
     .replace(/[\uD800-\uDBFF]$/, '')
     .trimEnd();
 }
+
+/** Unifies Unicode forms, no-break spaces and full-width letters. */
+export function normalizeText(text: string): string {
+  // On Android, each `normalize` call of Hermes crosses into Java.
+  return /[^ -~]/.test(text) ? text.normalize('NFKC') : text;
+}

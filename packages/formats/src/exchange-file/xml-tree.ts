@@ -7,6 +7,9 @@ import { type ParseSteps, rejectFile } from './exchange-file-error';
 /** Bounds the recursion of `findDescendants`. */
 const MAX_DEPTH = 200;
 
+/** Shared, because an empty dictionary for each element doubles the memory. */
+const NO_ATTRIBUTES = {};
+
 export interface XmlElement {
   /** The local name: programs disagree on prefixes, and omit declarations. */
   readonly name: string;
@@ -47,8 +50,7 @@ function createTreeParser(): { parser: SaxesParser; roots: XmlElement[] } {
 
   parser.on('opentag', ({ name, attributes }) => {
     if (openElements.length === MAX_DEPTH) parser.fail('nesting is too deep');
-    const localName = name.slice(name.indexOf(':') + 1);
-    const element = { name: localName, attributes, children: [], text: '' };
+    const element = { name: name.slice(name.indexOf(':') + 1), attributes: Object.keys(attributes).length > 0 ? attributes : NO_ATTRIBUTES, children: [], text: '' };
     (openElements.at(-1)?.children ?? roots).push(element);
     openElements.push(element);
   });

@@ -12,7 +12,7 @@ import {
   type ShareObject,
 } from '../content/exchange-content';
 import { isValidPosition } from '../content/source-item';
-import { convertToSingleLine, truncateText } from '../content/text-fields';
+import { convertToSingleLine, normalizeText, truncateText } from '../content/text-fields';
 import {
   DECIMAL_COUNT,
   type SharedPosition,
@@ -80,7 +80,7 @@ function splitFields(text: string): Result<Fields, SkipReason> {
 
   const [symbol = '', coordinates = ''] = rest.slice(-2);
   return ok({
-    kind: kind.normalize('NFKC').trim().toLowerCase(),
+    kind: normalizeText(kind).trim().toLowerCase(),
     name,
     symbol: convertToSingleLine(symbol),
     coordinates: normalizeCoordinates(coordinates),

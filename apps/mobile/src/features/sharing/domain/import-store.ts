@@ -1,3 +1,4 @@
+import { normalizeText } from '@northing/formats';
 import { err, type Result } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -157,9 +158,9 @@ async function buildPreview(
 ): AppResult<ImportPreview> {
   if (isDraftEmpty(draft)) return err({ textKey: 'import.error.nothingFound' });
 
-  const names = new Set(draft.tracks.map(({ name }) => name.normalize('NFKC')));
+  const names = new Set(draft.tracks.map(({ name }) => normalizeText(name)));
   const summaries = [...tracks.store.getState().tracksById.values()].filter(
-    ({ name }) => names.has(name.normalize('NFKC'))
+    ({ name }) => names.has(normalizeText(name))
   );
   const loaded = await loadTracks(summaries, tracks);
   return loaded.map((sameNameTracks) => ({ draft, fileName, sameNameTracks }));
