@@ -50,7 +50,13 @@ function createTreeParser(): { parser: SaxesParser; roots: XmlElement[] } {
 
   parser.on('opentag', ({ name, attributes }) => {
     if (openElements.length === MAX_DEPTH) parser.fail('nesting is too deep');
-    const element = { name: name.slice(name.indexOf(':') + 1), attributes: Object.keys(attributes).length > 0 ? attributes : NO_ATTRIBUTES, children: [], text: '' };
+    const element = {
+      name: name.slice(name.indexOf(':') + 1),
+      attributes:
+        Object.keys(attributes).length > 0 ? attributes : NO_ATTRIBUTES,
+      children: [],
+      text: '',
+    };
     (openElements.at(-1)?.children ?? roots).push(element);
     openElements.push(element);
   });

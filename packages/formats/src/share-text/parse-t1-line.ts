@@ -12,7 +12,11 @@ import {
   type ShareObject,
 } from '../content/exchange-content';
 import { isValidPosition } from '../content/source-item';
-import { convertToSingleLine, normalizeText, truncateText } from '../content/text-fields';
+import {
+  convertToSingleLine,
+  normalizeText,
+  truncateText,
+} from '../content/text-fields';
 import {
   DECIMAL_COUNT,
   type SharedPosition,

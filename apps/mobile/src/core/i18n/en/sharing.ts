@@ -13,6 +13,7 @@ export const sharing = {
 
   'share.title': 'Share',
   'share.menuStatus': 'SMS, e-mail or file',
+  'share.saveAndShare': 'Save and share',
   'share.shareItem': 'Share {name}',
   'share.empty.title': 'Nothing to share yet',
   'share.empty.message':

@@ -1,6 +1,5 @@
+import { splitSegments } from '@northing/formats';
 import type { TrackPoint } from '@northing/protocol';
-
-import { splitIntoSegments } from './track';
 
 /** The map rebuilds a whole polyline on a change, so a fix changes one chunk. */
 const MAX_CHUNK_POINT_COUNT = 500;
@@ -15,7 +14,7 @@ export interface TrackLine {
 }
 
 export function buildTrackLine(points: readonly TrackPoint[]): TrackLine {
-  const chunks = splitIntoSegments(points).flatMap(splitIntoChunks);
+  const chunks = splitSegments(points).flatMap(splitIntoChunks);
   return { closedChunks: chunks.slice(0, -1), openChunk: chunks.at(-1) ?? [] };
 }
 

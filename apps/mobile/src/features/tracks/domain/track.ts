@@ -1,3 +1,4 @@
+import { splitSegments } from '@northing/formats';
 import { calculateLineLengthM } from '@northing/geo';
 import { nameSchema, type Track, type TrackPoint } from '@northing/protocol';
 import { err, ok, type Result } from 'neverthrow';
@@ -21,22 +22,6 @@ export function parseTrackName(text: string): Result<string, AppError> {
     : err({ textKey: 'tracks.error.invalidName' });
 }
 
-/** Groups consecutive `points` that have the same `segmentIndex`. */
-export function splitIntoSegments(
-  points: readonly TrackPoint[]
-): TrackPoint[][] {
-  const segments: TrackPoint[][] = [];
-  let segment: TrackPoint[] = [];
-  for (const point of points) {
-    if (segment[0]?.segmentIndex !== point.segmentIndex) {
-      segment = [];
-      segments.push(segment);
-    }
-    segment.push(point);
-  }
-  return segments;
-}
-
 /** Computes the figures of a track. One without times starts at `nowMs`. */
 export function summarizeFinishedTrack(
   { name, points }: TrackContent,
@@ -44,7 +29,7 @@ export function summarizeFinishedTrack(
 ): TrackSummary {
   let durationSec = 0;
   let distanceM = 0;
-  for (const segment of splitIntoSegments(points)) {
+  for (const segment of splitSegments(points)) {
     durationSec += calculateSegmentDurationSec(segment);
     distanceM += calculateLineLengthM(segment);
   }

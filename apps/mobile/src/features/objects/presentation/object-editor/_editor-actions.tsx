@@ -1,5 +1,6 @@
 import { spacing } from '@northing/design';
 import type { MapObject } from '@northing/protocol';
+import ShareIcon from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
+import { openShareScreen } from '@/core/navigation/open-share-screen';
 
 import type { ObjectDraft } from '../../domain/object-draft';
 import { useEditorState, useObjectsFeature } from '../objects-context';
@@ -26,19 +28,32 @@ export function EditorActions({
   const { saveDraft } = useObjectsFeature().editor;
   const isSaving = useEditorState((state) => state.isSaving);
 
-  async function saveObject(): Promise<void> {
+  async function saveObject(
+    onSuccess: (object: MapObject) => void
+  ): Promise<void> {
     const result = await saveDraft();
     if (result.isErr()) toasts.showError(result.error);
-    else if (result.value !== null) onSaved(result.value);
+    else if (result.value !== null) onSuccess(result.value);
+  }
+
+  function shareObject(object: MapObject): void {
+    onSaved(object);
+    openShareScreen(object.id);
   }
 
   return (
     <View style={styles.row}>
       {draft.original !== null && <DeleteButton object={draft.original} />}
+      <IconButton
+        variant="square"
+        icon={ShareIcon}
+        label={t('share.saveAndShare')}
+        onPress={() => saveObject(shareObject)}
+      />
       <Button
         label={t('common.save')}
         isPending={isSaving}
-        onPress={saveObject}
+        onPress={() => saveObject(onSaved)}
         style={styles.saveButton}
       />
     </View>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import ShareIcon from 'lucide-react-native/icons/share';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -13,6 +14,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Screen } from '@/core/components/screen';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
+import { openShareScreen } from '@/core/navigation/open-share-screen';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
 import {
@@ -46,7 +48,18 @@ export function ObjectsScreen(): ReactNode {
   return (
     <Screen
       title={t('objects.title')}
-      headerAction={!isEmpty && <IconButton icon={Plus} {...addAction} />}
+      headerAction={
+        !isEmpty && (
+          <>
+            <IconButton
+              icon={ShareIcon}
+              label={t('share.title')}
+              onPress={openShareScreen}
+            />
+            <IconButton icon={Plus} {...addAction} />
+          </>
+        )
+      }
     >
       {isEmpty ? (
         <ScrollView>

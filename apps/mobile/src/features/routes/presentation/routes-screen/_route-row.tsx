@@ -3,6 +3,7 @@ import type { Route } from '@northing/protocol';
 import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import RouteIcon from 'lucide-react-native/icons/route';
+import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
+import { openShareScreen } from '@/core/navigation/open-share-screen';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { isGuiding } from '../../domain/guidance';
@@ -41,6 +43,13 @@ export function RouteRow({ route }: { readonly route: Route }): ReactNode {
           onPress={() => openRoute(route)}
         />
       </View>
+      <IconButton
+        variant="plain"
+        icon={ShareIcon}
+        color="secondaryText"
+        label={t('share.shareItem', { name: route.name })}
+        onPress={() => openShareScreen(route.id)}
+      />
       {isActive ? (
         <Text variant="label" color="route">
           {t('routes.navigating')}

@@ -13,24 +13,28 @@ import { Text } from '@/core/components/text';
 import { TextField } from '@/core/components/text-field';
 import { Touchable } from '@/core/components/touchable';
 import { formatCount, t } from '@/core/i18n/translate';
+import { filterListEntries } from '@/features/objects/domain/list-entries';
+import { useListEntries } from '@/features/objects/presentation/use-list-entries';
 
 import { ActionFooter, ScrollBody } from '../action-layout';
 import { ItemRow } from '../item-row';
 import { SelectionMark } from '../selection-mark';
 import { useSharingFeature } from '../sharing-context';
-import { useStoredItems } from './_use-stored-items';
 
 export function ItemPicker(): ReactNode {
   const { selectItems } = useSharingFeature();
-  const items = useStoredItems();
+  const entries = useListEntries();
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     new Set()
   );
-  const matches = useMemo(() => {
-    const term = query.trim().toLowerCase();
-    return items.filter(({ name }) => name.toLowerCase().includes(term));
-  }, [items, query]);
+  const matches = useMemo(
+    () =>
+      filterListEntries(entries, { text: query, type: 'all' }).map(
+        ({ item }) => item
+      ),
+    [entries, query]
+  );
   const areAllSelected =
     matches.length > 0 && matches.every(({ id }) => selectedIds.has(id));
 
@@ -43,7 +47,7 @@ export function ItemPicker(): ReactNode {
     setSelectedIds(nextIds);
   }
 
-  if (items.length === 0) return <NothingToShare />;
+  if (entries.length === 0) return <NothingToShare />;
   return (
     <>
       <TextField

@@ -1,6 +1,7 @@
 import { spacing } from '@northing/design';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
+import ShareIcon from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { t } from '@/core/i18n/translate';
+import { openShareScreen } from '@/core/navigation/open-share-screen';
 
 import type { TrackSummary } from '../../domain/track';
 import { useTrackActions } from '../use-track-actions';
@@ -34,6 +36,14 @@ export function ActionRow({
         onPress={() => showTrackOnMap(track)}
         style={styles.mainButton}
       />
+      {track.pointCount > 0 && (
+        <IconButton
+          variant="square"
+          icon={ShareIcon}
+          label={t('share.title')}
+          onPress={() => openShareScreen(track.id)}
+        />
+      )}
       <IconButton
         variant="square"
         icon={Trash}
