@@ -99,6 +99,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     location,
     account,
     routes,
+    tracks,
     objects,
   });
   const map = await createMapFeature({ ...base, location, routes });

@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 
 import { RootNavigator } from '@/core/navigation/root-navigator';
 import { useSessionRefresh } from '@/features/account/presentation/use-session-refresh';
+import {
+  useEmergencyResponses,
+  useForegroundReconnect,
+} from '@/features/group/presentation/use-group-lifecycle';
 import { UpgradePrompt } from '@/features/licence/presentation/upgrade-prompt';
 import { LocationAccessPrompt } from '@/features/location/presentation/location-access-prompt';
 import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
@@ -13,6 +17,8 @@ export const unstable_settings = { anchor: 'index' };
 export default function RootLayout(): ReactNode {
   useForegroundLocation();
   useSessionRefresh();
+  useForegroundReconnect();
+  useEmergencyResponses();
 
   return (
     <>

@@ -18,6 +18,7 @@ const VARIANT_COLORS = {
   secondary: { fill: 'fieldFill', content: 'text' },
   destructive: { fill: 'danger', content: 'onAccent' },
   plain: { fill: null, content: 'primary' },
+  plainDestructive: { fill: null, content: 'danger' },
 } as const satisfies Record<
   string,
   { fill: ColorName | null; content: ColorName }

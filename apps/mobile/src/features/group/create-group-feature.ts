@@ -13,6 +13,7 @@ import type { LocationFeature } from '@/features/location/create-location-featur
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
 import type { RoutesFeature } from '@/features/routes/create-routes-feature';
 import type { SettingsFeature } from '@/features/settings/create-settings-feature';
+import type { TracksFeature } from '@/features/tracks/create-tracks-feature';
 
 import { SqliteGroupRepository } from './data/sqlite-group-repository';
 import { SqlitePositionLog } from './data/sqlite-position-log';
@@ -29,6 +30,7 @@ import {
   type ReadBatteryPercent,
   startPositionSender,
 } from './domain/position-sender';
+import { createPublishLines, type PublishLines } from './domain/publish-lines';
 import {
   createRaiseEmergency,
   type RaiseEmergency,
@@ -43,6 +45,7 @@ export interface GroupFeature extends Membership {
   readonly emergencyNotifier: EmergencyNotifier;
   readonly positionHistory: PositionHistory;
   readonly rosterLoader: RosterLoader;
+  readonly publishLines: PublishLines;
   readonly raiseEmergency: RaiseEmergency;
   readonly setSharing: SetSharing;
 }
@@ -56,6 +59,7 @@ interface GroupDependencies extends CoreServices {
   readonly location: LocationFeature;
   readonly account: AccountFeature;
   readonly routes: RoutesFeature;
+  readonly tracks: TracksFeature;
   readonly objects: ObjectsFeature;
 }
 
@@ -103,6 +107,7 @@ export async function createGroupFeature(
     ...services,
     ...createMembership(base),
     connection,
+    publishLines: createPublishLines(base),
     raiseEmergency: createRaiseEmergency({ ...base, storedOwnEmergencyId }),
     setSharing: startSharingConsent({
       ...base,

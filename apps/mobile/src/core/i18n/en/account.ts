@@ -23,6 +23,12 @@ export const account = {
   'account.signOutTitle': 'Sign out?',
   'account.signOutMessage':
     'You stop seeing your team, and they stop seeing you move. Everything you saved stays on this phone.',
+  'account.delete': 'Delete account',
+  'account.deleteTitle': 'Delete your account?',
+  'account.deleteMessage':
+    'The server erases {email} and all your positions. Objects you published stay with the group, and everything you saved stays on this phone. A group with nobody else in it is deleted. This cannot be undone.',
+  'account.deleteConfirm': 'Delete for good',
+  'account.deleted': 'Your account is deleted.',
   'account.securityNotice.title': 'Before you connect',
   'account.securityNotice.message':
     'Northing adds no encryption of its own. What you send relies on the security of the network and of the server you use.',
@@ -54,7 +60,7 @@ export const account = {
   'serverError.invalid-invite':
     'That invite code is wrong or too old. Ask your leader for a new one.',
   'serverError.not-found': 'The server could not find this.',
-  'serverError.already-in-group': 'You are already in a group.',
+  'serverError.already-in-group': 'You are in another group. Leave it first.',
   'serverError.imei-in-use':
     'This tracker is already in a group. Remove it there, or ask the server’s operator to release it.',
   'serverError.tracker-limit':

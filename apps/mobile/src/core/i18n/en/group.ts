@@ -57,7 +57,6 @@ export const group = {
   'group.inviteMessage':
     'Join {name} on Northing within 24 hours.\n{link}\n\nServer: {server}\nInvite code: {code}',
   'group.revoke': 'Revoke',
-  'group.revokeEarlier': 'Revoke earlier invites',
   'group.revokeTitle': 'Revoke all invites?',
   'group.revokeMessage':
     'Every invite code of this group stops working. Members stay in the group.',
@@ -76,12 +75,15 @@ export const group = {
   'group.entityCount.one': '{count} teammate or tracker',
   'group.entityCount.other': '{count} teammates and trackers',
   'group.error.inviteFormat': 'An invite code has 10 letters and digits.',
-  'group.error.notAnInvite': 'That QR code is not a Northing invite.',
+  'group.required.title': 'You are not in a group',
+  'group.required.message': 'Join a group to reach your team live.',
 
   'member.title': 'Member',
   'member.lastKnown': 'Last known {distance}',
   'member.battery': '{percent}%',
   'member.lastBattery': 'Battery was at {percent}%',
+  'member.role': 'Role: {role}',
+  'member.relayedName': 'SMS · {name}',
   'member.relayed': 'By SMS',
   'member.relayedBy': 'Sent by SMS, relayed by {name}',
   'member.position': 'Position',
@@ -110,14 +112,20 @@ export const group = {
   'member.gone.action': 'Open the group',
 
   'join.title': 'Join a group',
-  'join.message':
-    'This invite is for the server below. Continue only if you trust whoever gave it to you.',
+  'join.message': 'This invite is for the server',
+  'join.trust':
+    'It gets your e-mail address and whatever you share. Continue only if you trust whoever invited you.',
   'join.switchServer': 'You will be signed out of {server}.',
   'join.confirm': 'Connect and join',
   'join.failed': 'Could not join',
-  'join.invalid.title': 'This invite does not work',
-  'join.invalid.message': 'It may be cut off. Ask your leader for a new one.',
-  'join.leaveFirst': 'You are in another group. Leave it first.',
+  'join.invalid': 'This invite does not work',
+  'join.enterCode': 'Enter a code instead',
+  'join.error.invalid-link':
+    'This is not a whole Northing invite. Ask your leader for a new one.',
+  'join.error.invalid-address':
+    'The server address in this invite cannot be read.',
+  'join.error.insecure-address':
+    'This invite is for an http:// server outside your own network, which is not safe.',
 
   'publish.title': 'Publish to group',
   'publish.waiting': 'Waiting to send',
@@ -130,8 +138,6 @@ export const group = {
   'publish.track':
     'Everyone in {name} gets this track as one simplified line per segment, without times or heights. Publish again to update it.',
   'publish.confirm': 'Publish',
-  'publish.noGroup.title': 'You are not in a group',
-  'publish.noGroup.message': 'Join a group to share with your team live.',
   'publish.missing.title': 'Nothing to publish',
   'publish.missing.message': 'It was deleted, or has fewer than two points.',
   'publish.error.objectLimit':
@@ -153,5 +159,6 @@ export const group = {
   'relay.done': 'The group has this position of {name}.',
   'relay.invalid.title': 'This position cannot be read',
   'relay.invalid.message': 'Import the whole message again.',
+  'relay.invalid.action': 'Open Import',
   'relay.noTeammates': 'Nobody else is in this group yet.',
 };

@@ -1,12 +1,15 @@
 import { spacing } from '@northing/design';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/core/components/badge';
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
-import { t } from '@/core/i18n/translate';
+import { Notice } from '@/core/components/notice';
+import { formatCount, t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
+import { useObjectsState } from '@/features/objects/presentation/objects-context';
 
 import { CONNECTION_APPEARANCE } from './connection-appearance';
 import { useGroupFeature, useGroupState } from './group-context';
@@ -16,6 +19,7 @@ export function ConnectionCard(): ReactNode {
   const { connection } = useGroupFeature();
   const state = useGroupState((groupState) => groupState.connection);
   const account = useAccount();
+  const pendingCount = useObjectsState(({ pendingById }) => pendingById.size);
 
   const detail = state.status === 'disconnected' ? state.reason : state.status;
   const isNeverSubscribed =
@@ -37,6 +41,13 @@ export function ConnectionCard(): ReactNode {
           `connection.detail.${isNeverSubscribed ? 'no-subscription' : detail}`
         )}
       />
+      {pendingCount > 0 && (
+        <Notice
+          icon={CloudUpload}
+          color="secondaryText"
+          message={formatCount('publish.waitingCount', pendingCount)}
+        />
+      )}
       {state.status === 'disconnected' && !isAwaitingUser && (
         <Button
           variant="plain"

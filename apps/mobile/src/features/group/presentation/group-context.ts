@@ -5,6 +5,7 @@ import { useRequiredContext } from '@/core/use-required-context';
 import { useAccount } from '@/features/account/presentation/account-context';
 
 import type { GroupFeature } from '../create-group-feature';
+import type { EmergencyState } from '../domain/emergency-alerts';
 import type { GroupState } from '../domain/group-state';
 
 export const GroupContext = createContext<GroupFeature | null>(null);
@@ -15,6 +16,10 @@ export function useGroupFeature(): GroupFeature {
 
 export function useGroupState<T>(selector: (state: GroupState) => T): T {
   return useStore(useGroupFeature().store, selector);
+}
+
+export function useEmergencyState(): EmergencyState {
+  return useStore(useGroupFeature().emergencyStore);
 }
 
 export function useIsSharing(): boolean {

@@ -7,7 +7,7 @@ import { useGroupFeature, useGroupState } from './group-context';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
-interface GroupQuery {
+export interface GroupQuery {
   /** The latest response, which may be from before a restart. */
   readonly data: Group | null;
   readonly error: AppError | null;

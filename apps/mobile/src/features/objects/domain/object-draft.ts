@@ -4,7 +4,7 @@ import type { MapObject } from '@northing/protocol';
 
 export type EditableFields = Pick<
   MapObject,
-  'kind' | 'name' | 'symbol' | 'colour' | 'note' | 'coords'
+  'kind' | 'name' | 'symbol' | 'colour' | 'note' | 'coords' | 'groupId'
 >;
 
 export interface ObjectDraft extends EditableFields {
@@ -25,10 +25,12 @@ const EMPTY_FIELDS: EditableFields = {
   colour: OBJECT_COLORS.green,
   note: '',
   coords: [],
+  groupId: null,
 };
 
 export function buildDraft(original: MapObject | null): ObjectDraft {
-  const { kind, name, symbol, colour, note, coords } = original ?? EMPTY_FIELDS;
+  const { kind, name, symbol, colour, note, coords, groupId } =
+    original ?? EMPTY_FIELDS;
   return {
     kind,
     name,
@@ -36,6 +38,7 @@ export function buildDraft(original: MapObject | null): ObjectDraft {
     colour,
     note,
     coords,
+    groupId,
     original,
     vertexIndex: Math.max(0, coords.length - 1),
     coordinateText: null,
@@ -56,7 +59,7 @@ export function getDraftCoords({
  * a teammate has changed in the others. `kind` and `coords` change together.
  */
 export function selectChanges(
-  { kind, coords, name, symbol, colour, note }: EditableFields,
+  { kind, coords, name, symbol, colour, note, groupId }: EditableFields,
   original: EditableFields
 ): Partial<EditableFields> {
   const isGeometryChanged =
@@ -67,6 +70,7 @@ export function selectChanges(
     ...(symbol !== original.symbol && { symbol }),
     ...(colour !== original.colour && { colour }),
     ...(note !== original.note && { note }),
+    ...(groupId !== original.groupId && { groupId }),
   };
 }
 

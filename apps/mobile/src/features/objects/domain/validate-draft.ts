@@ -34,6 +34,7 @@ export function validateDraft(
     symbol: draft.symbol,
     colour: draft.colour,
     note: draft.note.trim(),
+    groupId: draft.groupId,
     coords: getDraftCoords(appliedDraft.unwrapOr(draft)),
   };
   const errors: DraftErrors = {

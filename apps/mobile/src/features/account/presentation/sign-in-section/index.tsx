@@ -5,9 +5,9 @@ import { SectionLabel } from '@/core/components/section-label';
 import { t } from '@/core/i18n/translate';
 
 import { useAccountState } from '../account-context';
+import { CredentialForms } from '../credential-forms';
 import { ServerRow } from '../server-row';
 import { AddressForm } from './_address-form';
-import { CredentialForms } from './_credential-forms';
 
 /** The choice of server, then sign-in by e-mail code. */
 export function SignInSection(): ReactNode {

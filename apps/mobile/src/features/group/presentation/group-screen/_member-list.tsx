@@ -1,32 +1,35 @@
 import { spacing } from '@northing/design';
+import type { GroupSummary } from '@northing/protocol';
 import { FlashList } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardSegment } from '@/core/components/card';
-import { LoadingIndicator } from '@/core/components/loading-indicator';
-import { Notice } from '@/core/components/notice';
+import { CardSegment } from '@/core/components/card';
 import { SectionLabel } from '@/core/components/section-label';
 import { t } from '@/core/i18n/translate';
-import { useAccount } from '@/features/account/presentation/account-context';
+import type { Session } from '@/features/account/domain/session';
 
 import { ConnectionCard } from '../connection-card';
 import { useGroupState } from '../group-context';
+import { RosterStatus } from '../roster-status';
 import { useGroupQuery } from '../use-group-query';
 import { InviteCard } from './_invite-card';
+import { LeaveGroupButton } from './_leave-group-button';
 import { MemberRow } from './_member-row';
 import { SharingCard } from './_sharing-card';
 
+interface MemberListProps {
+  readonly session: Session;
+  readonly group: GroupSummary;
+}
+
 export function MemberList({
-  groupId,
-}: {
-  readonly groupId: string;
-}): ReactNode {
-  const isLeader = useAccount()?.role === 'leader';
+  session: { baseUrl, account },
+  group,
+}: MemberListProps): ReactNode {
   const isLive = useGroupState((state) => state.connection.status === 'live');
-  const { data, error, refetch } = useGroupQuery(groupId);
-  const members = data?.members ?? [];
+  const query = useGroupQuery(group.id);
+  const members = query.data?.members ?? [];
 
   return (
     <FlashList
@@ -42,21 +45,16 @@ export function MemberList({
           {!isLive && <ConnectionCard />}
           <SharingCard />
           <SectionLabel text={t('group.members')} />
-          {!data && !error && <LoadingIndicator />}
-          {error && !data && (
-            <Card>
-              <Notice
-                icon={CircleAlert}
-                color="danger"
-                message={t(error.textKey)}
-                action={{ label: t('common.retry'), onPress: refetch }}
-              />
-            </Card>
-          )}
+          <RosterStatus query={query} />
         </View>
       }
       ListFooterComponent={
-        <View style={styles.footer}>{isLeader && <InviteCard />}</View>
+        <View style={styles.footer}>
+          {account.role === 'leader' && (
+            <InviteCard serverUrl={baseUrl} groupName={group.name} />
+          )}
+          <LeaveGroupButton account={account} groupName={group.name} />
+        </View>
       }
     />
   );
@@ -64,5 +62,9 @@ export function MemberList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
+  footer: {
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
 });

@@ -1,18 +1,17 @@
 import type { ReportFreshness } from '@northing/client';
 import type { ColorName } from '@northing/design';
-import type { Member, PositionReport } from '@northing/protocol';
+import type { Member } from '@northing/protocol';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
-import { showOnMap } from '@/core/navigation/show-on-map';
 import { useAccount } from '@/features/account/presentation/account-context';
-import { useFreshFix } from '@/features/location/presentation/location-context';
-import { useLegFormatter } from '@/features/settings/presentation/use-leg-formatter';
 
 import { EntityBadge } from '../entity-badge';
 import { useGroupState } from '../group-context';
+import { useLegTo } from '../use-leg-to';
 import { useAgeLabel, useReportFreshness } from '../use-report-age';
 
 const AGE_COLORS: Record<ReportFreshness, ColorName> = {
@@ -27,35 +26,33 @@ export function MemberRow({ member }: { readonly member: Member }): ReactNode {
   const report = useGroupState((state) => state.reportsByEntityId.get(userId));
   const lastSeenAt = report?.at ?? member.lastSeenAt;
   const freshness = useReportFreshness(lastSeenAt);
-  const fix = useFreshFix();
-  const formatLeg = useLegFormatter();
+  const leg = useLegTo(isSelf ? undefined : report);
 
-  const leg = fix && report && !isSelf ? formatLeg(fix, report) : null;
+  const isFresh = freshness === 'fresh';
+  const percent = report?.batteryPercent;
   const details = [
-    (role === 'leader' || leg === null) && t(`group.role.${role}`),
+    role === 'leader' && t('group.role.leader'),
     lastSeenAt === null && t('group.noPosition'),
-    leg?.distance,
+    leg && (isFresh ? leg.distance : t('member.lastKnown', leg)),
     leg?.bearing,
+    typeof percent === 'number' &&
+      t(isFresh ? 'member.battery' : 'member.lastBattery', { percent }),
+    report?.relayedBy && t('member.relayed'),
   ];
 
   return (
     <ListRow
       leading={<EntityBadge name={name} freshness={freshness} />}
       title={isSelf ? t('group.ownName', { name }) : name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ') || t('group.role.member')}
       trailing={
         lastSeenAt && <AgeLabel at={lastSeenAt} color={AGE_COLORS[freshness]} />
       }
-      onPress={report && !isSelf ? () => showReportOnMap(report) : undefined}
+      onPress={() =>
+        router.navigate({ pathname: '/member', params: { userId } })
+      }
     />
   );
-}
-
-function showReportOnMap({ entityId, lat, lon }: PositionReport): void {
-  showOnMap({
-    bounds: { n: lat, s: lat, e: lon, w: lon },
-    selection: { type: 'entity', id: entityId },
-  });
 }
 
 interface AgeLabelProps {

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { Card } from '@/core/components/card';
 import { Divider } from '@/core/components/divider';
 import { SwitchRow } from '@/core/components/switch-row';
-import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { LocationAccessNotice } from '@/features/location/presentation/location-access-notice';
 import { useLocationState } from '@/features/location/presentation/location-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import { useGroupFeature, useIsSharing } from '../group-context';
+import { useIsSharing } from '../group-context';
+import { AlertNotices } from './_alert-notices';
+import { useSetSharing } from './_use-set-sharing';
 
 export function SharingCard(): ReactNode {
-  const { toasts } = useCore();
-  const { setSharing } = useGroupFeature();
+  const setSharing = useSetSharing();
   const isSharing = useIsSharing();
   const seconds = useSetting('sendIntervalSec');
   const access = useLocationState((state) => state.access);
@@ -26,7 +26,7 @@ export function SharingCard(): ReactNode {
           seconds,
         })}
         isOn={isSharing}
-        onChange={(isOn) => toasts.reportFailure(setSharing(isOn))}
+        onChange={setSharing}
       />
       {isSharing && access !== null && access !== 'granted' && (
         <>
@@ -34,6 +34,7 @@ export function SharingCard(): ReactNode {
           <LocationAccessNotice access={access} />
         </>
       )}
+      <AlertNotices />
     </Card>
   );
 }

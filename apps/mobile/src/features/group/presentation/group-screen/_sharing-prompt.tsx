@@ -1,30 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/core/components/confirm-dialog';
-import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 
-import { useGroupFeature } from '../group-context';
+import { useIsSharing } from '../group-context';
+import { useSetSharing } from './_use-set-sharing';
 
-interface SharingPromptProps {
-  readonly groupName: string;
-  readonly onClose: () => void;
-}
-
+/** Asks a new member to share. The `joined` parameter opens it. */
 export function SharingPrompt({
   groupName,
-  onClose,
-}: SharingPromptProps): ReactNode {
-  const { toasts } = useCore();
-  const { setSharing } = useGroupFeature();
+}: {
+  readonly groupName: string;
+}): ReactNode {
+  const { joined } = useLocalSearchParams<{ joined?: string }>();
+  const isSharing = useIsSharing();
+  const setSharing = useSetSharing();
+  if (joined === undefined || isSharing) return null;
+
   return (
     <ConfirmDialog
       title={t('group.sharePrompt.title')}
       message={t('group.sharePrompt.message', { name: groupName })}
       confirmLabel={t('group.sharePrompt.confirm')}
       cancelLabel={t('group.sharePrompt.decline')}
-      onConfirm={() => toasts.reportFailure(setSharing(true))}
-      onClose={onClose}
+      onConfirm={() => setSharing(true)}
+      onClose={() => router.setParams({ joined: undefined })}
     />
   );
 }

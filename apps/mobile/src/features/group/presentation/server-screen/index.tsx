@@ -7,8 +7,9 @@ import { AccountSection } from '@/features/account/presentation/account-section'
 import { SignInSection } from '@/features/account/presentation/sign-in-section';
 
 import { ConnectionCard } from '../connection-card';
+import { SecurityNotice } from '../security-notice';
+import { DeleteAccountButton } from './_delete-account-button';
 import { MembershipSection } from './_membership-section';
-import { SecurityNotice } from './_security-notice';
 
 export function ServerScreen(): ReactNode {
   const session = useAccountState((state) => state.session);
@@ -21,6 +22,7 @@ export function ServerScreen(): ReactNode {
         <>
           <MembershipSection account={session.account} />
           <AccountSection session={session} />
+          <DeleteAccountButton session={session} />
         </>
       ) : (
         <SignInSection />

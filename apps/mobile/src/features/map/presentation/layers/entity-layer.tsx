@@ -1,46 +1,75 @@
 import type { PositionReport } from '@northing/protocol';
 import { memo, type ReactNode } from 'react';
 
-import { useAccount } from '@/features/account/presentation/account-context';
+import { formatCount, t } from '@/core/i18n/translate';
 import { EntityBadge } from '@/features/group/presentation/entity-badge';
 import { useGroupState } from '@/features/group/presentation/group-context';
 import {
   useAgeLabel,
   useReportFreshness,
 } from '@/features/group/presentation/use-report-age';
+import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import { useMapFeature, useMapScreenState } from '../map-context';
+import { useMapFeature } from '../map-context';
+import { ClusterMarker } from './cluster-marker';
 import { LabeledMarker } from './labeled-marker';
 import { MARKER_Z_INDEX } from './marker-order';
+import { PositionHistoryLines } from './position-history-lines';
+import { useEntityLayout } from './use-entity-layout';
 
 /** Teammates and trackers. */
 export function EntityLayer(): ReactNode {
-  const ownId = useAccount()?.userId;
-  const reports = useGroupState((state) => state.reportsByEntityId);
+  const { entityIds, clusters } = useEntityLayout();
+  const isHistoryShown = useSetting('showPositionHistory');
 
-  return [...reports.values()]
-    .filter(({ entityId }) => entityId !== ownId)
-    .map((report) => <EntityMarker key={report.entityId} report={report} />);
+  return (
+    <>
+      {isHistoryShown &&
+        entityIds.map((id) => <PositionHistoryLines key={id} entityId={id} />)}
+      {clusters.map((cluster) => (
+        <ClusterMarker
+          key={cluster.points[0]?.entityId}
+          cluster={cluster}
+          label={formatCount('group.entityCount', cluster.points.length)}
+          color="team"
+          zIndex={MARKER_Z_INDEX.entity}
+        />
+      ))}
+      {entityIds.map((id) => (
+        <EntityMarker key={id} entityId={id} />
+      ))}
+    </>
+  );
 }
 
 const EntityMarker = memo(function EntityMarker({
+  entityId,
+}: {
+  readonly entityId: string;
+}): ReactNode {
+  const report = useGroupState((state) =>
+    state.reportsByEntityId.get(entityId)
+  );
+  return report && <ReportMarker report={report} />;
+});
+
+function ReportMarker({
   report,
 }: {
   readonly report: PositionReport;
 }): ReactNode {
   const { setSelection } = useMapFeature();
-  const isSelected = useMapScreenState(
-    ({ selection }) => selection?.id === report.entityId
-  );
   const freshness = useReportFreshness(report.at);
   const ageLabel = useAgeLabel(report.at);
-  // Selecting a member in the list shows even an expired last known position.
-  if (freshness === 'expired' && !isSelected) return null;
 
   return (
     <LabeledMarker
       position={report}
-      name={report.name}
+      name={
+        report.relayedBy
+          ? t('member.relayedName', { name: report.name })
+          : report.name
+      }
       detail={ageLabel}
       zIndex={MARKER_Z_INDEX.entity}
       onPress={() => setSelection({ type: 'entity', id: report.entityId })}
@@ -48,4 +77,4 @@ const EntityMarker = memo(function EntityMarker({
       <EntityBadge name={report.name} freshness={freshness} variant="marker" />
     </LabeledMarker>
   );
-});
+}

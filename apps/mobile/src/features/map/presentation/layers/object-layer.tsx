@@ -1,6 +1,7 @@
 import type { MapObject } from '@northing/protocol';
 import { memo, type ReactNode } from 'react';
 
+import { formatCount } from '@/core/i18n/translate';
 import { calculateAnchor } from '@/features/objects/domain/object-anchor';
 import { ObjectBadge } from '@/features/objects/presentation/object-badge';
 import {
@@ -14,9 +15,9 @@ import {
   type PositionHandler,
   useSheetPositionHandler,
 } from '../use-active-sheet';
+import { ClusterMarker } from './cluster-marker';
 import { LabeledMarker } from './labeled-marker';
 import { MARKER_Z_INDEX } from './marker-order';
-import { ObjectClusterMarker } from './object-cluster-marker';
 import { MAX_VERTEX_MARKER_COUNT } from './object-draft-layer';
 import { ObjectShape } from './object-shape';
 import { useVisibleObjects } from './use-visible-objects';
@@ -48,9 +49,12 @@ export function ObjectLayer(): ReactNode {
       {clusters
         .filter(({ points }) => points.length > 1)
         .map((cluster) => (
-          <ObjectClusterMarker
+          <ClusterMarker
             key={cluster.points[0]?.object.id}
             cluster={cluster}
+            label={formatCount('objects.count', cluster.points.length)}
+            color="primary"
+            zIndex={MARKER_Z_INDEX.object}
           />
         ))}
       {markedObjects.concat(selectedObject ?? []).map((object) => (

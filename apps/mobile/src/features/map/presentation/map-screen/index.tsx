@@ -7,6 +7,10 @@ import {
 } from 'react-native-safe-area-context';
 
 import { SheetHeightContext } from '@/core/components/sheet';
+import {
+  EmergencyBanner,
+  EmergencyButton,
+} from '@/features/group/presentation/emergency-controls';
 import { GuidancePanel } from '@/features/routes/presentation/guidance-panel';
 
 import { useCameraState, useMapFeature } from '../map-context';
@@ -49,6 +53,7 @@ export function MapScreen(): ReactNode {
       <MapView padding={padding} topControlsHeight={topControlsHeight} />
       {sheetHeight === 0 && <Crosshair />}
       <SafeAreaView style={styles.controls}>
+        <EmergencyBanner />
         {!isPickingPositions && <GuidancePanel />}
         <TopBar />
         <View
@@ -57,6 +62,7 @@ export function MapScreen(): ReactNode {
             setTopControlsHeight(nativeEvent.layout.y)
           }
         >
+          <EmergencyButton />
           <ScaleBar />
           {sheetHeight === 0 && <MapButtons />}
         </View>

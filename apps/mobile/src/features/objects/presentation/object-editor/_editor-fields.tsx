@@ -10,6 +10,7 @@ import type { ObjectDraft } from '../../domain/object-draft';
 import { useEditorState, useObjectsFeature } from '../objects-context';
 import { ColorOptions } from './_color-options';
 import { CoordinateField } from './_coordinate-field';
+import { PublishSwitch } from './_publish-switch';
 import { SymbolShortcuts } from './_symbol-shortcuts';
 import { VertexStepper } from './_vertex-stepper';
 
@@ -71,6 +72,7 @@ export function EditorFields({
         multiline
         onChangeText={(note) => setFields({ note })}
       />
+      <PublishSwitch draft={draft} />
     </>
   );
 }

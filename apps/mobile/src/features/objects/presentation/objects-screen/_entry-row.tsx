@@ -24,8 +24,8 @@ import { useTrackActions } from '@/features/tracks/presentation/use-track-action
 import type { ListEntry } from '../../domain/list-entries';
 import { ObjectBadge } from '../object-badge';
 import { useObjectsFeature } from '../objects-context';
-import { useGeometrySummary } from '../use-geometry-summary';
 import { useObjectDeletion } from '../use-object-deletion';
+import { useObjectSummary } from '../use-object-summary';
 import { SwipeToDelete } from './_swipe-to-delete';
 
 export function EntryRow({ entry }: { readonly entry: ListEntry }): ReactNode {
@@ -37,7 +37,7 @@ export function EntryRow({ entry }: { readonly entry: ListEntry }): ReactNode {
 function ObjectRow({ object }: { readonly object: MapObject }): ReactNode {
   const { openObject } = useObjectsFeature().editor;
   const { requestDeletion, dialog } = useObjectDeletion(object);
-  const summary = useGeometrySummary(object);
+  const summary = useObjectSummary(object);
 
   function editObject(): void {
     openObject(object);

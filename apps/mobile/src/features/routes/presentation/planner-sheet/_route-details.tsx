@@ -9,7 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { TextField } from '@/core/components/text-field';
+import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
+import { PublishButton } from '@/features/account/presentation/publish-button';
 
 import { reverseWaypoints, type RouteDraft } from '../../domain/route-draft';
 import { useRoutesFeature, useRoutesState } from '../routes-context';
@@ -21,11 +23,19 @@ export function RouteDetails({
 }: {
   readonly draft: RouteDraft;
 }): ReactNode {
-  const { updateDraft, showOverview } = useRoutesFeature().planner;
+  const { toasts } = useCore();
+  const { updateDraft, showOverview, saveDraft, setDraft } =
+    useRoutesFeature().planner;
   const deleteRoute = useDeleteRoute();
   const storedRoute = useRoutesState(({ routesById }) =>
     routesById.get(draft.original.id)
   );
+
+  async function saveAndClose(): Promise<boolean> {
+    const result = await saveDraft(draft);
+    result.match(() => setDraft(null), toasts.showError);
+    return result.isOk();
+  }
 
   return (
     <>
@@ -50,6 +60,9 @@ export function RouteDetails({
           showOverview();
         }}
       />
+      {draft.waypoints.length >= MIN_WAYPOINT_COUNT && (
+        <PublishButton id={draft.original.id} saveChanges={saveAndClose} />
+      )}
       <View style={styles.actions}>
         {storedRoute && (
           <IconButton

@@ -6,6 +6,7 @@ import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen';
 import { SectionLabel } from '@/core/components/section-label';
 import { t } from '@/core/i18n/translate';
+import { PublishButton } from '@/features/account/presentation/publish-button';
 
 import { useTracksState } from '../tracks-context';
 import { ActionRow } from './_action-row';
@@ -37,6 +38,7 @@ export function TrackScreen(): ReactNode {
       <NameField key={track.id} track={track} />
       <FiguresCard track={track} />
       <ActionRow track={track} />
+      {track.pointCount > 0 && <PublishButton id={track.id} />}
       <SectionLabel text={t('tracks.altitude.title')} />
       <AltitudeCard trackId={track.id} />
     </ScrollScreen>

@@ -16,7 +16,7 @@ import {
 import { useFreshFix } from '@/features/location/presentation/location-context';
 import { ObjectBadge } from '@/features/objects/presentation/object-badge';
 import { useObjectsFeature } from '@/features/objects/presentation/objects-context';
-import { useGeometrySummary } from '@/features/objects/presentation/use-geometry-summary';
+import { useObjectSummary } from '@/features/objects/presentation/use-object-summary';
 import { useLegFormatter } from '@/features/settings/presentation/use-leg-formatter';
 
 import { useSelectedItem } from '../../use-selected-item';
@@ -46,7 +46,7 @@ interface ObjectSummaryProps {
 
 function ObjectSummary({ object, position }: ObjectSummaryProps): ReactNode {
   const { openObject } = useObjectsFeature().editor;
-  const summary = useGeometrySummary(object);
+  const summary = useObjectSummary(object);
   return (
     <>
       <ListRow
@@ -72,11 +72,15 @@ function EntitySummary({
 }): ReactNode {
   const freshness = useReportFreshness(report.at);
   const age = useAgeLabel(report.at);
+  const lines = [
+    t(`map.entity.${report.entityType}`, { age }),
+    report.relayedBy && t('member.relayedBy', { name: report.relayedBy }),
+  ];
   return (
     <ListRow
       leading={<EntityBadge name={report.name} freshness={freshness} />}
       title={report.name}
-      subtitle={t(`map.entity.${report.entityType}`, { age })}
+      subtitle={lines.filter(Boolean).join('\n')}
       trailing={<LegReadout target={report} />}
     />
   );

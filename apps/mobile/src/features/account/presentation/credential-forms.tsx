@@ -7,8 +7,8 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 
-import type { CodeRequest } from '../../domain/sign-in';
-import { useAccountFeature } from '../account-context';
+import type { CodeRequest } from '../domain/sign-in';
+import { useAccountFeature } from './account-context';
 
 export function CredentialForms({
   baseUrl,

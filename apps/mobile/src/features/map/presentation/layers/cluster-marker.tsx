@@ -1,24 +1,29 @@
-import { radius, sizes } from '@northing/design';
-import { calculateBounds } from '@northing/geo';
+import { type ColorName, radius, sizes } from '@northing/design';
+import { calculateBounds, type LatLon } from '@northing/geo';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components/text';
-import { formatCount } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
 
 import type { PointCluster } from '../../domain/cluster-points';
-import type { IndexedObject } from '../../domain/object-index';
 import { useMapFeature } from '../map-context';
-import { MARKER_Z_INDEX } from './marker-order';
 
-export const ObjectClusterMarker = memo(function ObjectClusterMarker({
+interface ClusterMarkerProps {
+  readonly cluster: PointCluster<{ readonly position: LatLon }>;
+  readonly label: string;
+  readonly color: ColorName;
+  readonly zIndex: number;
+}
+
+export const ClusterMarker = memo(function ClusterMarker({
   cluster: { position, points },
-}: {
-  readonly cluster: PointCluster<IndexedObject>;
-}): ReactNode {
+  label,
+  color,
+  zIndex,
+}: ClusterMarkerProps): ReactNode {
   const { engine, cameraController } = useMapFeature();
-  const { card, primary } = usePalette();
+  const palette = usePalette();
 
   function zoomToCluster(): void {
     const { camera, viewportSize } = cameraController.store.getState();
@@ -33,15 +38,18 @@ export const ObjectClusterMarker = memo(function ObjectClusterMarker({
   return (
     <engine.Marker
       position={position}
-      label={formatCount('objects.count', points.length)}
+      label={label}
       width={sizes.touchTarget}
       height={sizes.touchTarget}
       anchorY={sizes.touchTarget / 2}
-      zIndex={MARKER_Z_INDEX.object}
+      zIndex={zIndex}
       onPress={zoomToCluster}
     >
       <View
-        style={[styles.circle, { backgroundColor: card, borderColor: primary }]}
+        style={[
+          styles.circle,
+          { backgroundColor: palette.card, borderColor: palette[color] },
+        ]}
       >
         <Text variant="secondaryStrong" allowFontScaling={false} isTabular>
           {abbreviateCount(points.length)}

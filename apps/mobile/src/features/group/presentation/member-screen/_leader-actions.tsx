@@ -1,0 +1,58 @@
+import type { Member } from '@northing/protocol';
+import { router } from 'expo-router';
+import Shield from 'lucide-react-native/icons/shield';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import type { ReactNode } from 'react';
+
+import { SectionLabel } from '@/core/components/section-label';
+import { t } from '@/core/i18n/translate';
+
+import { ConfirmedAction } from '../confirmed-action';
+import { useGroupFeature } from '../group-context';
+
+interface LeaderActionsProps {
+  readonly member: Member;
+  readonly isSelf: boolean;
+}
+
+export function LeaderActions({
+  member: { userId, name, role },
+  isSelf,
+}: LeaderActionsProps): ReactNode {
+  const { changeRole, removeMember } = useGroupFeature();
+  const isLeader = role === 'leader';
+  const change = isLeader ? 'demote' : 'promote';
+
+  return (
+    <>
+      <SectionLabel
+        text={t('member.role', { role: t(`group.role.${role}`) })}
+      />
+      <ConfirmedAction
+        button={{
+          icon: isLeader ? ShieldOff : Shield,
+          label: t(`member.${change}`),
+        }}
+        dialog={{
+          title: t(`member.${change}Title`, { name }),
+          message: t('member.roleMessage'),
+          confirmLabel: t('member.roleConfirm'),
+        }}
+        run={() => changeRole(userId, isLeader ? 'member' : 'leader')}
+      />
+      {!isSelf && (
+        <ConfirmedAction
+          button={{ variant: 'plainDestructive', label: t('member.remove') }}
+          dialog={{
+            title: t('member.removeTitle', { name }),
+            message: t('member.removeMessage'),
+            confirmLabel: t('member.removeConfirm'),
+            isDestructive: true,
+          }}
+          run={() => removeMember(userId)}
+          onSuccess={() => router.dismissTo('/group')}
+        />
+      )}
+    </>
+  );
+}

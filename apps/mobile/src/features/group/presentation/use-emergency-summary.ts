@@ -1,0 +1,52 @@
+import type { MapObject } from '@northing/protocol';
+
+import { t } from '@/core/i18n/translate';
+import { useObjectsState } from '@/features/objects/presentation/objects-context';
+
+import { useEmergencyState } from './group-context';
+import type { MapTarget } from './use-go-to';
+import { useLegTo } from './use-leg-to';
+import { useAgeLabel } from './use-report-age';
+
+interface EmergencySummary {
+  readonly title: string;
+  readonly detail: string;
+  /** `null` for another person's emergency. */
+  readonly ownStatus: 'waiting' | 'sent' | null;
+  /** `null` for the user's own emergency and for one without a position. */
+  readonly target: MapTarget | null;
+}
+
+export function getEmergencyTarget({
+  id,
+  name,
+  coords: [position],
+}: MapObject): MapTarget | null {
+  return position ? { targetId: id, name, position } : null;
+}
+
+export function useEmergencySummary(emergency: MapObject): EmergencySummary {
+  const { id, name, coords, createdAt } = emergency;
+  const isOwn = useEmergencyState().ownEmergencyId === id;
+  const status = useObjectsState(({ pendingById }) =>
+    pendingById.has(id) ? 'waiting' : 'sent'
+  );
+  const target = isOwn ? null : getEmergencyTarget(emergency);
+  const leg = useLegTo(target?.position);
+  const details = [
+    t('emergency.raisedAgo', { age: useAgeLabel(createdAt) }),
+    coords.length === 0 && t('objects.positionUnknown'),
+    leg?.distance,
+    leg?.bearing,
+    coords.length > 0 && emergency.note,
+  ];
+
+  return {
+    title: isOwn
+      ? t(`emergency.own.${status}`)
+      : t('emergency.needsHelp', { name }),
+    detail: details.filter(Boolean).join(' · '),
+    ownStatus: isOwn ? status : null,
+    target,
+  };
+}
