@@ -81,7 +81,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const offlineMaps = await createOfflineMapsFeature({ ...base, account });
   const routes = await createRoutesFeature({ ...base, licence, location });
   const tracks = await createTracksFeature({ ...base, licence, location });
-  const objects = await createObjectsFeature({ ...base, licence });
+  const objects = await createObjectsFeature({ ...base, licence, routes });
   const sharing = await createSharingFeature({
     ...base,
     objects,

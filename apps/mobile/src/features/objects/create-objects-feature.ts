@@ -1,4 +1,7 @@
+import type { RoutesFeature } from '@/features/routes/create-routes-feature';
+
 import { SqliteObjectRepository } from './data/sqlite-object-repository';
+import { followGuidanceTarget } from './domain/follow-guidance-target';
 import { createObjectEditor, type ObjectEditor } from './domain/object-editor';
 import {
   createObjectOperations,
@@ -11,13 +14,19 @@ export interface ObjectsFeature extends ObjectsStore, ObjectOperations {
   readonly editor: ObjectEditor;
 }
 
+interface ObjectsDependencies extends OperationDependencies {
+  readonly routes: RoutesFeature;
+}
+
 export async function createObjectsFeature(
-  dependencies: OperationDependencies
+  dependencies: ObjectsDependencies
 ): Promise<ObjectsFeature> {
   const objectsStore = await createObjectsStore(
     new SqliteObjectRepository(dependencies.database)
   );
   const operations = createObjectOperations(objectsStore, dependencies);
+  followGuidanceTarget(objectsStore, dependencies.routes.guidanceController);
+
   return {
     ...objectsStore,
     ...operations,

@@ -29,7 +29,7 @@ export interface GuidanceState {
 interface TargetMove {
   readonly targetId: string;
   readonly position: LatLon;
-  readonly timeMs: number;
+  readonly timeMs?: number;
 }
 
 export interface GuidanceController {

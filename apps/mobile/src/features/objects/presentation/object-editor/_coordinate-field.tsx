@@ -69,12 +69,17 @@ function formatLabel({ kind, coords, vertexIndex }: ObjectDraft): string {
   });
 }
 
+/** Adds degrees to MGRS, in which a wrong hemisphere is hard to notice. */
 function formatReading(
   text: string,
   format: CoordinateFormat
 ): string | undefined {
   return parseCoordinate(text)
-    .map((position) => formatCoordinate(position, format))
+    .map((position) =>
+      format === 'mgrs'
+        ? `${formatCoordinate(position, format)}\n${formatCoordinate(position, 'degrees-minutes')}`
+        : formatCoordinate(position, format)
+    )
     .map((coordinate) => t('objects.field.reading', { coordinate }))
     .unwrapOr(undefined);
 }

@@ -1,0 +1,19 @@
+import type { GuidanceController } from '@/features/routes/domain/guidance-controller';
+
+import { calculateAnchor } from './object-anchor';
+import type { ObjectsStore } from './objects-store';
+
+/** Moves the target of "Go to" when the user or a teammate moves its object. */
+export function followGuidanceTarget(
+  { store }: ObjectsStore,
+  guidanceController: GuidanceController
+): void {
+  store.subscribe(({ objectsById }, previous) => {
+    const targetId = guidanceController.store.getState().guidance?.sourceId;
+    const object = targetId && objectsById.get(targetId);
+    if (!object || object === previous.objectsById.get(object.id)) return;
+
+    const position = calculateAnchor(object);
+    if (position) guidanceController.moveTarget({ targetId, position });
+  });
+}
