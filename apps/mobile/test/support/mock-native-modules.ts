@@ -9,3 +9,9 @@ jest.mock('react-native-maps', () => jest.requireActual('./native-maps-mock'));
 jest.mock('react-native-sortables', () =>
   jest.requireActual('./sortables-mock')
 );
+// Metro bundles the source, whose gesture callbacks Babel turns into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual(
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable'
+  )
+);

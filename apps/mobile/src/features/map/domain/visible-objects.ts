@@ -66,8 +66,11 @@ function findMarkers(
 }
 
 function findShapes({ shapes }: ObjectIndex, query: ObjectQuery): MapObject[] {
+  const { n, s } = query.bounds;
   const objects: MapObject[] = [];
   for (const { object, bounds } of shapes) {
+    // Rejects most shapes without a call.
+    if (bounds.s > n || bounds.n < s) continue;
     if (objects.length === MAX_SHAPE_COUNT) break;
     if (object.id === query.excludedId) continue;
     if (isOverlappingBounds(bounds, query.bounds)) objects.push(object);

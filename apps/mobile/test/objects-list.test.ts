@@ -1,0 +1,107 @@
+import { screen } from 'expo-router/testing-library';
+
+import { getMapCenter } from './support/map-actions';
+import { OSLO, storeObjects } from './support/object-actions';
+import {
+  enterText,
+  pressControl,
+  renderApp,
+  runAction,
+} from './support/render-app';
+import { createTestDevice } from './support/test-device';
+
+const POSITIONS = [OSLO, { lat: 59.92, lon: 10.75 }];
+const NAMES = ['Café', 'Fence', 'Alex', 'Ridge walk', 'Morning run'];
+
+let services;
+
+beforeEach(async () => {
+  services = await renderApp(await createTestDevice(), '/objects');
+});
+
+function getListedNames() {
+  return NAMES.filter((name) => screen.queryByText(name) !== null);
+}
+
+function storeTrack(name) {
+  const points = POSITIONS.map((position) => ({
+    ...position,
+    alt: null,
+    t: null,
+    acc: null,
+    segmentIndex: 0,
+  }));
+  return services.core.database.runTransaction((transaction) =>
+    services.tracks.writeTracks(transaction, [{ name, points }])
+  );
+}
+
+it('explains how to add the first object', () => {
+  expect(screen.getByText(/Press and hold the map/)).toBeOnTheScreen();
+});
+
+describe('with objects, a route and a track', () => {
+  beforeEach(async () => {
+    await storeObjects(services, [
+      { name: 'Café', note: 'Open until six', symbol: 'food' },
+      { name: 'Fence', kind: 'line', coords: POSITIONS },
+      { name: 'Alex', symbol: 'emergency', coords: [] },
+    ]);
+    await runAction(() => services.routes.saveAsRoute('Ridge walk', POSITIONS));
+    await runAction(() => storeTrack('Morning run'));
+  });
+
+  it('lists them together', () => {
+    expect(getListedNames()).toEqual(NAMES);
+  });
+
+  it.each([
+    [' CAFE ', ['Café']],
+    ['six open', ['Café']],
+    ['food', ['Café']],
+    ['ridge', ['Ridge walk']],
+    ['.*', []],
+  ])('searches for "%s"', async (text, expected) => {
+    await enterText('Search', text);
+
+    expect(getListedNames()).toEqual(expected);
+  });
+
+  it.each([
+    ['Points', ['Café', 'Alex']],
+    ['Lines', ['Fence']],
+    ['Routes', ['Ridge walk']],
+    ['Tracks', ['Morning run']],
+  ])('filters by %s', async (label, expected) => {
+    await pressControl(label, 'radio');
+
+    expect(getListedNames()).toEqual(expected);
+  });
+
+  it('offers to clear a query without matches', async () => {
+    await pressControl('Areas', 'radio');
+
+    await pressControl('Show everything');
+
+    expect(getListedNames()).toEqual(NAMES);
+  });
+
+  it.each(['Café', 'Ridge walk', 'Morning run'])('deletes %s', async (name) => {
+    await pressControl(`Delete ${name}`);
+
+    expect(getListedNames()).not.toContain(name);
+  });
+
+  it('centres the map on a pressed object', async () => {
+    await pressControl('Café');
+
+    expect(getMapCenter()).toEqual({
+      lat: expect.closeTo(OSLO.lat, 5),
+      lon: expect.closeTo(OSLO.lon, 5),
+    });
+  });
+
+  it('states that an emergency has no position', () => {
+    expect(screen.getByText('Position unknown')).toBeOnTheScreen();
+  });
+});
