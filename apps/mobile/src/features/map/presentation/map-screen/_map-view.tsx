@@ -67,9 +67,11 @@ export function MapView({
 
   useMapFocusRequests((focus) => {
     setSelection(focus.selection ?? null);
+    // The focused item adds a row to the bottom bar, and so to both paddings.
+    const coveredHeight = padding.top + padding.bottom + 2 * sizes.listRow;
     cameraController.fitFocus(focus, {
       width: width - sizes.mapButton,
-      height: Math.max(height / 3, height - padding.top - padding.bottom),
+      height: Math.max(height / 3, height - coveredHeight),
     });
   });
 
