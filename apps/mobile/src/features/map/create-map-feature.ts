@@ -56,7 +56,8 @@ export async function createMapFeature({
     defaultValue: WORLD_CAMERA,
   });
   const cameraController = createCameraController(
-    await storedCamera.read(),
+    // A map that started rotated could be mistaken for heading-up.
+    { ...(await storedCamera.read()), headingDeg: 0 },
     location
   );
   const screenStore = createStore<MapScreenState>(() => ({

@@ -1,4 +1,4 @@
-import { applyAlpha, palettes } from '@northing/design';
+import { applyAlpha, palettes, spacing } from '@northing/design';
 import { calculateMgrsGrid } from '@northing/geo';
 import { memo, type ReactNode } from 'react';
 
@@ -13,9 +13,9 @@ import { GridLabelMarker } from './grid-label-marker';
 const MAX_LABEL_COUNT = 14;
 
 const LINE_STYLES = {
-  zone: { width: 2.5, alpha: 0.75 },
-  square: { width: 1.5, alpha: 0.65 },
-  cell: { width: 1, alpha: 0.55 },
+  zone: { width: 2.5, alpha: 0.85 },
+  square: { width: 1.5, alpha: 0.75 },
+  cell: { width: 1, alpha: 0.7 },
 };
 
 interface GridLayerProps {
@@ -33,7 +33,7 @@ export const GridLayer = memo(function GridLayer({
   const { lines, labels } = calculateMgrsGrid({
     camera,
     viewport,
-    labelArea: { width: viewport.width, height: labelAreaHeight },
+    labelArea: { width: viewport.width - spacing.lg, height: labelAreaHeight },
     maxLabelCount: MAX_LABEL_COUNT,
   });
 

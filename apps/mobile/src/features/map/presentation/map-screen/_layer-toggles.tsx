@@ -42,7 +42,7 @@ function LayerToggle({ name }: { readonly name: LayerSettingName }): ReactNode {
       style={[styles.toggle, { backgroundColor: isOn ? primary : fieldFill }]}
     >
       <Icon icon={isOn ? Eye : EyeOff} color={color} size={sizes.smallIcon} />
-      <Text variant="secondaryStrong" color={color}>
+      <Text variant="secondaryStrong" color={color} style={styles.label}>
         {t(`map.layer.${name}`)}
       </Text>
     </Touchable>
@@ -51,12 +51,13 @@ function LayerToggle({ name }: { readonly name: LayerSettingName }): ReactNode {
 
 const styles = StyleSheet.create({
   toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  label: { flexShrink: 1 },
   toggle: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minWidth: '47%',
+    width: '47%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
