@@ -13,6 +13,7 @@ import { rangeFinder } from './range-finder';
 import { routes } from './routes';
 import { settings } from './settings';
 import { sharing } from './sharing';
+import { trackers } from './trackers';
 import { tracks } from './tracks';
 
 /** Every text that a user sees. */
@@ -32,5 +33,6 @@ export const en = {
   ...routes,
   ...settings,
   ...sharing,
+  ...trackers,
   ...tracks,
 };

@@ -3,6 +3,8 @@ import {
   inviteCodeSchema,
   nameSchema,
   type Role,
+  type Tracker,
+  type TrackerCreation,
 } from '@northing/protocol';
 import { err } from 'neverthrow';
 
@@ -22,6 +24,8 @@ export interface Membership {
   readonly leaveGroup: (account: Account) => AppResult;
   readonly removeMember: (userId: string) => AppResult;
   readonly changeRole: (userId: string, role: Role) => AppResult;
+  readonly addTracker: (fields: TrackerCreation) => AppResult<Tracker>;
+  readonly removeTracker: (id: string) => AppResult;
   readonly deleteAccount: (session: Session) => AppResult;
 }
 
@@ -45,7 +49,7 @@ export function createMembership(
     return result.andThen(() => refreshResult);
   }
 
-  async function reloadRosterAfter(call: AppResult): AppResult {
+  async function reloadRosterAfter<T>(call: AppResult<T>): AppResult<T> {
     const result = await call;
     if (result.isOk()) await rosterLoader.loadRoster();
     return result;
@@ -83,6 +87,10 @@ export function createMembership(
     },
     removeMember: (userId) =>
       reloadRosterAfter(callServer((api) => api.removeMember(userId))),
+    addTracker: (fields) =>
+      reloadRosterAfter(callServer((api) => api.addTracker(fields))),
+    removeTracker: (id) =>
+      reloadRosterAfter(callServer((api) => api.removeTracker(id))),
     changeRole: (userId, role) =>
       reloadRosterAfter(
         callServer((api) => api.changeMemberRole(userId, role))

@@ -14,13 +14,16 @@ export interface GroupQuery {
   readonly refetch: () => Promise<unknown>;
 }
 
-export function useGroupQuery(groupId: string): GroupQuery {
+export function useGroupQuery(
+  groupId: string,
+  refetchIntervalMs = REFETCH_INTERVAL_MS
+): GroupQuery {
   const { rosterLoader } = useGroupFeature();
   const data = useGroupState((state) => state.roster);
   const { error, refetch } = useResultQuery({
     queryKey: ['group', groupId],
     load: () => rosterLoader.loadRoster(),
-    refetchIntervalMs: REFETCH_INTERVAL_MS,
+    refetchIntervalMs,
   });
   return { data, error, refetch };
 }

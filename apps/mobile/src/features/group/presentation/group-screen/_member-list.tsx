@@ -1,7 +1,7 @@
 import { spacing } from '@northing/design';
-import type { GroupSummary } from '@northing/protocol';
+import type { GroupSummary, Tracker } from '@northing/protocol';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/core/components/card';
@@ -12,6 +12,8 @@ import type { Session } from '@/features/account/domain/session';
 import { ConnectionCard } from '../connection-card';
 import { useGroupState } from '../group-context';
 import { RosterStatus } from '../roster-status';
+import { AddTrackerButton } from '../trackers/add-tracker-button';
+import { TrackerRow } from '../trackers/tracker-row';
 import { useGroupQuery } from '../use-group-query';
 import { InviteCard } from './_invite-card';
 import { LeaveGroupButton } from './_leave-group-button';
@@ -30,16 +32,37 @@ export function MemberList({
   const isLive = useGroupState((state) => state.connection.status === 'live');
   const query = useGroupQuery(group.id);
   const members = query.data?.members ?? [];
+  const trackers = query.data?.trackers ?? [];
+
+  function renderTracker(tracker: Tracker, index: number): ReactElement {
+    return (
+      <>
+        {index === 0 && (
+          <View style={styles.trackersLabel}>
+            <SectionLabel text={t('tracker.section')} />
+          </View>
+        )}
+        <CardSegment index={index} rowCount={trackers.length}>
+          <TrackerRow tracker={tracker} />
+        </CardSegment>
+      </>
+    );
+  }
 
   return (
     <FlashList
-      data={members}
-      keyExtractor={({ userId }) => userId}
-      renderItem={({ item, index }) => (
-        <CardSegment index={index} rowCount={members.length}>
-          <MemberRow member={item} />
-        </CardSegment>
-      )}
+      data={[...members, ...trackers]}
+      keyExtractor={(item) => ('userId' in item ? item.userId : item.id)}
+      getItemType={(item) => ('userId' in item ? 'member' : 'tracker')}
+      renderItem={({ item, index }) =>
+        'userId' in item ? (
+          <CardSegment index={index} rowCount={members.length}>
+            <MemberRow member={item} />
+          </CardSegment>
+        ) : (
+          renderTracker(item, index - members.length)
+        )
+      }
       ListHeaderComponent={
         <View style={styles.header}>
           {!isLive && <ConnectionCard />}
@@ -50,6 +73,7 @@ export function MemberList({
       }
       ListFooterComponent={
         <View style={styles.footer}>
+          {account.role === 'leader' && <AddTrackerButton />}
           {account.role === 'leader' && (
             <InviteCard serverUrl={baseUrl} groupName={group.name} />
           )}
@@ -62,6 +86,7 @@ export function MemberList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  trackersLabel: { paddingVertical: spacing.md },
   footer: {
     gap: spacing.md,
     paddingTop: spacing.lg,

@@ -1,24 +1,16 @@
-import type { ReportFreshness } from '@northing/client';
-import type { ColorName } from '@northing/design';
 import type { Member } from '@northing/protocol';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/core/components/list-row';
-import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
+import { AgeLabel } from '../age-label';
 import { EntityBadge } from '../entity-badge';
 import { useGroupState } from '../group-context';
 import { useLegTo } from '../use-leg-to';
-import { useAgeLabel, useReportFreshness } from '../use-report-age';
-
-const AGE_COLORS: Record<ReportFreshness, ColorName> = {
-  fresh: 'secondaryText',
-  stale: 'warning',
-  expired: 'danger',
-};
+import { useReportFreshness } from '../use-report-age';
 
 export function MemberRow({ member }: { readonly member: Member }): ReactNode {
   const { userId, name, role } = member;
@@ -45,25 +37,10 @@ export function MemberRow({ member }: { readonly member: Member }): ReactNode {
       leading={<EntityBadge name={name} freshness={freshness} />}
       title={isSelf ? t('group.ownName', { name }) : name}
       subtitle={details.filter(Boolean).join(' · ') || t('group.role.member')}
-      trailing={
-        lastSeenAt && <AgeLabel at={lastSeenAt} color={AGE_COLORS[freshness]} />
-      }
+      trailing={lastSeenAt && <AgeLabel at={lastSeenAt} />}
       onPress={() =>
         router.navigate({ pathname: '/member', params: { userId } })
       }
     />
-  );
-}
-
-interface AgeLabelProps {
-  readonly at: string;
-  readonly color: ColorName;
-}
-
-function AgeLabel({ at, color }: AgeLabelProps): ReactNode {
-  return (
-    <Text variant="secondaryStrong" color={color} isTabular>
-      {useAgeLabel(at)}
-    </Text>
   );
 }

@@ -1,22 +1,12 @@
-import { spacing } from '@northing/design';
-import { formatCoordinate, formatDistance } from '@northing/geo';
-import type { Member, PositionReport } from '@northing/protocol';
+import type { Member } from '@northing/protocol';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/core/components/card';
 import { EmptyState } from '@/core/components/empty-state';
-import { LabeledValue } from '@/core/components/labeled-value';
-import { SectionLabel } from '@/core/components/section-label';
-import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
-import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useGroupState } from '../group-context';
-import { TargetButtons } from '../target-buttons';
-import { useLegTo } from '../use-leg-to';
-import { useAgeLabel, useReportFreshness } from '../use-report-age';
+import { ReportCard } from '../report-card';
 
 interface PositionCardProps {
   readonly member: Member;
@@ -28,8 +18,6 @@ export function PositionCard({
   isSelf,
 }: PositionCardProps): ReactNode {
   const report = useGroupState((state) => state.reportsByEntityId.get(userId));
-  const isFresh = useReportFreshness(report?.at ?? null) === 'fresh';
-  const coordFormat = useSetting('coordFormat');
 
   if (report === undefined) {
     return (
@@ -40,67 +28,5 @@ export function PositionCard({
       />
     );
   }
-  return (
-    <>
-      <SectionLabel
-        text={t(isFresh ? 'member.position' : 'member.lastPosition')}
-      />
-      <Card isPadded>
-        <Text variant="readout" isTabular selectable>
-          {formatCoordinate(report, coordFormat)}
-        </Text>
-        <ReportFigures report={report} isSelf={isSelf} />
-        {report.relayedBy !== undefined && (
-          <Text variant="secondary" color="secondaryText">
-            {t('member.relayedBy', { name: report.relayedBy })}
-          </Text>
-        )}
-      </Card>
-      {!isSelf && (
-        <TargetButtons
-          type="entity"
-          targetId={userId}
-          name={name}
-          position={report}
-        />
-      )}
-    </>
-  );
+  return <ReportCard report={report} isSelf={isSelf} />;
 }
-
-interface ReportFiguresProps {
-  readonly report: PositionReport;
-  readonly isSelf: boolean;
-}
-
-function ReportFigures({ report, isSelf }: ReportFiguresProps): ReactNode {
-  const { at, accuracyM, batteryPercent: percent } = report;
-  const leg = useLegTo(isSelf ? undefined : report);
-  const units = useSetting('units');
-
-  return (
-    <View style={styles.figures}>
-      <LabeledValue label={t('member.age')} value={useAgeLabel(at)} />
-      {leg && (
-        <LabeledValue label={t('member.distance')} value={leg.distance} />
-      )}
-      {leg && <LabeledValue label={t('member.bearing')} value={leg.bearing} />}
-      {typeof accuracyM === 'number' && (
-        <LabeledValue
-          label={t('member.accuracy')}
-          value={`±${formatDistance(accuracyM, units)}`}
-        />
-      )}
-      {typeof percent === 'number' && (
-        <LabeledValue
-          label={t('member.batteryLabel')}
-          value={t('member.battery', { percent })}
-        />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-});

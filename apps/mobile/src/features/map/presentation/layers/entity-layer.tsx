@@ -74,7 +74,12 @@ function ReportMarker({
       zIndex={MARKER_Z_INDEX.entity}
       onPress={() => setSelection({ type: 'entity', id: report.entityId })}
     >
-      <EntityBadge name={report.name} freshness={freshness} variant="marker" />
+      <EntityBadge
+        name={report.name}
+        icon={report.icon}
+        freshness={freshness}
+        variant="marker"
+      />
     </LabeledMarker>
   );
 }

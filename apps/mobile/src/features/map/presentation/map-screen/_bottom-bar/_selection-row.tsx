@@ -78,7 +78,13 @@ function EntitySummary({
   ];
   return (
     <ListRow
-      leading={<EntityBadge name={report.name} freshness={freshness} />}
+      leading={
+        <EntityBadge
+          name={report.name}
+          icon={report.icon}
+          freshness={freshness}
+        />
+      }
       title={report.name}
       subtitle={lines.filter(Boolean).join('\n')}
       trailing={<LegReadout target={report} />}
