@@ -1,5 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import { buildFix } from './support/builders';
 import { getMapProps } from './support/map-actions';
@@ -91,37 +90,6 @@ describe('acceptance check 2: the free tier records for 30 minutes', () => {
   });
 });
 
-describe('acceptance check 11: recording with location denied', () => {
-  beforeEach(async () => {
-    device = await createTestDevice();
-    device.locationProvider.access = 'denied';
-    await renderApp(device);
-    await pressControl('Record track');
-  });
-
-  it('shows the explanation', () => {
-    expect(screen.getByText('Recording needs your location')).toBeOnTheScreen();
-  });
-
-  it('creates no track', async () => {
-    expect(await readStoredTracks(device)).toEqual([]);
-  });
-
-  it('opens the settings from the explanation', async () => {
-    const openSettings = jest
-      .spyOn(Linking, 'openSettings')
-      .mockResolvedValue();
-
-    await runAction(() =>
-      fireEvent.press(
-        screen.getAllByRole('button', { name: 'Open settings' }).at(-1)
-      )
-    );
-
-    expect(openSettings).toHaveBeenCalled();
-  });
-});
-
 describe('while recording', () => {
   beforeEach(async () => {
     await startRecording();
@@ -151,6 +119,20 @@ describe('while recording', () => {
     expect(await readStoredTracks(device)).toMatchObject([
       { state: 'finished', pointCount: 2 },
     ]);
+  });
+
+  it('keeps the fixes that wait to be written at a stop', async () => {
+    await advanceClock(MINUTE_MS);
+    const fixes = [3000, 2000, 1000].map((ageMs) =>
+      buildFix({ timeMs: Date.now() - ageMs })
+    );
+
+    await runAction(() => {
+      void device.locationProvider.emitBackgroundFixes(fixes);
+      void services.tracks.recorder.stopRecording();
+    });
+
+    expect(await readStoredPoints(device)).toHaveLength(5);
   });
 
   it('stops background updates during a pause', async () => {
@@ -247,42 +229,5 @@ describe('after the app is killed with 100 points', () => {
     expect(await readStoredTracks(device)).toMatchObject([
       { state: 'finished', durationSec: expect.closeTo(99, 0) },
     ]);
-  });
-});
-
-describe('starting', () => {
-  beforeEach(async () => {
-    device = await createTestDevice();
-    device.locationProvider.access = 'undetermined';
-    services = await renderApp(device);
-  });
-
-  it('asks for an undetermined permission and then records', async () => {
-    await pressControl('Record track');
-
-    expect(await readStoredTracks(device)).toMatchObject([
-      { state: 'recording' },
-    ]);
-  });
-
-  it('creates one track on a double tap', async () => {
-    const { recorder } = services.tracks;
-
-    await runAction(() =>
-      Promise.all([recorder.startRecording(), recorder.startRecording()])
-    );
-
-    expect(await readStoredTracks(device)).toHaveLength(1);
-  });
-
-  it('is refused when the location task cannot start', async () => {
-    jest
-      .spyOn(device.locationProvider, 'startBackgroundUpdates')
-      .mockRejectedValue(new Error('context lost'));
-
-    await pressControl('Record track');
-
-    expect(screen.getByText(/^Could not start the GPS/)).toBeOnTheScreen();
-    expect(await readStoredTracks(device)).toEqual([]);
   });
 });

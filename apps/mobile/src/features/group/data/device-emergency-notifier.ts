@@ -15,6 +15,7 @@ import {
 import { Platform, Vibration } from 'react-native';
 
 import { t } from '@/core/i18n/translate';
+import { RECORDING_NOTIFICATION_ID } from '@/features/tracks/domain/recording-notifier';
 
 import type { EmergencyNotifier } from '../domain/emergency-notifier';
 
@@ -56,9 +57,12 @@ export const deviceEmergencyNotifier: EmergencyNotifier = {
 
   subscribeToResponses(listener) {
     function handleResponse(response: NotificationResponse): void {
+      const { identifier } = response.notification.request;
+      if (identifier === RECORDING_NOTIFICATION_ID) return;
+
       clearLastNotificationResponse();
       listener({
-        emergencyId: response.notification.request.identifier,
+        emergencyId: identifier,
         action:
           response.actionIdentifier === GO_TO_ACTION_ID ? 'go-to' : 'open',
       });

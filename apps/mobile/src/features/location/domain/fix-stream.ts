@@ -12,6 +12,8 @@ type FixListener = (fix: Fix) => void | Promise<void>;
 export interface FixStream {
   /** `listener` receives each fix once, in time order, and is awaited. */
   readonly subscribe: (listener: FixListener) => () => void;
+  /** For a `listener` with its own queue: a call awaits no earlier call. */
+  readonly subscribeUnqueued: (listener: FixListener) => () => void;
   /** Resolves when every listener has finished with all of `fixes`. */
   readonly publishFixes: (fixes: readonly Fix[]) => Promise<void>;
   /** Shows `fix` as the own position, unless a later one is shown. */
@@ -22,7 +24,7 @@ export function createFixStream(
   store: StoreApi<LocationState>,
   clock: Clock
 ): FixStream {
-  const queuedListeners = new Set<(fix: Fix) => Promise<void>>();
+  const listeners = new Set<FixListener>();
   let lastPublishedFix: Fix | null = null;
 
   function displayFix(fix: Fix): void {
@@ -35,18 +37,21 @@ export function createFixStream(
     const history = { latestFix: lastPublishedFix, nowMs: clock.now() };
     if (isFixSuperseded(fix, history)) return [];
     lastPublishedFix = fix;
-    return [...queuedListeners].map((queuedListener) => queuedListener(fix));
+    return [...listeners].map(async (listener) => listener(fix));
+  }
+
+  function subscribeUnqueued(listener: FixListener): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   }
 
   return {
     displayFix,
+    subscribeUnqueued,
     subscribe: (listener) => {
       // With a queue each, a slow or failing listener affects no other.
       const enqueue = createTaskQueue();
-      const queuedListener = (fix: Fix): Promise<void> =>
-        enqueue(async () => listener(fix));
-      queuedListeners.add(queuedListener);
-      return () => queuedListeners.delete(queuedListener);
+      return subscribeUnqueued((fix) => enqueue(async () => listener(fix)));
     },
     publishFixes: async (fixes) => {
       const sortedFixes = [...fixes].sort((a, b) => a.timeMs - b.timeMs);

@@ -9,7 +9,10 @@ import { AppState, Platform } from 'react-native';
 
 import { t } from '@/core/i18n/translate';
 
-import type { RecordingNotifier } from '../domain/recording-notifier';
+import {
+  RECORDING_NOTIFICATION_ID,
+  type RecordingNotifier,
+} from '../domain/recording-notifier';
 
 const CHANNEL_ID = 'tracks';
 
@@ -30,6 +33,7 @@ export const deviceRecordingNotifier: RecordingNotifier = {
       });
     }
     await scheduleNotificationAsync({
+      identifier: RECORDING_NOTIFICATION_ID,
       content: { title: t('tracks.recorder.stopped'), body, sound: true },
       trigger: { channelId: CHANNEL_ID },
     });

@@ -65,5 +65,8 @@ export function connectRecorder(
   synchronizeSubscriptions(recorder.store.getState());
   recorder.store.subscribe(synchronizeSubscriptions);
   recorder.store.subscribe(reportGap);
-  location.fixStream.subscribe((fix) => reportOutcome(recorder.recordFix(fix)));
+  // Fixes enter the recorder's queue at once, so a stop cannot overtake them.
+  location.fixStream.subscribeUnqueued((fix) =>
+    reportOutcome(recorder.recordFix(fix))
+  );
 }

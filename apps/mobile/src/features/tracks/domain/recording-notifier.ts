@@ -1,3 +1,5 @@
+export const RECORDING_NOTIFICATION_ID = 'recording-stopped';
+
 /** Tells a user whose screen is off that recording has stopped. */
 export interface RecordingNotifier {
   requestPermission(): Promise<void>;

@@ -2,6 +2,7 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
+import { useUpdateSettings } from '@/features/settings/presentation/settings-context';
 
 import type { TrackSummary } from '../domain/track';
 import { useTracksFeature } from './tracks-context';
@@ -18,9 +19,13 @@ interface TrackActions {
 export function useTrackActions(): TrackActions {
   const { toasts } = useCore();
   const { showTrack, deleteTrack, restoreTrack } = useTracksFeature();
+  const updateSettings = useUpdateSettings();
   const showMutation = useResultMutation({
     run: (track: TrackSummary) => showTrack(track.id),
-    onSuccess: (bounds) => showOnMap({ bounds }),
+    onSuccess: (bounds) => {
+      updateSettings({ showTracks: true });
+      showOnMap({ bounds });
+    },
   });
 
   return {

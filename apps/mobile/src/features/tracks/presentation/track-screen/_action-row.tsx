@@ -1,6 +1,5 @@
 import { spacing } from '@northing/design';
 import { router } from 'expo-router';
-import MapIcon from 'lucide-react-native/icons/map';
 import ShareIcon from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -29,7 +28,6 @@ export function ActionRow({
   return (
     <View style={styles.row}>
       <Button
-        icon={MapIcon}
         label={t('tracks.show')}
         isDisabled={track.pointCount === 0}
         isPending={isLoadingTrack}
@@ -56,6 +54,6 @@ export function ActionRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  mainButton: { flexGrow: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  mainButton: { flex: 1 },
 });
