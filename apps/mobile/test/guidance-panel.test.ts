@@ -97,6 +97,14 @@ describe('on the leg from Gate to Saddle', () => {
     expect(screen.getByText('Navigating')).toBeOnTheScreen();
   });
 
+  it('draws the bearing line and the route', () => {
+    const vertexCounts = screen
+      .getAllByTestId('Polyline')
+      .map(({ props }) => props.coordinates.length);
+
+    expect(vertexCounts).toEqual([2, 3]);
+  });
+
   it('marks only the waypoints ahead', () => {
     expect(screen.queryByLabelText('Gate')).toBeNull();
     expect(screen.getByLabelText('Saddle')).toBeOnTheScreen();

@@ -264,6 +264,18 @@ describe('a route of 200 waypoints', () => {
     expect(screen.getByText('200 waypoints · 398 m')).toBeOnTheScreen();
   });
 
+  it('mounts only its first rows', () => {
+    expect(screen.getAllByText(/^Waypoint \d+$/)).toHaveLength(12);
+  });
+
+  it('mounts more rows as the list scrolls', () => {
+    fireEvent.scroll(screen.getByTestId('SortableGrid'), {
+      nativeEvent: { contentOffset: { y: 400 } },
+    });
+
+    expect(screen.getByText('Waypoint 24')).toBeOnTheScreen();
+  });
+
   it('mounts at most 25 markers, among them its ends', () => {
     const labels = screen
       .getAllByTestId('Marker')

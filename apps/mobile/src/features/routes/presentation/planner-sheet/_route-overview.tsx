@@ -26,9 +26,6 @@ import { WaypointList } from './_waypoint-list';
 /** In a lower window, the open list would leave too little of the map. */
 const MIN_LIST_WINDOW_HEIGHT = 700;
 
-/** A sortable list mounts every row, which would delay showing a long route. */
-const MAX_INITIAL_ROW_COUNT = 30;
-
 interface RouteOverviewProps {
   readonly draft: RouteDraft;
   /** A hidden overview stays mounted, which keeps the list's rows and offset. */
@@ -44,8 +41,7 @@ export function RouteOverview({
   const { height } = useWindowDimensions();
   const { waypoints } = draft;
   const [isListOpen, setIsListOpen] = useState(
-    height >= MIN_LIST_WINDOW_HEIGHT &&
-      waypoints.length <= MAX_INITIAL_ROW_COUNT
+    height >= MIN_LIST_WINDOW_HEIGHT
   );
 
   return (

@@ -1,6 +1,6 @@
 import { radius, sizes, spacing } from '@northing/design';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, {
@@ -14,10 +14,13 @@ import { usePalette } from '@/core/theme/theme-context';
 
 import { type DraftWaypoint, reorderWaypoint } from '../../domain/route-draft';
 import { useRoutesFeature } from '../routes-context';
-import { WaypointRow } from './_waypoint-row';
+import { MIN_ROW_HEIGHT, WaypointRow } from './_waypoint-row';
 
 /** Fixed, because a sheet that grows would shift the map between two taps. */
-const LIST_HEIGHT = sizes.mapButton * 3.5;
+const LIST_HEIGHT = MIN_ROW_HEIGHT * 3.5;
+
+/** A sortable list is not virtualized, so a long route is mounted in batches. */
+const BATCH_ROW_COUNT = 12;
 
 interface WaypointListProps {
   readonly waypoints: readonly DraftWaypoint[];
@@ -52,10 +55,25 @@ function SortableRows({ waypoints }: WaypointListProps): ReactNode {
   const { updateDraft } = useRoutesFeature().planner;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const measuredRowCount = useRef(waypoints.length);
-  const data = useMemo(() => [...waypoints], [waypoints]);
+  const isDragging = useRef(false);
+  const [rowLimit, setRowLimit] = useState(() =>
+    increaseRowLimit(0, waypoints.length)
+  );
+  const data = useMemo(
+    () => waypoints.slice(0, rowLimit),
+    [waypoints, rowLimit]
+  );
+
+  function mountApproachingRows(offset: number): void {
+    const isNearEnd = offset + 2 * LIST_HEIGHT > rowLimit * MIN_ROW_HEIGHT;
+    // New rows would reset the order of a running drag.
+    if (isNearEnd && !isDragging.current) {
+      setRowLimit(increaseRowLimit(rowLimit, waypoints.length));
+    }
+  }
 
   function revealAddedRow(): void {
-    if (waypoints.length > measuredRowCount.current) {
+    if (rowLimit === Infinity && waypoints.length > measuredRowCount.current) {
       scrollRef.current?.scrollToEnd();
     }
     measuredRowCount.current = waypoints.length;
@@ -65,6 +83,9 @@ function SortableRows({ waypoints }: WaypointListProps): ReactNode {
     <Animated.ScrollView
       ref={scrollRef}
       nestedScrollEnabled
+      onScroll={({ nativeEvent }) =>
+        mountApproachingRows(nativeEvent.contentOffset.y)
+      }
       onContentSizeChange={revealAddedRow}
     >
       <Sortable.Grid
@@ -77,12 +98,24 @@ function SortableRows({ waypoints }: WaypointListProps): ReactNode {
         activeItemScale={1}
         overDrag="vertical"
         autoScrollActivationOffset={spacing.xxl}
-        onDragEnd={({ fromIndex, toIndex }) =>
-          updateDraft((draft) => reorderWaypoint(draft, { fromIndex, toIndex }))
-        }
+        onDragStart={() => {
+          isDragging.current = true;
+        }}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          isDragging.current = false;
+          updateDraft((draft) =>
+            reorderWaypoint(draft, { fromIndex, toIndex })
+          );
+        }}
       />
     </Animated.ScrollView>
   );
+}
+
+/** The last batch lifts the limit, so that added waypoints get their rows. */
+function increaseRowLimit(rowLimit: number, rowCount: number): number {
+  const nextLimit = rowLimit + BATCH_ROW_COUNT;
+  return nextLimit < rowCount ? nextLimit : Infinity;
 }
 
 function getWaypointKey({ key }: DraftWaypoint): string {

@@ -22,6 +22,8 @@ import { formatWaypointName } from '../route-text';
 import { usePlannerState, useRoutesFeature } from '../routes-context';
 import { WaypointBadge } from '../waypoint-badge';
 
+export const MIN_ROW_HEIGHT = sizes.mapButton;
+
 interface WaypointRowProps {
   readonly waypoint: DraftWaypoint;
   readonly index: number;
@@ -89,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.mapButton,
+    minHeight: MIN_ROW_HEIGHT,
     paddingLeft: spacing.md,
   },
   texts: { flex: 1 },
