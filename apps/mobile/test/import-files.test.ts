@@ -57,8 +57,16 @@ describe('a picked file', () => {
     ]);
   });
 
-  it('has its track shown on the map', async () => {
+  it('has its route shown on the map', async () => {
     await previewFile(device, 'Trip.gpx', TRIP_GPX);
+
+    await pressControl('Accept');
+
+    expect(screen.getByText('Ascent')).toBeOnTheScreen();
+  });
+
+  it('has its track shown on the map', async () => {
+    await previewFile(device, 'Trip.gpx', TRIP_GPX.replace(/<rte>.*/, ''));
 
     await pressControl('Accept');
 
@@ -96,6 +104,11 @@ describe('a picked file', () => {
     ['Map.kml', '<kml><GroundOverlay/></kml>', /1 image overlay is left out/],
     ['Cut.gpx', '<gpx>\n<wpt lat="1"', /damaged or cut off at line 2/],
     ['Notes.gpx', 'Remember the rope', /not a GPX, KML, KMZ or GeoJSON file/],
+    [
+      'Hut.GEOJSON',
+      '\uFEFF{"type":"Point","coordinates":[10,59]}',
+      /1 object will be added/,
+    ],
     ['Message.txt', `\uFEFF${CAMP_LINE}\r\n`, /1 object will be added/],
   ])('%s gets its message', async (name, text, message) => {
     await previewFile(device, name, text);

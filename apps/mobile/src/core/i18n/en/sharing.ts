@@ -20,6 +20,7 @@ export const sharing = {
     'Press and hold the map to add a point. Your objects, routes and tracks appear here.',
   'share.empty.action': 'Open the map',
   'share.search': 'Search',
+  'share.search.placeholder': 'Name, note or symbol',
   'share.noMatch.title': 'Nothing found',
   'share.noMatch.message': 'Try another name.',
   'share.selectedCount.one': '{count} selected',
@@ -86,7 +87,8 @@ export const sharing = {
   'sendPosition.namePlaceholder': 'Name or call sign',
   'sendPosition.defaultName': 'Position',
   'sendPosition.subject': 'My position',
-  'sendPosition.hint': 'The map link works without Northing.',
+  'sendPosition.hint':
+    'The message includes a map link for people without Northing.',
   'sendPosition.noFix.title': 'No GPS fix yet',
   'sendPosition.noFix.message':
     'Move to open sky. The message appears here as soon as your position is known.',

@@ -47,11 +47,14 @@ export function parseTextDraft(text: string): Result<ImportDraft, AppError> {
   return ok({ ...convertObjectsToContent(objects), ...lines });
 }
 
-/** Reads and parses `file`. Resolves with `null` once `signal` is aborted. */
+/**
+ * Reads and parses `file`. Resolves with the text of a saved message, which may
+ * be one part of several, and with `null` once `signal` is aborted.
+ */
 export async function readFileDraft(
   file: IncomingFile,
   options: ReadOptions
-): AppResult<ImportDraft | null> {
+): AppResult<ImportDraft | string | null> {
   if ((file.sizeBytes ?? 0) > MAX_EXCHANGE_FILE_SIZE_BYTES) {
     return err({ textKey: 'import.error.too-large' });
   }
@@ -66,7 +69,7 @@ export async function readFileDraft(
 async function parseFileDraft(
   file: ExchangeFile,
   { signal, onProgress }: ReadOptions
-): AppResult<ImportDraft | null> {
+): AppResult<ImportDraft | string | null> {
   const steps = parseExchangeFileInSteps(file);
   let sliceStartMs = performance.now();
   let step = steps.next();
@@ -91,17 +94,17 @@ async function parseFileDraft(
   }
   const { code, lineNumber = 0 } = step.value.error;
   const savedMessage =
-    code === 'unknown-format' ? parseSavedMessage(file) : null;
+    code === 'unknown-format' ? decodeSavedMessage(file) : null;
   return savedMessage
     ? ok(savedMessage)
     : err({ textKey: `import.error.${code}`, values: { lineNumber } });
 }
 
-/** Returns the draft of a message that was saved as a text file, or `null`. */
-function parseSavedMessage({ bytes }: ExchangeFile): ImportDraft | null {
+/** Returns the text of a message that was saved as a file, or `null`. */
+function decodeSavedMessage({ bytes }: ExchangeFile): string | null {
   if (bytes.length > MAX_SHARE_TEXT_LENGTH) return null;
 
   const text = new TextDecoder().decode(bytes);
   const draft = parseTextDraft(text).unwrapOr(null);
-  return draft && !isDraftEmpty({ ...draft, skippedLines: [] }) ? draft : null;
+  return draft && !isDraftEmpty({ ...draft, skippedLines: [] }) ? text : null;
 }

@@ -1,5 +1,5 @@
 import { normalizeText } from '@northing/formats';
-import { err, type Result } from 'neverthrow';
+import { err, ok, type Result } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError, AppResult } from '@/core/errors/app-error';
@@ -74,11 +74,10 @@ export function createImportStore(targets: ImportTargets): ImportStore {
   }
 
   async function buildStep(
-    result: Result<ImportDraft | null, AppError>,
+    result: Result<ImportDraft, AppError>,
     fileName: string | null
   ): Promise<ImportStep> {
     if (result.isErr()) return { status: 'input', error: result.error };
-    if (result.value === null) return INPUT_STEP;
 
     const preview = await buildPreview(
       { draft: result.value, fileName },
@@ -118,8 +117,16 @@ export function createImportStore(targets: ImportTargets): ImportStore {
 
     onProgress(0);
     const result = await readFileDraft(file, { signal, onProgress });
-    const step = await buildStep(result, file.name);
-    if (!signal.aborted) setStep(step);
+    if (signal.aborted) return;
+
+    if (result.isErr()) {
+      setStep({ status: 'input', error: result.error });
+    } else if (typeof result.value === 'string') {
+      await previewText(result.value);
+    } else if (result.value !== null) {
+      const step = await buildStep(ok(result.value), file.name);
+      if (!signal.aborted) setStep(step);
+    }
   }
 
   async function acceptImport(
@@ -131,8 +138,9 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     // Another app may have opened a file during the write.
     if (signal.aborted) return result;
 
-    if (result.isOk()) store.setState(INITIAL_STATE);
-    else setStep({ status: 'preview', preview });
+    if (result.isErr()) setStep({ status: 'preview', preview });
+    else if (preview.fileName === null) store.setState(INITIAL_STATE);
+    else setStep(INPUT_STEP);
     return result;
   }
 

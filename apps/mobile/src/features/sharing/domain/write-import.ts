@@ -1,5 +1,5 @@
 import type { ExchangeObject, ExchangeTrack } from '@northing/formats';
-import type { MapObject } from '@northing/protocol';
+import type { MapObject, Route } from '@northing/protocol';
 
 import type { Clock } from '@/core/clock/clock';
 import { createId } from '@/core/create-id';
@@ -8,6 +8,7 @@ import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
 import { buildObject } from '@/features/objects/domain/build-object';
 import type { RoutesStore } from '@/features/routes/domain/routes-store';
+import type { TrackSummary } from '@/features/tracks/domain/track';
 import type { TracksStore } from '@/features/tracks/domain/tracks-store';
 
 import type { ImportDraft } from './import-draft';
@@ -29,7 +30,8 @@ export interface ImportTargets {
 }
 
 export interface WrittenImport extends ImportPlan {
-  readonly trackIds: readonly string[];
+  readonly writtenRoutes: readonly Route[];
+  readonly writtenTracks: readonly TrackSummary[];
 }
 
 /** Writes the accepted items in one transaction. */
@@ -56,7 +58,7 @@ export function writeImport(
         transaction,
         accepted.objects.map((object) => buildImportedObject(object, nowMs))
       );
-      await routes.writeRoutes(
+      const writtenRoutes = await routes.writeRoutes(
         transaction,
         accepted.routes.map((route) => ({
           ...route,
@@ -64,8 +66,11 @@ export function writeImport(
           createdAt,
         }))
       );
-      const summaries = await tracks.writeTracks(transaction, accepted.tracks);
-      return { ...plan, trackIds: summaries.map(({ id }) => id) };
+      const writtenTracks = await tracks.writeTracks(
+        transaction,
+        accepted.tracks
+      );
+      return { ...plan, writtenRoutes, writtenTracks };
     })
   );
 }

@@ -4,6 +4,7 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
+import { useRoutesFeature } from '@/features/routes/presentation/routes-context';
 import { useTracksFeature } from '@/features/tracks/presentation/tracks-context';
 
 import { calculateContentBounds, countItems } from '../../domain/import-plan';
@@ -14,10 +15,16 @@ import { summarizeContent } from '../summarize-content';
 /** Returns the action that writes a preview and shows the result on the map. */
 export function useAcceptImport(): (preview: ImportPreview) => void {
   const { toasts } = useCore();
+  const { openRoute } = useRoutesFeature().planner;
   const { showTrack } = useTracksFeature();
   const { submit } = useResultMutation({
     run: useSharingFeature().importer.acceptImport,
-    onSuccess: ({ accepted, omitted, trackIds: [trackId] }) => {
+    onSuccess: ({
+      accepted,
+      omitted,
+      writtenRoutes: [route],
+      writtenTracks: [track],
+    }) => {
       const omittedCount = countItems(omitted);
       toasts.showMessage(
         t(omittedCount > 0 ? 'import.addedWithOmissions' : 'import.added', {
@@ -26,8 +33,9 @@ export function useAcceptImport(): (preview: ImportPreview) => void {
         })
       );
 
-      // The map draws one finished track at a time.
-      if (trackId !== undefined) toasts.reportFailure(showTrack(trackId));
+      // The map draws one route and one finished track at a time.
+      if (route !== undefined) openRoute(route);
+      if (track !== undefined) toasts.reportFailure(showTrack(track.id));
       const bounds = calculateContentBounds(accepted);
       if (bounds !== null) showOnMap({ bounds });
     },

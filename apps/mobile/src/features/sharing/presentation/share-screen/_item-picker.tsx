@@ -52,6 +52,7 @@ export function ItemPicker(): ReactNode {
     <>
       <TextField
         label={t('share.search')}
+        placeholder={t('share.search.placeholder')}
         value={query}
         autoCorrect={false}
         returnKeyType="search"
