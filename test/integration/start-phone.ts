@@ -1,25 +1,87 @@
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 import { createServices } from '@/create-services';
 
 import { createTestDevice } from '../../apps/mobile/test/support/test-device';
-import { openNodeSocket } from '../../dev/server/open-node-socket';
+import { TestNetwork } from './test-network';
+
+export function waitUntil(predicate) {
+  return vi.waitUntil(predicate, { timeout: 20_000, interval: 2 });
+}
 
 /** Runs the phone's services against `server`, signed in as `user` and live. */
-export async function startPhone({ baseUrl, inbox }, { email }) {
-  const device = await createTestDevice({ fetch, openSocket: openNodeSocket });
-  const services = await createServices(device);
-  await services.location.setForeground(true);
+export async function startPhone({ baseUrl, inbox }, { email, clockErrorMs }) {
+  const phone = await createPhone(clockErrorMs);
+  onTestFinished(() => phone.killProcess());
 
-  await services.account.requestCode({ baseUrl, email });
-  await services.account.verifyCode(
+  await phone.account.requestCode({ baseUrl, email });
+  await phone.account.verifyCode(
     { baseUrl, email },
     inbox.getSignInCode(email)
   );
-  onTestFinished(() => services.account.discardRevokedSession());
-  await expect
-    .poll(() => services.group.store.getState().connection.status)
-    .toBe('live');
+  await phone.waitUntilLive();
+  return phone;
+}
 
-  return { device, ...services };
+/** Returns the services of a signed-out phone, with controls for its faults. */
+export async function createPhone(clockErrorMs = 0) {
+  const network = new TestNetwork();
+  const device = await createTestDevice({
+    clock: { now: () => Date.now() + phone.clockErrorMs },
+    fetch: network.fetch,
+    openSocket: network.openSocket,
+  });
+
+  const phone = {
+    device,
+    network,
+    clockErrorMs,
+    listObjects: () => [...phone.objects.store.getState().objectsById.values()],
+    countPending: () => phone.objects.store.getState().pendingById.size,
+    getReport: ({ userId }) =>
+      phone.group.store.getState().reportsByEntityId.get(userId),
+    waitUntilLive: () =>
+      waitUntil(
+        () => phone.group.store.getState().connection.status === 'live'
+      ),
+    restoreNetwork: () => {
+      network.restore();
+      phone.group.connection.reconnect();
+    },
+    restart: async () => {
+      await phone.killProcess();
+      Object.assign(phone, await startProcess(device));
+    },
+  };
+  return Object.assign(phone, await startProcess(device));
+}
+
+async function startProcess(device) {
+  let isKilled = false;
+
+  /** After the kill, no call on `storage` starts or returns. */
+  const guardStorage = (storage) =>
+    Object.fromEntries(
+      Object.entries(storage).map(([name, method]) => [
+        name,
+        (...parameters) =>
+          isKilled ? new Promise(() => {}) : method(...parameters),
+      ])
+    );
+
+  const services = await createServices({
+    ...device,
+    keyValueStorage: guardStorage(device.keyValueStorage),
+    sqlConnection: guardStorage(device.sqlConnection),
+    tokenStorage: guardStorage(device.tokenStorage),
+  });
+  await services.location.setForeground(true);
+
+  async function killProcess() {
+    isKilled = true;
+    // This closes the socket and its timers, and reaches no storage.
+    void services.account.discardRevokedSession();
+    await Promise.allSettled([device.sqlConnection.execAsync('ROLLBACK')]);
+  }
+  return { ...services, killProcess };
 }

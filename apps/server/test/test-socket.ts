@@ -16,8 +16,8 @@ export function buildPositionEvent(overrides = {}) {
 }
 
 /** Opens a socket for the current test and waits for its catch-up. */
-export async function openTestSocket({ baseUrl }, { token }) {
-  const webSocket = new WebSocket(`${baseUrl}/ws`, {
+export async function openTestSocket({ baseUrl }, { token, cursor = '' }) {
+  const webSocket = new WebSocket(`${baseUrl}/ws?cursor=${cursor}`, {
     headers: { authorization: `Bearer ${token}` },
   });
   const events = [];

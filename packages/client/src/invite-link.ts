@@ -3,7 +3,8 @@ import { err, type Result } from 'neverthrow';
 
 import { parseServerAddress, type ServerAddressError } from './server-address';
 
-const INVITE_LINK_PATTERN = /northing:\/\/join\/?\?(\S+)/i;
+/** Punctuation that follows the link in a sentence is not part of it. */
+const INVITE_LINK_PATTERN = /northing:\/\/join\/?\?(\S*\w)/i;
 
 export interface InviteLink {
   readonly serverUrl: string;

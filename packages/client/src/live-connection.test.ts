@@ -7,7 +7,7 @@ import { LiveConnection } from './live-connection';
 const SUBSCRIBED = ok({ group: { id: 'g1' }, subscriptionActive: true });
 const UNREACHABLE = err({ code: 'unreachable' });
 
-function startConnection(accountResult = SUBSCRIBED) {
+function startConnection(accountResult = SUBSCRIBED, cursor = null) {
   const server = new FakeSocketServer();
   const states = [];
   const events = [];
@@ -16,6 +16,7 @@ function startConnection(accountResult = SUBSCRIBED) {
     token: 'token-1',
     openSocket: server.openSocket,
     getAccount: async () => accountResult,
+    getCursor: () => cursor,
     onEvent: (event) => events.push(event),
     onStateChange: (state) => states.push(state),
   });
@@ -52,6 +53,12 @@ describe('connecting', () => {
       url: 'wss://team.example.org/ws',
       token: 'token-1',
     });
+  });
+
+  it('sends the cursor', () => {
+    const { server } = startConnection(SUBSCRIBED, 'a/b');
+
+    expect(server.latestSocket.request.url).toMatch(/\/ws\?cursor=a%2Fb$/);
   });
 
   it('becomes live on the first message', () => {
@@ -100,6 +107,34 @@ describe('silence', () => {
 
     server.latestSocket.emitClose();
     await vi.advanceTimersByTimeAsync(0);
+
+    expect(states.at(-1).reason).toBe('unreachable');
+  });
+});
+
+describe('with paused timers', () => {
+  it.each([
+    [59_000, 'live'],
+    [60_000, 'stale'],
+    [-3_600_000, 'stale'],
+  ])('is polled %d ms after a message and becomes %s', (elapsedMs, status) => {
+    const { connection, server, states } = startConnection();
+    server.latestSocket.emitHeartbeat();
+
+    vi.setSystemTime(Date.now() + elapsedMs);
+    connection.runDueDeadlines();
+
+    expect(states.at(-1)).toEqual({ status });
+  });
+
+  it('abandons a diagnosis that never ends', () => {
+    const { connection, server, states } = startConnection(
+      new Promise(() => {})
+    );
+    server.latestSocket.emitClose();
+
+    vi.setSystemTime(Date.now() + 10_000);
+    connection.runDueDeadlines();
 
     expect(states.at(-1).reason).toBe('unreachable');
   });

@@ -1,0 +1,144 @@
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+
+import { buildFix } from '../../apps/mobile/test/support/builders';
+import { addSecondsToNow } from '../../apps/server/test/test-objects';
+import { createTestServer } from '../../apps/server/test/test-server';
+import {
+  buildPositionEvent,
+  openTestSocket,
+} from '../../apps/server/test/test-socket';
+import { startPhone, waitUntil } from './start-phone';
+
+const server = await createTestServer();
+afterAll(server.close);
+
+let leader;
+let member;
+let phone;
+
+beforeEach(async () => {
+  leader = await server.signInLeader();
+  member = await server.signInMember(leader);
+  phone = await startPhone(server, member);
+});
+
+async function readHistoryLatitudes() {
+  const { body } = await server.sendRequest('GET /group/positions', leader);
+  return body.positions.map(({ lat }) => lat);
+}
+
+async function reportPosition(user) {
+  (await openTestSocket(server, user)).sendEvent(
+    buildPositionEvent({ batteryPercent: 4 })
+  );
+  await waitUntil(() => phone.getReport(user));
+}
+
+function removeMember({ userId }) {
+  return server.sendRequest(`DELETE /group/members/${userId}`, leader);
+}
+
+it('keeps the icon at the newer report, and both in the history', async () => {
+  const socket = await openTestSocket(server, leader);
+
+  socket.sendEvent(buildPositionEvent({ lat: 30, at: addSecondsToNow(0) }));
+  socket.sendEvent(buildPositionEvent({ lat: 5, at: addSecondsToNow(-1500) }));
+
+  await expect.poll(readHistoryLatitudes).toEqual([5, 30]);
+  await expect.poll(() => phone.getReport(leader)?.lat).toBe(30);
+});
+
+describe('positions recorded without coverage', () => {
+  beforeEach(async () => {
+    await phone.group.setSharing(true);
+    await phone.location.setForeground(false);
+    phone.network.disconnect();
+    await phone.device.locationProvider.emitBackgroundFixes(
+      [1, 2, 3].map((lat) =>
+        buildFix({ lat, timeMs: Date.now() + (lat - 2.5) * 16_000 })
+      )
+    );
+  });
+
+  it('are uploaded after a restart', async () => {
+    await phone.restart();
+
+    phone.restoreNetwork();
+
+    await expect.poll(readHistoryLatitudes).toEqual([1, 2, 3]);
+  });
+
+  it('are discarded when sharing is turned off', async () => {
+    await phone.group.setSharing(false);
+
+    expect(
+      await phone.core.database.getAllAsync('SELECT * FROM positionLog', [])
+    ).toEqual([]);
+  });
+});
+
+describe('after a restart without a network', () => {
+  beforeEach(async () => {
+    await reportPosition(leader);
+    await waitUntil(() => phone.group.store.getState().roster);
+    phone.network.disconnect();
+    await waitUntil(
+      () => phone.group.store.getState().connection.status === 'disconnected'
+    );
+    await phone.restart();
+  });
+
+  it('knows the last position and battery level', () => {
+    expect(phone.getReport(leader)).toMatchObject({
+      lat: 44.44,
+      batteryPercent: 4,
+    });
+  });
+
+  it('knows the members', () => {
+    expect(phone.group.store.getState().roster.members).toHaveLength(2);
+  });
+});
+
+it('forgets a member who was removed while the phone was offline', async () => {
+  const removed = await server.signInMember(leader);
+  await reportPosition(removed);
+  await reportPosition(leader);
+  phone.network.disconnect();
+  await removeMember(removed);
+
+  phone.restoreNetwork();
+
+  await expect
+    .poll(() => [...phone.group.store.getState().reportsByEntityId.keys()])
+    .toEqual([leader.userId]);
+});
+
+it('erases the stored positions of the team on removal', async () => {
+  const listStoredReports = () =>
+    phone.core.database.getAllAsync('SELECT * FROM latestReports', []);
+  await reportPosition(leader);
+  phone.network.disconnect();
+  await expect.poll(listStoredReports).toHaveLength(1);
+  await removeMember(member);
+
+  phone.restoreNetwork();
+
+  await expect.poll(listStoredReports).toEqual([]);
+});
+
+it('alerts a teammate to an emergency that was raised offline', async () => {
+  const leaderPhone = await startPhone(server, leader);
+  phone.network.disconnect();
+  await phone.group.raiseEmergency(
+    phone.account.store.getState().session.account
+  );
+
+  phone.restoreNetwork();
+
+  await expect
+    .poll(() => leaderPhone.device.emergencyNotifier.notifications)
+    .toMatchObject([
+      { title: `${member.name} needs help`, body: 'Position unknown' },
+    ]);
+});
