@@ -65,10 +65,19 @@ describe('teammates on the map', () => {
 
   it('measures the age on the clock of the server', async () => {
     await runAction(() => socket.emitHeartbeat(Date.now() - 60 * MINUTE_MS));
+    await runAction(() => socket.emitHeartbeat(Date.now() - 60 * MINUTE_MS));
 
     await emitEvent(buildAgedPositionEvent(62 * MINUTE_MS));
 
     expect(screen.getByLabelText('Alex, 2 min')).toBeOnTheScreen();
+  });
+
+  it('does not take one delayed heartbeat for a change of the clock', async () => {
+    await runAction(() => socket.emitHeartbeat(Date.now() - 20 * MINUTE_MS));
+
+    await emitEvent(buildAgedPositionEvent(20 * MINUTE_MS));
+
+    expect(screen.getByLabelText('Alex, 20 min')).toBeOnTheScreen();
   });
 
   it('greys a marker after 5 minutes', async () => {

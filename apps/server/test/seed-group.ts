@@ -19,22 +19,18 @@ export async function seedGroup(
   const groupId = randomUUID();
   const userIds = Array.from({ length: memberCount }, () => randomUUID());
 
-  await database
-    .insert(groups)
-    .values({
-      id: groupId,
-      name: 'Ridge Search',
-      subscriptionEndsAt: new Date('2100-01-01'),
-    });
-  await database
-    .insert(users)
-    .values(
-      userIds.map((id, index) => ({
-        id,
-        email: `${id}@example.org`,
-        name: `Member ${index}`,
-      }))
-    );
+  await database.insert(groups).values({
+    id: groupId,
+    name: 'Ridge Search',
+    subscriptionEndsAt: new Date('2100-01-01'),
+  });
+  await database.insert(users).values(
+    userIds.map((id, index) => ({
+      id,
+      email: `${id}@example.org`,
+      name: `Member ${index}`,
+    }))
+  );
   await database.insert(members).values(
     userIds.map((userId, index): typeof members.$inferInsert => ({
       userId,

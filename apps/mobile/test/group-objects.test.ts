@@ -1,0 +1,218 @@
+import { router } from 'expo-router';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { GROUP } from './support/builders';
+import {
+  advanceTime,
+  emitFix,
+  pressControl,
+  runAction,
+} from './support/render-app';
+import { buildObjectEvent, renderGroupApp } from './support/render-group-app';
+
+const COORDS = [
+  { lat: 59.9, lon: 10.7 },
+  { lat: 59.91, lon: 10.71 },
+];
+
+let app;
+
+beforeEach(async () => {
+  app = await renderGroupApp();
+});
+
+function listPublishedObjects() {
+  return app.socket.sentEvents.map(({ object }) => object);
+}
+
+describe('publishing', () => {
+  async function publishPoint() {
+    const { addPoint, editor } = app.services.objects;
+    await runAction(async () =>
+      editor.openObject((await addPoint(COORDS[0])).value)
+    );
+    await pressControl(/Publish to group/, 'switch');
+    await pressControl('Save');
+  }
+
+  async function publishSource(id) {
+    await runAction(() => router.navigate(`/publish?id=${id}`));
+    await pressControl('Publish');
+  }
+
+  it('shows an unacknowledged object as waiting', async () => {
+    await publishPoint();
+
+    expect(listPublishedObjects()).toMatchObject([{ groupId: GROUP.id }]);
+    expect(screen.getByText(/Waiting to send/)).toBeOnTheScreen();
+  });
+
+  it('shows who changed an acknowledged object', async () => {
+    await publishPoint();
+    const [object] = listPublishedObjects();
+
+    await app.emitEvents({
+      ...object,
+      type: 'publish-result',
+      status: 'stored',
+      object,
+      updatedBy: 'Robin',
+    });
+
+    expect(screen.getByText(/Changed by Robin/)).toBeOnTheScreen();
+  });
+
+  it('repeats an unanswered publish on a socket that stays open', async () => {
+    await publishPoint();
+    await advanceTime(20_000);
+
+    await runAction(() => app.socket.emitHeartbeat());
+
+    expect(listPublishedObjects()).toHaveLength(2);
+  });
+
+  it('updates the line of a route that is published again', async () => {
+    const { saveAsRoute, store } = app.services.routes;
+    await runAction(() => saveAsRoute('Ridge', COORDS));
+    const [routeId] = store.getState().routesById.keys();
+
+    await publishSource(routeId);
+    await publishSource(routeId);
+
+    const [first, second] = listPublishedObjects();
+    expect(second).toMatchObject({
+      id: first.id,
+      symbol: 'route',
+      coords: COORDS,
+    });
+  });
+
+  it('sends a track as one line per segment', async () => {
+    const { core, tracks } = app.services;
+    const points = [0, 1].flatMap((segmentIndex) =>
+      COORDS.map((position) => ({
+        ...position,
+        alt: null,
+        t: null,
+        acc: null,
+        segmentIndex,
+      }))
+    );
+    await runAction(() =>
+      core.database.runTransaction((transaction) =>
+        tracks.writeTracks(transaction, [{ name: 'Sweep', points }])
+      )
+    );
+
+    await publishSource([...tracks.store.getState().tracksById.keys()][0]);
+
+    expect(listPublishedObjects()).toMatchObject([
+      { symbol: 'track' },
+      { symbol: 'track' },
+    ]);
+  });
+});
+
+describe('raising an emergency', () => {
+  async function raiseEmergency() {
+    await pressControl('Emergency');
+    await runAction(() =>
+      fireEvent(
+        screen.getByRole('button', { name: 'Raise the alarm' }),
+        'longPress'
+      )
+    );
+  }
+
+  it('ignores a tap', async () => {
+    await pressControl('Emergency');
+
+    await pressControl('Raise the alarm');
+
+    expect(listPublishedObjects()).toEqual([]);
+  });
+
+  it('publishes the own position after a hold', async () => {
+    await emitFix(app.device, COORDS[0]);
+
+    await raiseEmergency();
+
+    expect(listPublishedObjects()).toMatchObject([
+      { symbol: 'emergency', name: 'Robin', note: '', coords: [COORDS[0]] },
+    ]);
+  });
+
+  it('does not alert its own phone', async () => {
+    await raiseEmergency();
+
+    expect(app.device.emergencyNotifier.notifications).toEqual([]);
+  });
+
+  it('states the age of an old position', async () => {
+    await emitFix(app.device, { timeMs: Date.now() - 11.5 * 60_000 });
+
+    await raiseEmergency();
+
+    expect(listPublishedObjects()[0].note).toContain('12 min');
+  });
+
+  it('adds the position when the first fix arrives', async () => {
+    await raiseEmergency();
+
+    await emitFix(app.device, COORDS[0]);
+
+    expect(listPublishedObjects()).toMatchObject([
+      { coords: [], note: 'Position unknown' },
+      { coords: [COORDS[0]], note: '' },
+    ]);
+  });
+
+  it('offers an SMS without the server', async () => {
+    const composeSms = jest.spyOn(app.device.messageComposer, 'composeSms');
+    await emitFix(app.device, COORDS[0]);
+    await runAction(() => app.socket.emitClose());
+    await raiseEmergency();
+
+    await pressControl('Send by SMS');
+
+    expect(composeSms).toHaveBeenCalledWith(
+      expect.stringContaining('T1|point|Robin|emergency|59.90000,10.70000')
+    );
+  });
+});
+
+describe('receiving an emergency', () => {
+  const FIELDS = { name: 'Alex', symbol: 'emergency' };
+
+  beforeEach(() => app.emitEvents(buildObjectEvent(FIELDS)));
+
+  it('shows a banner on the map', () => {
+    expect(screen.getByText('Alex needs help')).toBeOnTheScreen();
+  });
+
+  it('notifies once, even after an edit', async () => {
+    await app.emitEvents(buildObjectEvent({ ...FIELDS, note: 'Broken leg' }));
+
+    expect(app.device.emergencyNotifier.notifications).toHaveLength(1);
+  });
+
+  it('guides to it from the notification', async () => {
+    const { emergencyNotifier } = app.device;
+    const [{ emergencyId }] = emergencyNotifier.notifications;
+
+    await runAction(() =>
+      emergencyNotifier.emitResponse({ emergencyId, action: 'go-to' })
+    );
+
+    expect(
+      app.services.routes.guidanceController.store.getState().guidance
+    ).not.toBeNull();
+  });
+
+  it('ends the alert when its object is deleted', async () => {
+    await app.emitEvents(buildObjectEvent({ ...FIELDS, deleted: true }));
+
+    expect(screen.queryByText('Alex needs help')).toBeNull();
+    expect(app.device.emergencyNotifier.notifications).toEqual([]);
+  });
+});
