@@ -12,7 +12,6 @@ export function waitUntil(predicate) {
 /** Runs the phone's services against `server`, signed in as `user` and live. */
 export async function startPhone({ baseUrl, inbox }, { email, clockErrorMs }) {
   const phone = await createPhone(clockErrorMs);
-  onTestFinished(() => phone.killProcess());
 
   await phone.account.requestCode({ baseUrl, email });
   await phone.account.verifyCode(
@@ -53,6 +52,10 @@ export async function createPhone(clockErrorMs = 0) {
       Object.assign(phone, await startProcess(device));
     },
   };
+  onTestFinished(async () => {
+    await phone.killProcess();
+    device.sqlConnection.closeSync();
+  });
   return Object.assign(phone, await startProcess(device));
 }
 

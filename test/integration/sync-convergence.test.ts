@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 
 import { groupObjects } from '../../apps/server/src/features/objects/object-tables';
 import { seedGroup } from '../../apps/server/test/seed-group';
@@ -81,7 +81,6 @@ const scenarioArbitrary = fc.record({
 
 async function startMemberPhone({ token }, clockErrorMs) {
   const phone = await createPhone(clockErrorMs);
-  onTestFinished(() => phone.killProcess());
   const { body: account } = await server.sendRequest('GET /me', { token });
   await phone.account.startSession({ baseUrl: server.baseUrl, token, account });
   await phone.waitUntilLive();
