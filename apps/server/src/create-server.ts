@@ -14,6 +14,7 @@ import {
 } from './features/console/console-routes';
 import { registerGroupRoutes } from './features/groups/group-routes';
 import { registerMemberRoutes } from './features/groups/member-routes';
+import { registerArchiveCleanup } from './features/maps/archive-cleanup';
 import { ArchiveDirectory } from './features/maps/archive-directory';
 import { registerMapRoutes } from './features/maps/map-routes';
 import {
@@ -40,6 +41,7 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
   const eventBus = new EventBus(config.DATABASE_URL, logger);
   const positionWriter = new PositionWriter(database, logger);
   const hub = new RealtimeHub({ database, eventBus, positionWriter, logger });
+  registerArchiveCleanup(eventBus, { database, archives, logger });
   await eventBus.connect();
 
   server.get('/health', async () => {

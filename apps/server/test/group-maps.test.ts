@@ -26,13 +26,17 @@ let initialFileNames;
 
 beforeEach(async () => {
   leader = await server.signInLeader();
-  initialFileNames = readdirSync(mapDirectory);
+  initialFileNames = listFileNames();
 });
 
+function listFileNames() {
+  return readdirSync(mapDirectory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ name }) => name);
+}
+
 function listNewFileNames() {
-  return readdirSync(mapDirectory).filter(
-    (name) => !initialFileNames.includes(name)
-  );
+  return listFileNames().filter((name) => !initialFileNames.includes(name));
 }
 
 function getUploadHeaders({ token }) {
@@ -137,6 +141,14 @@ describe('an uploaded map', () => {
     await server.sendRequest(`DELETE /group/maps/${id}`, leader);
 
     expect(listNewFileNames()).toEqual([]);
+  });
+
+  it('leaves no file after the last member has left', async () => {
+    await uploadArchive(leader);
+
+    await server.sendRequest(`DELETE /group/members/${leader.userId}`, leader);
+
+    await expect.poll(listNewFileNames).toEqual([]);
   });
 
   it('moves to the other hemisphere when its rows are flipped', async () => {

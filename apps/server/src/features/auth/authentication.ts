@@ -12,12 +12,13 @@ import { findCaller } from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Exempts a route from the request limit per user. */
+    /** Counts a route against a separate, higher limit per user. */
     isHighVolume?: boolean;
   }
 }
 
 const MAX_REQUESTS_PER_USER_MINUTE = 300;
+const MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE = 3000;
 
 /** Returns the caller of a route under {@link requireAuthentication}. */
 export function getCaller(request: FastifyRequest): Caller {
@@ -30,11 +31,16 @@ export function requireAuthentication(
   { database, config }: { database: Database; config: ServerConfig }
 ): void {
   const sessionCookie = new SessionCookie(config.PUBLIC_URL);
-  const limitUserRequests = createRateLimiter(scope, {
-    maxCount: MAX_REQUESTS_PER_USER_MINUTE,
-    windowMinutes: 1,
-    getKey: (request) => getCaller(request).userId,
-  });
+  const createUserLimiter = (maxCount: number) =>
+    createRateLimiter(scope, {
+      maxCount,
+      windowMinutes: 1,
+      getKey: (request) => getCaller(request).userId,
+    });
+  const limitRequests = createUserLimiter(MAX_REQUESTS_PER_USER_MINUTE);
+  const limitHighVolumeRequests = createUserLimiter(
+    MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE
+  );
 
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
@@ -47,8 +53,7 @@ export function requireAuthentication(
       throw new RequestError('unauthorized', 'token is missing or expired');
     }
     request.setDecorator('caller', caller);
-    if (!request.routeOptions.config.isHighVolume) {
-      await limitUserRequests(request);
-    }
+    const { isHighVolume } = request.routeOptions.config;
+    await (isHighVolume ? limitHighVolumeRequests : limitRequests)(request);
   });
 }

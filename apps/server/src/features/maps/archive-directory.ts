@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import type { MapKey } from './map-queries';
 import { type EntryLocation, readZipEntry } from './zip-entries';
 
 const UPLOAD_EXTENSION = '.upload';
@@ -11,7 +12,7 @@ const UPLOAD_EXTENSION = '.upload';
 /** Another server process may still be writing a more recent upload. */
 const ABANDONED_UPLOAD_AGE_MS = 24 * 3_600_000;
 
-/** The files in `MAP_DIRECTORY`: one zip per map, and running uploads. */
+/** The files in `MAP_DIRECTORY`: `<groupId>/<mapId>.zip`, and running uploads. */
 export class ArchiveDirectory {
   constructor(private readonly directory: string) {}
 
@@ -28,20 +29,21 @@ export class ArchiveDirectory {
     );
   }
 
-  commitUpload(mapId: string): Promise<void> {
-    return rename(this.getUploadPath(mapId), this.getArchivePath(mapId));
+  async commitUpload(key: MapKey): Promise<void> {
+    await mkdir(path.join(this.directory, key.groupId), { recursive: true });
+    await rename(this.getUploadPath(key.mapId), this.getArchivePath(key));
   }
 
   deleteUpload(mapId: string): Promise<void> {
     return rm(this.getUploadPath(mapId), { force: true });
   }
 
-  async openArchiveStream(mapId: string): Promise<Readable> {
-    return (await open(this.getArchivePath(mapId))).createReadStream();
+  async openArchiveStream(key: MapKey): Promise<Readable> {
+    return (await open(this.getArchivePath(key))).createReadStream();
   }
 
-  async readTile(mapId: string, location: EntryLocation): Promise<Buffer> {
-    const file = await open(this.getArchivePath(mapId));
+  async readTile(key: MapKey, location: EntryLocation): Promise<Buffer> {
+    const file = await open(this.getArchivePath(key));
     try {
       return await readZipEntry(file, location);
     } finally {
@@ -49,12 +51,19 @@ export class ArchiveDirectory {
     }
   }
 
-  deleteArchive(mapId: string): Promise<void> {
-    return rm(this.getArchivePath(mapId), { force: true });
+  deleteArchive(key: MapKey): Promise<void> {
+    return rm(this.getArchivePath(key), { force: true });
   }
 
-  private getArchivePath(mapId: string): string {
-    return path.join(this.directory, `${mapId}.zip`);
+  deleteGroupArchives(groupId: string): Promise<void> {
+    return rm(path.join(this.directory, groupId), {
+      recursive: true,
+      force: true,
+    });
+  }
+
+  private getArchivePath({ groupId, mapId }: MapKey): string {
+    return path.join(this.directory, groupId, `${mapId}.zip`);
   }
 
   /** Deletes the partial files of a process that was killed. */

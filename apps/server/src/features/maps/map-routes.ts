@@ -65,8 +65,8 @@ function registerReadRoutes(
     { schema: { params: mapParamsSchema } },
     async (request, reply) => {
       const key = { ...request.params, groupId: getGroupId(request) };
-      const { id, sizeBytes } = await getMap(database, key);
-      const stream = await archives.openArchiveStream(id);
+      const { sizeBytes } = await getMap(database, key);
+      const stream = await archives.openArchiveStream(key);
       return reply
         .type(ZIP_CONTENT_TYPE)
         .headers({ 'Cache-Control': 'no-store', 'Content-Length': sizeBytes })
@@ -85,7 +85,7 @@ function registerReadRoutes(
         await getMap(database, key);
         return reply.code(204).send();
       }
-      const bytes = await archives.readTile(key.mapId, location);
+      const bytes = await archives.readTile(key, location);
       return reply
         .type(bytes[0] === JPEG_FIRST_BYTE ? 'image/jpeg' : 'image/png')
         .header('Cache-Control', 'private, max-age=86400')
@@ -149,8 +149,8 @@ function registerLeaderRoutes(server: HttpServer, storage: MapStorage): void {
     { schema: { params: mapParamsSchema } },
     async (request, reply) => {
       const key = { ...request.params, groupId: getGroupId(request) };
-      const { id } = await deleteMap(storage.database, key);
-      await storage.archives.deleteArchive(id);
+      await deleteMap(storage.database, key);
+      await storage.archives.deleteArchive(key);
       return reply.code(204).send();
     }
   );

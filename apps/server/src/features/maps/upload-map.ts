@@ -52,7 +52,7 @@ export async function uploadMap(
     await database.transaction(async (transaction) => {
       await transaction.insert(groupMaps).values(row);
       await insertTiles(transaction, { mapId: id, ...archive.value });
-      await archives.commitUpload(id);
+      await archives.commitUpload({ groupId: row.groupId, mapId: id });
     });
     return ok(convertMapRow(row));
   } finally {

@@ -77,6 +77,8 @@ export function registerPositionRoutes(
   server.get(
     '/group/positions',
     {
+      // A replay of a large group loads hundreds of pages a minute.
+      config: { isHighVolume: true },
       schema: {
         querystring: positionHistoryQuerySchema,
         response: { 200: positionHistoryPageSchema },
