@@ -12,6 +12,15 @@ const FEATURE_ROWS = [
   ['map'],
 ];
 
+/** The same rule holds for the console's features. */
+const CONSOLE_FEATURE_ROWS = [
+  ['account'],
+  ['group', 'base-maps'],
+  ['objects', 'replay'],
+  ['exchange', 'team'],
+  ['manage', 'map'],
+];
+
 const UI_MODULES = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*'];
 
 function allowImports(fromType, toTypes) {
@@ -21,17 +30,16 @@ function allowImports(fromType, toTypes) {
   };
 }
 
-const featurePolicies = FEATURE_ROWS.slice(1).map((row, index) => ({
-  from: { element: { type: 'feature', captured: { name: row } } },
-  allow: {
-    to: {
-      element: {
-        type: 'feature',
-        captured: { name: FEATURE_ROWS.slice(0, index + 1).flat() },
+function allowEarlierRows(type, rows) {
+  return rows.slice(1).map((row, index) => ({
+    from: { element: { type, captured: { name: row } } },
+    allow: {
+      to: {
+        element: { type, captured: { name: rows.slice(0, index + 1).flat() } },
       },
     },
-  },
-}));
+  }));
+}
 
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -49,6 +57,13 @@ export const importBoundaries = [
         },
         { type: 'mobile-core', pattern: 'apps/mobile/src/core' },
         { type: 'mobile', pattern: 'apps/mobile' },
+        {
+          type: 'console-feature',
+          pattern: 'apps/console/src/features/*',
+          capture: ['name'],
+        },
+        { type: 'console-core', pattern: 'apps/console/src/core' },
+        { type: 'console', pattern: 'apps/console' },
         { type: 'app', pattern: 'apps/*' },
         { type: 'package', pattern: 'packages/*' },
         { type: 'tooling', pattern: '{dev,bench,test}' },
@@ -62,7 +77,10 @@ export const importBoundaries = [
           policies: [
             allowImports('*', ['package']),
             allowImports('feature', ['mobile-core']),
-            ...featurePolicies,
+            ...allowEarlierRows('feature', FEATURE_ROWS),
+            allowImports('console-feature', ['console-core']),
+            ...allowEarlierRows('console-feature', CONSOLE_FEATURE_ROWS),
+            allowImports('console', ['console-core', 'console-feature']),
             allowImports('mobile', ['mobile-core', 'feature']),
             allowImports('tooling', ['*']),
           ],

@@ -3,7 +3,10 @@ import which from 'which';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/start-dev-stack.ts',
+  globalSetup: [
+    './apps/console/test/support/build-console.ts',
+    './test/e2e/start-dev-stack.ts',
+  ],
   reporter: 'list',
   workers: 2,
   timeout: 180_000,

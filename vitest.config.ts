@@ -27,6 +27,10 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: { name: 'console', include: ['apps/console/src/**/*.test.ts'] },
+      },
+      {
+        extends: true,
         test: { name: 'reference', include: ['test/reference/*.test.ts'] },
       },
       {

@@ -17,6 +17,7 @@ import {
   joinGroup,
 } from '@northing/server/features/groups/membership';
 import { grantSubscription } from '@northing/server/features/groups/subscriptions';
+import type { MapStorage } from '@northing/server/features/maps/upload-map';
 import { trackers } from '@northing/server/features/trackers/tracker-tables';
 
 import {
@@ -26,6 +27,7 @@ import {
   SIMULATED_TEAMMATES,
   TEST_LOGINS,
 } from '../demo/demo-group';
+import { seedDemoMap } from './seed-demo-map';
 
 const SUBSCRIPTION_LENGTH_MS = 365 * 24 * 3_600_000;
 
@@ -35,7 +37,10 @@ interface SeededUser {
 }
 
 /** Creates whatever is missing of the demo group. Returns the teammates' tokens. */
-export async function seedDemoGroup(database: Database): Promise<string[]> {
+export async function seedDemoGroup({
+  database,
+  archives,
+}: MapStorage): Promise<string[]> {
   const { caller: leader } = await seedUser(database, TEST_LOGINS.leader);
   const group =
     leader.group ??
@@ -46,6 +51,7 @@ export async function seedDemoGroup(database: Database): Promise<string[]> {
     endsAt: new Date(Date.now() + SUBSCRIPTION_LENGTH_MS),
   });
   await seedTracker(database, group.id);
+  await seedDemoMap({ database, archives }, group.id);
 
   async function seedMember(user: DemoUser): Promise<string> {
     const { token, caller } = await seedUser(database, user);

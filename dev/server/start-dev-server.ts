@@ -1,6 +1,7 @@
 import { parseConfig, serverConfigSchema } from '@northing/server/config';
 import { openDatabase } from '@northing/server/core/database/open-database';
 import { createServer } from '@northing/server/create-server';
+import { ArchiveDirectory } from '@northing/server/features/maps/archive-directory';
 
 import { DEMO_SALES_CONFIG } from '../demo/demo-sales';
 import { ensureDevDatabase } from './dev-database';
@@ -40,7 +41,10 @@ export async function startDevServer(
   const server = await createServer(config);
   attachPreviewBridge(server, inbox);
   const database = await openDatabase(databaseUrl, server.log);
-  const tokens = await seedDemoGroup(database);
+  const tokens = await seedDemoGroup({
+    database,
+    archives: new ArchiveDirectory(config.MAP_DIRECTORY),
+  });
   registerPaymentRoute(server, { database, config, inbox });
   await server.listen({ host: config.HOST, port: config.PORT });
 

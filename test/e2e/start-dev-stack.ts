@@ -15,6 +15,7 @@ export default async function startDevStack(config) {
   const ports = {
     PORT: await getPort(),
     METRO_PORT: await getPort(),
+    CONSOLE_PORT: await getPort(),
     GT06_PORT: await getPort(),
     H02_PORT: await getPort(),
     GPS103_PORT: await getPort(),
@@ -27,7 +28,12 @@ export default async function startDevStack(config) {
     process.execPath,
     ['--import', 'tsx', 'dev/server/start-dev.ts'],
     {
-      env: { ...process.env, ...ports, DATABASE_URL: database.url },
+      env: {
+        ...process.env,
+        ...ports,
+        DATABASE_URL: database.url,
+        MAP_DIRECTORY: 'test-results/maps',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     }
   );

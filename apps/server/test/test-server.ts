@@ -26,7 +26,10 @@ export async function createTestServer(environmentOverrides = {}) {
   const server = await createServer(
     parseConfig(serverConfigSchema, environment)
   );
-  const baseUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+  const baseUrl = await server.listen({
+    host: '127.0.0.1',
+    port: Number(environment.PORT ?? 0),
+  });
   const database = await openDatabase(temporaryDatabase.url, server.log);
 
   /** Sends `route`, such as `'POST /group'`, as the user with `token`. */

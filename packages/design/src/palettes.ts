@@ -89,6 +89,9 @@ export type ThemeName = keyof typeof palettes;
 /** Covers the map tiles in the night theme. */
 export const NIGHT_MAP_TINT = '#260000CC';
 
+/** Surrounds the country outlines where no tile covers the console's map. */
+export const SEA_COLOR = '#C9DDE8';
+
 /** The colours offered for map objects. The first is the default. */
 export const OBJECT_COLORS = {
   green: '#0E5A47',

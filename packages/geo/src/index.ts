@@ -1,3 +1,4 @@
+export * from './anchor';
 export * from './angles';
 export * from './areas';
 export * from './bounds';

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './console-config';
+export * from './editable-fields';
 export * from './emergency';
 export * from './errors';
 export * from './group';

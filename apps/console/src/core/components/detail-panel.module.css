@@ -1,0 +1,9 @@
+.details {
+  composes: panel stack from global;
+  padding: var(--space-lg);
+  overflow-y: auto;
+
+  & > * {
+    flex: none;
+  }
+}

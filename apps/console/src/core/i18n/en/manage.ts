@@ -1,0 +1,78 @@
+export const manageTexts = {
+  'manage.title': 'Manage',
+  'manage.backToMap': 'Back to the map',
+  'manage.members': 'Members',
+  'manage.invite': 'Invite people',
+  'manage.trackers': 'Trackers',
+  'manage.subscription': 'Subscription',
+  'manage.account': 'My account',
+  'manage.removeNamed': 'Remove {name}',
+
+  'members.count.one': '{count} member',
+  'members.count.other': '{count} members',
+  'members.search': 'Find a member',
+  'members.lastSeen': 'Last position {time}',
+  'members.role': 'Role of {name}',
+
+  'invites.empty.title': 'One code for the whole briefing',
+  'invites.empty.message':
+    'Everyone scans it in the phone app. It works for 24 hours.',
+  'invites.create': 'Create an invite',
+  'invites.scan': 'Scan in Northing to join {name}',
+  'invites.detail': 'Server {server} · Valid until {time}',
+  'invites.fullscreen': 'Full screen',
+  'invites.copyLink': 'Copy the invite link',
+  'invites.revokeHint': 'Anyone with a valid code can join and see the team.',
+
+  'trackerList.empty.title': 'No trackers yet',
+  'trackerList.empty.message':
+    'A leader adds the GPS trackers of vehicles, boats and dogs, and the whole group sees them.',
+  'trackerList.noContact': 'No contact yet',
+  'trackerList.removeMessage':
+    'It goes from everyone’s map, together with its history.',
+  'trackerList.new': 'New tracker',
+  'trackerList.imei': 'IMEI',
+  'trackers.icon.truck': 'Truck',
+  'trackers.icon.car': 'Car',
+  'trackers.icon.boat': 'Boat',
+  'trackers.icon.bike': 'Bike',
+  'trackers.icon.person': 'Person',
+  'trackers.icon.dog': 'Dog',
+  'trackers.icon.cargo': 'Cargo',
+  'trackers.icon.beacon': 'Beacon',
+  'trackerList.icon': 'Icon',
+  'trackerList.invalidImei':
+    'Enter the 15 digits on the device, or the 10-digit ID of an H02 device.',
+  'trackerList.add': 'Add tracker',
+  'trackerList.endpoints': 'Where a tracker reports',
+  'trackerList.endpointsHint':
+    'Set the address for its protocol on the device. If the protocol is missing, ask whoever runs the server to open its port.',
+
+  'subscription.none': 'No subscription yet',
+  'subscription.missing': 'This group needs a subscription to go live.',
+  'subscription.expired':
+    'Subscription expired. The group’s objects and maps are kept.',
+  'subscription.scope':
+    'One subscription covers the whole group: live positions, shared objects, trackers and maps.',
+  'subscription.notSold':
+    'This server does not sell subscriptions. Ask whoever runs it to start or extend yours.',
+  'subscription.leaderOrders': 'A group leader can order it here.',
+  'subscription.start': 'Order a subscription',
+  'subscription.extend': 'Extend the subscription',
+  'subscription.length': 'Length',
+  'subscription.months.one': '{count} month',
+  'subscription.months.other': '{count} months',
+  'subscription.priceHint':
+    '{price} a month. You pay by invoice, and nothing renews by itself.',
+  'subscription.order': 'Place order',
+  'subscription.ordered': 'Order placed',
+  'subscription.reference': 'Reference',
+  'subscription.price': 'Price',
+  'subscription.orderedHint':
+    'The months are added once your payment is confirmed. We tell you at {email}.',
+
+  'profile.nameSaved': 'Name saved',
+  'profile.leaveMessage':
+    'You need an invite to come back. If you are the last member, the group is deleted with its objects, maps and subscription.',
+  'display.title': 'In this browser',
+};

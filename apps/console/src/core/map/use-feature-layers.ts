@@ -1,0 +1,97 @@
+import type { Feature } from 'geojson';
+import type {
+  GeoJSONSource,
+  MapMouseEvent,
+  SourceSpecification,
+} from 'maplibre-gl';
+import { useEffect, useRef } from 'react';
+
+import { useMap, useMapEvent } from './map-context';
+import { type LayerOptions, useMapLayers } from './use-map-layers';
+
+const EMPTY_SOURCE: SourceSpecification = {
+  type: 'geojson',
+  promoteId: 'id',
+  data: { type: 'FeatureCollection', features: [] },
+};
+const CLICK_TOLERANCE_PX = 8;
+
+interface ItemLayerOptions<T> extends LayerOptions {
+  readonly convertItem: (item: T) => Pick<Feature, 'geometry' | 'properties'>;
+  readonly onClick: (item: T) => void;
+}
+
+/** Draws a few `features`, and replaces all of them on each change. */
+export function useFeatureLayers(
+  features: Feature[],
+  options: LayerOptions
+): void {
+  const map = useMap();
+  const sourceId = useMapLayers(EMPTY_SOURCE, options);
+
+  useEffect(() => {
+    void map
+      .getSource<GeoJSONSource>(sourceId)
+      ?.setData({ type: 'FeatureCollection', features });
+  }, [map, sourceId, features]);
+}
+
+/** Draws thousands of `items`, and sends only changed ones to the worker. */
+export function useItemLayers<T>(
+  items: ReadonlyMap<string, T>,
+  { convertItem, onClick, ...options }: ItemLayerOptions<T>
+): void {
+  const map = useMap();
+  const sourceId = useMapLayers(EMPTY_SOURCE, options);
+  const drawnRef = useRef<{ source?: GeoJSONSource; items: typeof items }>(
+    null
+  );
+
+  useEffect(() => {
+    const source = map.getSource<GeoJSONSource>(sourceId);
+    const drawn = drawnRef.current;
+    const drawnItems =
+      drawn && drawn.source === source ? drawn.items : new Map<string, T>();
+    const remove = listChangedIds(drawnItems, items);
+    const add: Feature[] = [];
+    items.forEach((item, id) => {
+      if (drawnItems.get(id) === item) return;
+      const { geometry, properties } = convertItem(item);
+      add.push({
+        type: 'Feature',
+        geometry,
+        properties: { ...properties, id },
+      });
+    });
+    if (remove.length + add.length > 0)
+      void source?.updateData({ remove, add });
+    drawnRef.current = { source, items };
+  }, [map, sourceId, items, convertItem]);
+
+  useMapEvent('click', (event) => {
+    const item = items.get(findClickedId(event) ?? '');
+    if (item !== undefined) onClick(item);
+  });
+}
+
+function listChangedIds<T>(
+  previous: ReadonlyMap<string, T>,
+  next: ReadonlyMap<string, T>
+): string[] {
+  return [...previous.keys()].filter((id) => previous.get(id) !== next.get(id));
+}
+
+/** Returns the topmost item of any source. A marker handles its own clicks. */
+function findClickedId({
+  target: map,
+  point,
+  originalEvent,
+}: MapMouseEvent): string | undefined {
+  if (originalEvent.target !== map.getCanvas()) return undefined;
+
+  const features = map.queryRenderedFeatures([
+    [point.x - CLICK_TOLERANCE_PX, point.y - CLICK_TOLERANCE_PX],
+    [point.x + CLICK_TOLERANCE_PX, point.y + CLICK_TOLERANCE_PX],
+  ]);
+  return features.find(({ properties }) => 'id' in properties)?.properties.id;
+}

@@ -1,0 +1,62 @@
+import { bindWebSocket } from '@northing/client';
+
+import type { CoreServices } from './core/create-core';
+import { invalidateMembership } from './core/server-calls/create-query-client';
+import type { MemberAccount } from './features/account/presentation/account-context';
+import { sendMapArchive } from './features/base-maps/data/send-map-archive';
+import {
+  createMapUploader,
+  type MapUploader,
+} from './features/base-maps/domain/map-uploader';
+import { reportRefusedEdits } from './features/exchange/presentation/export-objects';
+import {
+  createGroupSession,
+  type GroupSession,
+} from './features/group/domain/group-session';
+import { EditHistory } from './features/objects/domain/edit-history';
+import { ObjectEditor } from './features/objects/domain/object-editor';
+import {
+  createReplayStore,
+  type ReplayStore,
+} from './features/replay/domain/replay-store';
+
+export interface GroupServices {
+  readonly session: GroupSession;
+  readonly editor: ObjectEditor;
+  readonly replayStore: ReplayStore;
+  readonly mapUploader: MapUploader;
+}
+
+/**
+ * The composition root. The services outlive their screens, so that unsent
+ * edits survive an expired sign-in, but never reach another user or group.
+ */
+export function createGroupServiceCache(
+  core: CoreServices
+): (account: MemberAccount) => GroupServices {
+  let cache: { key: string; services: GroupServices } | null = null;
+
+  return ({ userId, group }) => {
+    const key = `${userId} ${group.id}`;
+    if (cache?.key !== key)
+      cache = { key, services: createGroupServices(core) };
+    return cache.services;
+  };
+}
+
+function createGroupServices(core: CoreServices): GroupServices {
+  const { api, queryClient, toasts } = core;
+  const session = createGroupSession({
+    baseUrl: location.origin,
+    openSocket: (request) => bindWebSocket(new WebSocket(request.url), request),
+    getAccount: () => api.getAccount(),
+    onGroupChange: () => void invalidateMembership(queryClient),
+    onEditsRefused: (objects) => reportRefusedEdits(toasts, objects),
+  });
+  return {
+    session,
+    editor: new ObjectEditor(new EditHistory(session.objects)),
+    replayStore: createReplayStore(session.getServerNowMs),
+    mapUploader: createMapUploader(sendMapArchive),
+  };
+}

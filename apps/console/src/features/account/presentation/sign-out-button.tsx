@@ -1,0 +1,23 @@
+import { LogOutIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../core/components/button';
+import { t } from '../../../core/i18n/translate';
+import { useApiMutation } from '../../../core/server-calls/use-api-mutation';
+
+export function SignOutButton(): ReactNode {
+  const { mutate, isPending } = useApiMutation({
+    call: (api) => api.signOut(),
+    // Loading the page again erases the group's data from memory.
+    onSuccess: () => location.assign('/'),
+  });
+  return (
+    <Button
+      variant="plain"
+      icon={LogOutIcon}
+      label={t('account.signOut')}
+      isPending={isPending}
+      onClick={() => mutate()}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { formatByteSize } from '@northing/formats';
+import type { GroupMap } from '@northing/protocol';
+import { ArrowDownUpIcon, Trash2Icon } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { Button, IconButton } from '../../../core/components/button';
+import { ConfirmedAction } from '../../../core/components/confirm-dialog';
+import { SwitchRow } from '../../../core/components/switch-row';
+import { useCore, useSettings } from '../../../core/core-context';
+import { t } from '../../../core/i18n/translate';
+import { showBounds } from '../../../core/map/map-camera';
+import { useMap } from '../../../core/map/map-context';
+import { useApiMutation } from '../../../core/server-calls/use-api-mutation';
+import { useAccount } from '../../account/presentation/account-context';
+import { GROUP_MAPS_QUERY_KEY } from './base-map-queries';
+import styles from './base-maps.module.css';
+
+export function GroupMapCard({
+  groupMap,
+}: {
+  readonly groupMap: GroupMap;
+}): ReactNode {
+  const map = useMap();
+  const { settingsStore } = useCore();
+  const { hiddenMapIds } = useSettings();
+  const isLeader = useAccount().role === 'leader';
+  const { id, name, minZoom, maxZoom, sizeBytes } = groupMap;
+
+  const deletion = useApiMutation({
+    call: (api) => api.deleteGroupMap(id),
+    queryKey: GROUP_MAPS_QUERY_KEY,
+  });
+  const rowFlip = useApiMutation({
+    call: (api) =>
+      api.updateGroupMap(id, {
+        rowOrder: groupMap.rowOrder === 'xyz' ? 'tms' : 'xyz',
+      }),
+    queryKey: GROUP_MAPS_QUERY_KEY,
+    onSuccess: (flippedMap) => showBounds(map, flippedMap),
+  });
+
+  function setShown(isShown: boolean): void {
+    const otherIds = hiddenMapIds.filter((hiddenId) => hiddenId !== id);
+    settingsStore.setState({
+      hiddenMapIds: isShown ? otherIds : [...otherIds, id],
+    });
+  }
+
+  return (
+    <li className={styles.item}>
+      <SwitchRow
+        title={name}
+        subtitle={t('offlineMaps.summary', {
+          size: formatByteSize(sizeBytes),
+          minZoom,
+          maxZoom,
+        })}
+        isOn={!hiddenMapIds.includes(id)}
+        onChange={setShown}
+      />
+      <div className="row">
+        <Button
+          variant="secondary"
+          label={t('offlineMaps.show')}
+          onClick={() => {
+            setShown(true);
+            showBounds(map, groupMap);
+          }}
+        />
+        <span className="grow" />
+        {isLeader && !groupMap.isRowOrderStated && (
+          <ConfirmedAction
+            title={t('offlineMaps.flipRowsHint')}
+            message={t('groupMaps.flipMessage')}
+            confirmLabel={t('offlineMaps.flipRows')}
+            onConfirm={rowFlip.mutate}
+          >
+            {(openDialog) => (
+              <IconButton
+                variant="secondary"
+                icon={ArrowDownUpIcon}
+                label={t('offlineMaps.flipRows')}
+                onClick={openDialog}
+              />
+            )}
+          </ConfirmedAction>
+        )}
+        {isLeader && (
+          <ConfirmedAction
+            title={t('offlineMaps.deleteTitle', { name })}
+            message={t('groupMaps.deleteMessage')}
+            confirmLabel={t('common.delete')}
+            onConfirm={deletion.mutate}
+          >
+            {(openDialog) => (
+              <IconButton
+                variant="danger"
+                icon={Trash2Icon}
+                label={t('offlineMaps.delete', { name })}
+                onClick={openDialog}
+              />
+            )}
+          </ConfirmedAction>
+        )}
+      </div>
+    </li>
+  );
+}

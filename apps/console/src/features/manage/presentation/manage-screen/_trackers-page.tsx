@@ -1,0 +1,140 @@
+import type { Tracker } from '@northing/protocol';
+import { useQuery } from '@tanstack/react-query';
+import { RadioIcon, Trash2Icon } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../../../../core/components/button';
+import { ConfirmedAction } from '../../../../core/components/confirm-dialog';
+import {
+  EmptyState,
+  QueryFallback,
+} from '../../../../core/components/empty-state';
+import { ListRow } from '../../../../core/components/list-row';
+import { VirtualList } from '../../../../core/components/virtual-list';
+import { useCore } from '../../../../core/core-context';
+import { formatDateTime } from '../../../../core/i18n/format-time';
+import { t } from '../../../../core/i18n/translate';
+import { MEMBERSHIP_QUERY_KEY } from '../../../../core/server-calls/create-query-client';
+import { unwrapApiResult } from '../../../../core/server-calls/server-call-error';
+import { useApiMutation } from '../../../../core/server-calls/use-api-mutation';
+import { useAccount } from '../../../account/presentation/account-context';
+import { useGroupQuery } from '../../../group/presentation/group-context';
+import { type Entity, listEntities } from '../../../team/domain/entity';
+import { EntityBadge } from '../../../team/presentation/entity-badge';
+import { TrackerForm } from './_tracker-form';
+import styles from './manage-screen.module.css';
+
+export function TrackersPage(): ReactNode {
+  const query = useGroupQuery();
+  const { role, subscriptionActive } = useAccount();
+  if (query.data === undefined) return <QueryFallback query={query} />;
+
+  const trackers = listEntities(query.data).filter(
+    (entity) => entity.type === 'tracker'
+  );
+  return (
+    <>
+      <div className="card">
+        {trackers.length === 0 ? (
+          <EmptyState
+            icon={RadioIcon}
+            title={t('trackerList.empty.title')}
+            message={t('trackerList.empty.message')}
+          />
+        ) : (
+          <VirtualList
+            label={t('manage.trackers')}
+            items={trackers}
+            renderItem={(tracker) => <TrackerRow tracker={tracker} />}
+          />
+        )}
+      </div>
+      {!subscriptionActive && (
+        <p className="card">{t('subscription.missing')}</p>
+      )}
+      {role === 'leader' && subscriptionActive && (
+        <>
+          <TrackerForm />
+          <TrackerEndpointsCard />
+        </>
+      )}
+    </>
+  );
+}
+
+function TrackerRow({
+  tracker,
+}: {
+  readonly tracker: Entity & Tracker;
+}): ReactNode {
+  const { role } = useAccount();
+  const { id, name, imei, lastContactAt } = tracker;
+  const removal = useApiMutation({
+    call: (api) => api.removeTracker(id),
+    queryKey: MEMBERSHIP_QUERY_KEY,
+  });
+  const contact = lastContactAt
+    ? t('team.lastContact', { time: formatDateTime(lastContactAt) })
+    : t('trackerList.noContact');
+
+  return (
+    <ListRow
+      leading={
+        <EntityBadge entity={tracker} isFresh={lastContactAt !== null} />
+      }
+      title={name}
+      subtitle={imei ? `${imei} · ${contact}` : contact}
+      trailing={
+        role === 'leader' && (
+          <ConfirmedAction
+            title={t('member.removeTitle', { name })}
+            message={t('trackerList.removeMessage')}
+            confirmLabel={t('member.removeConfirm')}
+            onConfirm={removal.mutate}
+          >
+            {(openDialog) => (
+              <IconButton
+                variant="danger"
+                icon={Trash2Icon}
+                label={t('manage.removeNamed', { name })}
+                onClick={openDialog}
+              />
+            )}
+          </ConfirmedAction>
+        )
+      }
+    />
+  );
+}
+
+function TrackerEndpointsCard(): ReactNode {
+  const { api } = useCore();
+  const query = useQuery({
+    queryKey: ['tracker-endpoints'],
+    queryFn: () => unwrapApiResult(api.getTrackerEndpoints()),
+  });
+  if (query.data === undefined) return <QueryFallback query={query} />;
+
+  const { host, listeners, osmandUrl } = query.data;
+  const endpoints = [
+    ...listeners.map(({ protocol, port }) => ({
+      protocol,
+      address: `${host}:${port}`,
+    })),
+    { protocol: 'osmand', address: osmandUrl },
+  ];
+  return (
+    <div className="card stack">
+      <h3>{t('trackerList.endpoints')}</h3>
+      <p className="secondary">{t('trackerList.endpointsHint')}</p>
+      <dl className={styles.columns}>
+        {endpoints.map(({ protocol, address }) => (
+          <div key={protocol}>
+            <dt className="label">{protocol}</dt>
+            <dd>{address}</dd>
+          </div>
+        ))}
+      </dl>
+    </div>
+  );
+}

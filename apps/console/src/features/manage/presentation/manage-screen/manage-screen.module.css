@@ -1,0 +1,114 @@
+.screen {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  grid-template: 100% / clamp(240px, 25vw, 376px) 1fr;
+  background: var(--color-background);
+  pointer-events: auto;
+
+  @media (width < 700px) {
+    grid-template: auto 1fr / 1fr;
+  }
+}
+
+.navigation {
+  composes: card from global;
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-xs);
+  margin: var(--space-lg) 0 var(--space-lg) var(--space-lg);
+  overflow: auto;
+
+  & > h1 {
+    margin-bottom: var(--space-sm);
+  }
+  & > hr {
+    border: 0;
+    border-top: var(--border);
+  }
+  & > a {
+    display: flex;
+    flex: none;
+    align-items: center;
+    gap: var(--space-md);
+    min-height: var(--size-touchTarget);
+    padding: 0 var(--space-md);
+    border-radius: var(--radius-control);
+    color: inherit;
+    font: var(--font-heading);
+    text-decoration: none;
+  }
+  & > a:hover {
+    background: var(--color-fieldFill);
+  }
+  & > a[aria-current] {
+    background: var(--color-primary);
+    color: var(--color-onAccent);
+  }
+
+  @media (width < 700px) {
+    flex-direction: row;
+    margin: var(--space-sm);
+
+    & > h1 {
+      display: none;
+    }
+  }
+}
+
+.page {
+  --list-max-height: 60dvh;
+  display: grid;
+  grid-auto-rows: max-content;
+  grid-template-columns: minmax(0, 800px);
+  gap: var(--space-lg);
+  place-content: start center;
+  padding: var(--space-xxl) var(--space-xl);
+  overflow-y: auto;
+
+  & > h2 {
+    font: var(--font-title);
+  }
+  & h3 {
+    font: var(--font-heading);
+  }
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
+  align-items: start;
+  gap: var(--space-md);
+}
+
+.role {
+  height: var(--size-control);
+  font: var(--font-secondaryStrong);
+}
+
+.code {
+  font: var(--font-title);
+  font-variant-numeric: tabular-nums;
+  letter-spacing: 0.06em;
+  user-select: all;
+}
+
+.invite {
+  composes: card stack from global;
+  align-items: center;
+  justify-content: center;
+  text-align: center;
+
+  & > svg {
+    width: min(100%, 50dvh);
+    height: auto;
+    border-radius: var(--radius-control);
+  }
+  &:fullscreen > svg {
+    width: min(100%, 70dvh);
+  }
+  &:fullscreen .code {
+    font-size: 8dvh;
+    line-height: 1;
+  }
+}

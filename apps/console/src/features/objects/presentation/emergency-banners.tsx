@@ -1,0 +1,97 @@
+import { formatAge } from '@northing/client';
+import { sizes } from '@northing/design';
+import { isActiveEmergency, type MapObject } from '@northing/protocol';
+import { describeGeometry } from '@northing/text';
+import { SirenIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+
+import { Button } from '../../../core/components/button';
+import { ConfirmedAction } from '../../../core/components/confirm-dialog';
+import { useSettings } from '../../../core/core-context';
+import { t } from '../../../core/i18n/translate';
+import { showPositions } from '../../../core/map/map-camera';
+import { useMap } from '../../../core/map/map-context';
+import { useAccount } from '../../account/presentation/account-context';
+import {
+  useGroupObjects,
+  useSessionStatus,
+} from '../../group/presentation/group-context';
+import { useEditor } from './editor-context';
+import styles from './emergency-banners.module.css';
+import { useUndo } from './use-undo';
+
+/** Shows each emergency until someone deletes its object. */
+export function EmergencyBanners(): ReactNode {
+  const { group } = useAccount();
+  const emergencies = [...useGroupObjects().values()].filter(isActiveEmergency);
+  const [first] = emergencies;
+
+  return (
+    <>
+      <title>{`${first ? t('alert.title', { name: first.name }) : group.name} · ${t('common.appName')}`}</title>
+      {first && (
+        <section aria-label={t('alert.list')} className={styles.banners}>
+          {emergencies.map((object) => (
+            <EmergencyBanner key={object.id} object={object} />
+          ))}
+        </section>
+      )}
+    </>
+  );
+}
+
+function EmergencyBanner({
+  object,
+}: {
+  readonly object: MapObject;
+}): ReactNode {
+  const map = useMap();
+  const editor = useEditor();
+  const navigate = useNavigate();
+  const { offerUndo } = useUndo();
+  const { name, note, coords, createdAt } = object;
+  const age = formatAge(useSessionStatus('nowMs') - Date.parse(createdAt));
+  const position = describeGeometry(object, useSettings());
+
+  function showEmergency(): void {
+    void navigate('/');
+    showPositions(map, coords);
+  }
+
+  return (
+    <div className={styles.banner}>
+      <SirenIcon size={sizes.largeIcon} />
+      <div className="grow">
+        <strong role="alert">{t('alert.title', { name })}</strong>
+        <p className="tabular">
+          {t('alert.detail', { age, position })}
+          {note && note !== position && ` · ${note}`}
+        </p>
+      </div>
+      {coords.length > 0 && (
+        <Button
+          variant="secondary"
+          label={t('alert.show')}
+          onClick={showEmergency}
+        />
+      )}
+      <ConfirmedAction
+        title={t('alert.resolveTitle', { name })}
+        message={t('alert.resolveMessage')}
+        confirmLabel={t('alert.resolveConfirm')}
+        onConfirm={() =>
+          offerUndo(t('alert.resolved', { name }), editor.deleteObject(object))
+        }
+      >
+        {(openDialog) => (
+          <Button
+            variant="secondary"
+            label={t('alert.resolve')}
+            onClick={openDialog}
+          />
+        )}
+      </ConfirmedAction>
+    </div>
+  );
+}

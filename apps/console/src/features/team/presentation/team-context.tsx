@@ -1,0 +1,67 @@
+import type { PositionReport } from '@northing/protocol';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useMemo,
+  useState,
+} from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from '../../../core/use-required-context';
+import {
+  useGroupQuery,
+  useGroupSession,
+  useSessionStatus,
+} from '../../group/presentation/group-context';
+import { selectReportsAt } from '../../replay/domain/position-history';
+import { usePlayback } from '../../replay/presentation/replay-context';
+import { usePositionHistories } from '../../replay/presentation/use-position-histories';
+import { type Entity, listEntities } from '../domain/entity';
+
+/** The team as the screen shows it: live, or at the time of a replay. */
+interface TeamView {
+  readonly entities: readonly Entity[];
+  readonly entitiesById: ReadonlyMap<string, Entity>;
+  /** The latest report of each entity at `timeMs`. */
+  readonly findReport: (entityId: string) => PositionReport | undefined;
+  readonly timeMs: number;
+  readonly selectedId: string | null;
+  readonly selectEntity: (entityId: string | null) => void;
+}
+
+const TeamContext = createContext<TeamView | null>(null);
+
+export function useTeam(): TeamView {
+  return useRequiredContext(TeamContext);
+}
+
+export function TeamProvider({ children }: PropsWithChildren): ReactNode {
+  const { data: group } = useGroupQuery();
+  const recentReports = useStore(useGroupSession().reportsStore);
+  const nowMs = useSessionStatus('nowMs');
+  const playback = usePlayback();
+  const { histories } = usePositionHistories(playback);
+  const [selectedId, selectEntity] = useState<string | null>(null);
+
+  const entities = useMemo(() => (group ? listEntities(group) : []), [group]);
+  const entitiesById = useMemo(
+    () => new Map(entities.map((entity) => [entity.id, entity])),
+    [entities]
+  );
+  const pastReports = useMemo(
+    () => playback && selectReportsAt(histories, playback.timeMs),
+    [histories, playback]
+  );
+
+  const view: TeamView = {
+    entities,
+    entitiesById,
+    findReport: (id) =>
+      pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1),
+    timeMs: playback?.timeMs ?? nowMs,
+    selectedId,
+    selectEntity,
+  };
+  return <TeamContext value={view}>{children}</TeamContext>;
+}

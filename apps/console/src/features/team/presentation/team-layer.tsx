@@ -1,0 +1,108 @@
+import { formatAge, getReportFreshness } from '@northing/client';
+import type { Palette } from '@northing/design';
+import type { PositionReport } from '@northing/protocol';
+import type { Feature } from 'geojson';
+import type { CircleLayerSpecification } from 'maplibre-gl';
+import type { ReactNode } from 'react';
+
+import { useMapView } from '../../../core/map/map-camera';
+import { LabeledMarker } from '../../../core/map/map-marker';
+import { selectMarkers } from '../../../core/map/select-markers';
+import { useItemLayers } from '../../../core/map/use-feature-layers';
+import type { LayerStyle } from '../../../core/map/use-map-layers';
+import { EntityBadge } from './entity-badge';
+import { useTeam } from './team-context';
+
+/** Draws members and trackers. An expired position shows only when selected. */
+export function TeamLayer(): ReactNode {
+  const { entities, findReport, timeMs, selectedId, selectEntity } = useTeam();
+  const view = useMapView();
+
+  const reports = {
+    fresh: new Map<string, PositionReport>(),
+    stale: new Map<string, PositionReport>(),
+  };
+  for (const { id } of entities) {
+    const report = findReport(id);
+    if (report === undefined) continue;
+    const freshness = getReportFreshness(report, timeMs);
+    if (freshness !== 'expired') reports[freshness].set(id, report);
+  }
+
+  const dotOptions = {
+    slot: 'team',
+    convertItem: convertReport,
+    onClick: ({ entityId }: PositionReport) => selectEntity(entityId),
+  } as const;
+  useItemLayers(reports.stale, {
+    ...dotOptions,
+    buildLayers: buildStaleLayers,
+  });
+  useItemLayers(reports.fresh, {
+    ...dotOptions,
+    buildLayers: buildFreshLayers,
+  });
+
+  const markedReports = new Set(
+    selectMarkers([...reports.fresh.values(), ...reports.stale.values()], view)
+  );
+  const selectedReport = findReport(selectedId ?? '');
+  if (selectedReport) markedReports.add(selectedReport);
+
+  return Array.from(markedReports, (report) => (
+    <EntityMarker key={report.entityId} report={report} />
+  ));
+}
+
+function EntityMarker({
+  report,
+}: {
+  readonly report: PositionReport;
+}): ReactNode {
+  const { entitiesById, timeMs, selectedId, selectEntity } = useTeam();
+  const entity = entitiesById.get(report.entityId);
+  if (entity === undefined) return null;
+
+  return (
+    <LabeledMarker
+      position={report}
+      level={entity.id === selectedId ? 'selection' : 'team'}
+      name={entity.name}
+      detail={formatAge(timeMs - Date.parse(report.at))}
+      onClick={() => selectEntity(entity.id)}
+    >
+      <EntityBadge
+        entity={entity}
+        isFresh={getReportFreshness(report, timeMs) === 'fresh'}
+      />
+    </LabeledMarker>
+  );
+}
+
+function convertReport({ lat, lon }: PositionReport): Feature {
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+    properties: {},
+  };
+}
+
+function buildFreshLayers({ team, card }: Palette): LayerStyle[] {
+  return [{ type: 'circle', paint: buildDotPaint(team, card) }];
+}
+
+function buildStaleLayers({ stale, onStale }: Palette): LayerStyle[] {
+  return [{ type: 'circle', paint: buildDotPaint(stale, onStale) }];
+}
+
+function buildDotPaint(
+  color: string,
+  outlineColor: string
+): CircleLayerSpecification['paint'] {
+  return {
+    'circle-radius': 5,
+    'circle-color': color,
+    'circle-stroke-width': 1.5,
+    'circle-stroke-color': outlineColor,
+  };
+}

@@ -1,0 +1,29 @@
+.age {
+  flex: none;
+  color: var(--color-secondaryText);
+  font: var(--font-secondaryStrong);
+  font-variant-numeric: tabular-nums;
+
+  &[data-freshness='stale'] {
+    color: var(--color-warning);
+  }
+  &[data-freshness='expired'] {
+    color: var(--color-danger);
+  }
+}
+
+.coordinate {
+  display: flex;
+  align-items: center;
+  min-height: var(--size-control);
+  padding-left: var(--space-md);
+  border-radius: var(--radius-control);
+  background: var(--color-fieldFill);
+}
+
+.fields {
+  display: grid;
+  grid-template-columns: 3fr 2fr;
+  gap: var(--space-md);
+  font: var(--font-secondary);
+}

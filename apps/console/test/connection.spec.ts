@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test';
+
+import { grantSubscription } from '../../server/src/features/groups/subscriptions';
+import { test } from './support/fixtures';
+import { pressKeys } from './support/page-actions';
+
+test('sends an edit that was made while disconnected', async ({
+  page,
+  group,
+}) => {
+  let isReachable = true;
+  let socket;
+  await page.routeWebSocket(/\/ws/, (route) => {
+    socket = route;
+    return isReachable ? route.connectToServer() : route.close();
+  });
+  const mira = await group.addMember();
+  await group.openConsole();
+  isReachable = false;
+  await socket.close();
+  await page.getByText('Disconnected').waitFor();
+  await pressKeys(page, ['p', 'Space', 'ControlOrMeta+s']);
+  await page.getByText('1 change is waiting to send').waitFor();
+
+  isReachable = true;
+
+  await expect.poll(mira.listObjects).toMatchObject([{ name: 'Point 1' }]);
+});
+
+test('says that the subscription has expired', async ({
+  page,
+  server,
+  group,
+}) => {
+  await group.openConsole();
+
+  await grantSubscription(server.database, {
+    email: group.leader.email,
+    endsAt: new Date('2020-01-01'),
+  });
+
+  await expect(page.getByText('Subscription expired')).toBeVisible();
+});
+
+test('closes the map for a removed member', async ({ page, server, group }) => {
+  const mira = await group.addMember();
+  await group.openConsole('/', mira);
+
+  await server.sendRequest(
+    `DELETE /group/members/${mira.userId}`,
+    group.leader
+  );
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    'Join a group'
+  );
+});

@@ -1,0 +1,100 @@
+import { expect } from '@playwright/test';
+
+import { buildObject, buildPosition, CAMP, test } from './support/fixtures';
+import {
+  clickButton,
+  getMarker,
+  getRow,
+  submitField,
+} from './support/page-actions';
+
+test('follows a member who moves', async ({ page, group }) => {
+  const mira = await group.addMember();
+  await mira.sendPositions(buildPosition({ ageMinutes: 1 }));
+  await group.openConsole();
+  await getMarker(page, 'Mira').click();
+
+  await mira.sendPositions(buildPosition({ lat: 61, lon: -150 }));
+
+  await expect(page.getByRole('region', { name: 'Mira' })).toContainText(
+    '06V UN 37781 66502'
+  );
+});
+
+test('shows the age and the last battery level of a stale position', async ({
+  page,
+  group,
+}) => {
+  const mira = await group.addMember();
+  await mira.sendPositions(buildPosition({ ageMinutes: 7, batteryPercent: 4 }));
+
+  await group.openConsole();
+
+  await expect(getRow(page, 'Mira')).toContainText(/Battery was at 4%\s*7 min/);
+});
+
+test('draws a position older than 30 minutes only on request', async ({
+  page,
+  group,
+}) => {
+  const mira = await group.addMember();
+  await mira.sendPositions(buildPosition({ ageMinutes: 48 }));
+  await group.openConsole();
+  await getRow(page, 'Last known position').waitFor();
+  await expect(getMarker(page, 'Mira')).toBeHidden();
+
+  await getRow(page, 'Mira').click();
+
+  await expect(getMarker(page, 'Mira 48 min')).toBeVisible();
+});
+
+test('keeps an emergency on every page until it is resolved', async ({
+  page,
+  group,
+}) => {
+  const mira = await group.addMember();
+  await group.openConsole('/manage/members');
+  mira.publishObject(
+    buildObject({ name: 'Mira', symbol: 'emergency', coords: [] })
+  );
+  await expect(page.getByRole('alert')).toHaveText('Emergency: Mira');
+
+  await clickButton(page, 'Resolve');
+  await clickButton(page, 'End the alert');
+
+  await expect.poll(mira.listObjects).toEqual([]);
+});
+
+test('finds an object by its name without accents', async ({ page, group }) => {
+  const mira = await group.addMember();
+  mira.publishObject(buildObject({ name: 'Café' }));
+  await group.openConsole();
+
+  await page.getByRole('searchbox').fill('cafe');
+
+  await expect(page.getByRole('listitem')).toHaveText([/Café/]);
+});
+
+test('shows a searched coordinate in the chosen format', async ({
+  page,
+  group,
+}) => {
+  await group.openConsole();
+  await submitField(page, 'Name or coordinate', '61°N 150°W');
+
+  await clickButton(page, '06V UN 37781 66502');
+
+  await expect(page.getByTitle('coordinate format')).toHaveText(
+    /61\.00000.*150\.00000/
+  );
+});
+
+test('labels the MGRS grid', async ({ page, group }) => {
+  await group.openConsole();
+  await submitField(page, 'Name or coordinate', `${CAMP.lat}, ${CAMP.lon}`);
+  await clickButton(page, 'Maps');
+
+  await page.getByRole('switch', { name: 'MGRS grid' }).check();
+
+  await expect(page.getByText('94', { exact: true })).toBeVisible();
+});

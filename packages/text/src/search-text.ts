@@ -1,0 +1,22 @@
+/** Removes letter case, accents and the iOS keyboard's curly apostrophe. */
+export function normalizeSearchText(text: string): string {
+  // On Android, each `normalize` call of Hermes crosses into Java.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}
+
+/** Keeps the entries whose normalized `searchText` has every word of `text`. */
+export function filterBySearchText<T extends { readonly searchText: string }>(
+  entries: readonly T[],
+  text: string
+): readonly T[] {
+  let matches = entries;
+  for (const word of normalizeSearchText(text).match(/\S+/g) ?? []) {
+    matches = matches.filter(({ searchText }) => searchText.includes(word));
+  }
+  return matches;
+}

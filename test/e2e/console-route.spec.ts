@@ -1,0 +1,46 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  submitField,
+  typeShape,
+} from '../../apps/console/test/support/page-actions';
+import { clickButton, openPreview } from './preview-page';
+
+const LEADER_EMAIL = 'robin@northing.test';
+
+async function planRoute(page, name) {
+  const serverUrl = process.env.SERVER_URL;
+  await page.goto(serverUrl);
+  await submitField(page, 'E-mail', LEADER_EMAIL);
+  await page.getByLabel('Code').waitFor();
+  const response = await fetch(`${serverUrl}/dev/sign-in-code/${LEADER_EMAIL}`);
+  await submitField(page, 'Code', (await response.json()).code);
+
+  await typeShape(page, 'Route', ['44.43, -103.81', '44.44, -103.80']);
+  await submitField(page, 'Name', name);
+}
+
+test('guides a phone along a route that was planned in the console', async ({
+  browser,
+  page,
+}) => {
+  const consolePage = await browser.newPage({
+    reducedMotion: 'reduce',
+    contrast: 'more',
+  });
+  await planRoute(consolePage, 'North ridge');
+  const { app, controlPanel } = await openPreview(page);
+  await clickButton(controlPanel, 'standing');
+  await clickButton(controlPanel, 'Kai Lund');
+  await app.getByRole('button', { name: /Live/ }).waitFor();
+  await consolePage.close();
+
+  await clickButton(app, 'Menu');
+  await clickButton(app, 'Objects');
+  await clickButton(app, /^North ridge/);
+  await clickButton(app, 'Save as route');
+  await clickButton(app, /^Open$/);
+  await clickButton(app, /^Navigate( North ridge)?$/);
+
+  await expect(app.getByText('1 of 2')).toBeVisible();
+});
