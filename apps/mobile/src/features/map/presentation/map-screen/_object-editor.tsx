@@ -13,7 +13,7 @@ import {
   useObjectsFeature,
 } from '@/features/objects/presentation/objects-context';
 
-import { useMapFeature } from '../map-context';
+import { useCameraState, useMapFeature } from '../map-context';
 import { useSheetHeight } from './_use-sheet-height';
 
 const MARGIN = sizes.mapButton;
@@ -43,9 +43,12 @@ export function ObjectEditor(): ReactNode {
   // The map has its padding only once the sheet has reported its height.
   const handleOpen = useEffectEvent(fitDraft);
   const isLaidOut = sheetHeight > 0;
+  const isExpanded = useCameraState(
+    ({ viewportSize }) => sheetHeight > viewportSize.height / 2
+  );
   useEffect(() => {
     if (isLaidOut) handleOpen();
-  }, [isLaidOut, objectId]);
+  }, [isLaidOut, isExpanded, objectId]);
 
   return (
     <SheetHeightContext value={handleHeight}>
