@@ -37,8 +37,7 @@ export const licence = {
     'Pay once, by invoice, and get your key by e-mail. To go live, your group also needs a server subscription.',
   'licence.offer.email': 'Your e-mail',
   'licence.offer.submit': 'Order the full version',
-  'licence.offer.unavailable':
-    'Could not get the price. Ordering needs a connection; entering a key does not.',
+  'licence.offer.unavailable': 'Ordering needs a connection to the server.',
 
   'licence.order.title': 'Ordered. Pay to get your key.',
   'licence.order.price': 'To pay',

@@ -5,6 +5,6 @@ export const menu = {
   'menu.order.item': '{title}, {position} of {count}',
   'menu.order.moveUp': 'Move up',
   'menu.order.moveDown': 'Move down',
-  'menu.order.reset': 'Reset',
+  'menu.order.reset': 'Reset the order',
   'menu.order.wasReset': 'The menu is back in its original order.',
 };

@@ -1,9 +1,10 @@
 import { spacing } from '@northing/design';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
 import { Screen } from '@/core/components/screen';
 import { Text } from '@/core/components/text';
 import { useCore } from '@/core/core-context';
@@ -74,8 +75,8 @@ function ResetButton(): ReactNode {
   }
 
   return (
-    <Button
-      variant="plain"
+    <IconButton
+      icon={RotateCcw}
       label={t('menu.order.reset')}
       onPress={resetOrder}
     />
