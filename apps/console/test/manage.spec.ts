@@ -53,7 +53,7 @@ test('shows an added tracker on the map', async ({ page, server, group }) => {
   await group.openConsole('/manage/trackers');
   await page.getByLabel('IMEI').fill('35 209900 176148 1');
   await submitField(page, 'Name', 'Truck');
-  await getRow(page, 'No contact yet').waitFor();
+  await getRow(page, 'Waiting for first contact').waitFor();
 
   await server.sendRequest(
     `GET /trackers/osmand?id=352099001761481&lat=${CAMP.lat}&lon=${CAMP.lon}`

@@ -36,4 +36,30 @@ export const common = {
   'settings.theme.light': 'Light',
   'settings.theme.dark': 'Dark',
   'settings.theme.night': 'Night',
+
+  'tracker.add': 'Add tracker',
+  'tracker.imei': 'IMEI',
+  'tracker.error.imei': 'An IMEI has 15 digits, and a SinoTrack ID has 10.',
+  'tracker.icon': 'Icon',
+  'tracker.icon.truck': 'Truck',
+  'tracker.icon.car': 'Car',
+  'tracker.icon.boat': 'Boat',
+  'tracker.icon.bike': 'Bike',
+  'tracker.icon.person': 'Person',
+  'tracker.icon.dog': 'Dog',
+  'tracker.icon.cargo': 'Cargo',
+  'tracker.icon.beacon': 'Beacon',
+  'tracker.status.new': 'Waiting for first contact',
+  'tracker.setup': 'Set on the device',
+  'tracker.setup.instructions':
+    'Set this address, the port for its make, and UTC time. Its manual has the commands.',
+  'tracker.setup.noListeners':
+    'This server only takes tracker apps. For a tracker with a SIM card, ask its operator to open a tracker port.',
+  'tracker.protocol.gt06': 'Concox, Jimi (GT06)',
+  'tracker.protocol.h02': 'SinoTrack (H02)',
+  'tracker.protocol.gps103': 'Coban (GPS103)',
+  'tracker.protocol.teltonika': 'Teltonika (Codec 8, 8E)',
+  'tracker.setup.traccar': 'Traccar Client link',
+  'tracker.remove.message':
+    'It leaves everyone’s map, and its position history is deleted.',
 };

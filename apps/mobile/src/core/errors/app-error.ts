@@ -1,6 +1,7 @@
+import type { TextValues } from '@northing/text';
 import { err, ok, type Result } from 'neverthrow';
 
-import type { TextKey, TextValues } from '../i18n/translate';
+import type { TextKey } from '../i18n/translate';
 
 /** A handled failure. `textKey` identifies it and selects the user's message. */
 export interface AppError {

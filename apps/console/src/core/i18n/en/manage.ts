@@ -27,26 +27,7 @@ export const manageTexts = {
   'trackerList.empty.title': 'No trackers yet',
   'trackerList.empty.message':
     'A leader adds the GPS trackers of vehicles, boats and dogs, and the whole group sees them.',
-  'trackerList.noContact': 'No contact yet',
-  'trackerList.removeMessage':
-    'It goes from everyone’s map, together with its history.',
   'trackerList.new': 'New tracker',
-  'trackerList.imei': 'IMEI',
-  'trackers.icon.truck': 'Truck',
-  'trackers.icon.car': 'Car',
-  'trackers.icon.boat': 'Boat',
-  'trackers.icon.bike': 'Bike',
-  'trackers.icon.person': 'Person',
-  'trackers.icon.dog': 'Dog',
-  'trackers.icon.cargo': 'Cargo',
-  'trackers.icon.beacon': 'Beacon',
-  'trackerList.icon': 'Icon',
-  'trackerList.invalidImei':
-    'Enter the 15 digits on the device, or the 10-digit ID of an H02 device.',
-  'trackerList.add': 'Add tracker',
-  'trackerList.endpoints': 'Where a tracker reports',
-  'trackerList.endpointsHint':
-    'Set the address for its protocol on the device. If the protocol is missing, ask whoever runs the server to open its port.',
 
   'subscription.none': 'No subscription yet',
   'subscription.missing': 'This group needs a subscription to go live.',

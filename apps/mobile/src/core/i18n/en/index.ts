@@ -1,3 +1,5 @@
+import { sharedTexts } from '@northing/text';
+
 import { account } from './account';
 import { common } from './common';
 import { emergency } from './emergency';
@@ -18,6 +20,7 @@ import { tracks } from './tracks';
 
 /** Every text that a user sees. */
 export const en = {
+  ...sharedTexts,
   ...account,
   ...common,
   ...emergency,

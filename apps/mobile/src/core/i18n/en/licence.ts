@@ -81,5 +81,4 @@ export const licence = {
     'This edition was built without licence support. Ask whoever built it for a new one.',
   'licence.error.notForSale':
     'Licences are not sold here. Enter a key from your organisation.',
-  'serverError.not-for-sale': 'This server does not take orders.',
 };

@@ -1,5 +1,6 @@
 import {
   type Bounds,
+  calculateAnchor,
   calculateLineBounds,
   calculateLongitudeSpanDeg,
   type LatLon,
@@ -7,8 +8,6 @@ import {
   projectToMercator,
 } from '@northing/geo';
 import type { MapObject } from '@northing/protocol';
-
-import { calculateAnchor } from '@/features/objects/domain/object-anchor';
 
 /** An object with the projected position of its marker. */
 export interface IndexedObject extends MercatorPoint {

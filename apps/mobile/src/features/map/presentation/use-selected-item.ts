@@ -1,9 +1,8 @@
-import type { LatLon } from '@northing/geo';
+import { calculateAnchor, type LatLon } from '@northing/geo';
 import type { MapObject, PositionReport } from '@northing/protocol';
 import { useMemo } from 'react';
 
 import { useGroupState } from '@/features/group/presentation/group-context';
-import { calculateAnchor } from '@/features/objects/domain/object-anchor';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 
 import { useMapScreenState } from './map-context';

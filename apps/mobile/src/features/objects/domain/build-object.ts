@@ -1,6 +1,7 @@
 import { stampEdit } from '@northing/client';
 import { DEFAULT_SYMBOL, OBJECT_COLORS } from '@northing/design';
 import type { MapObject } from '@northing/protocol';
+import { buildNumberedName } from '@northing/text';
 
 import { createId } from '@/core/create-id';
 import { t } from '@/core/i18n/translate';
@@ -52,15 +53,4 @@ export function buildDefaultName(
   existingObjects: Iterable<MapObject>
 ): string {
   return buildNumberedName(t(`objects.kind.${kind}`), existingObjects);
-}
-
-/** Returns a name such as `Point 3`, with the lowest number not in use. */
-export function buildNumberedName(
-  prefix: string,
-  existingObjects: Iterable<MapObject>
-): string {
-  const usedNames = new Set(Array.from(existingObjects, ({ name }) => name));
-  let number = 1;
-  while (usedNames.has(`${prefix} ${number}`)) number++;
-  return `${prefix} ${number}`;
 }

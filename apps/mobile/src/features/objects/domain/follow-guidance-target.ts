@@ -1,6 +1,7 @@
+import { calculateAnchor } from '@northing/geo';
+
 import type { GuidanceController } from '@/features/routes/domain/guidance-controller';
 
-import { calculateAnchor } from './object-anchor';
 import type { ObjectsStore } from './objects-store';
 
 /** Moves the target of "Go to" when the user or a teammate moves its object. */

@@ -1,5 +1,6 @@
 import { getSymbolLabel } from '@northing/design';
 import type { MapObject, Route } from '@northing/protocol';
+import { filterBySearchText, normalizeSearchText } from '@northing/text';
 
 import type { TrackSummary } from '@/features/tracks/domain/track';
 
@@ -68,21 +69,8 @@ export function filterListEntries(
   entries: readonly ListEntry[],
   { text, type }: ListQuery
 ): readonly ListEntry[] {
-  let matches =
-    type === 'all' ? entries : entries.filter((entry) => entry.type === type);
-  for (const word of normalizeSearchText(text).match(/\S+/g) ?? []) {
-    matches = matches.filter(({ searchText }) => searchText.includes(word));
-  }
-  return matches;
-}
-
-/** Removes letter case, accents and the iOS keyboard's curly apostrophe. */
-function normalizeSearchText(text: string): string {
-  // On Android, each `normalize` call of Hermes crosses into Java.
-  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
+  return filterBySearchText(
+    type === 'all' ? entries : entries.filter((entry) => entry.type === type),
+    text
+  );
 }

@@ -1,11 +1,10 @@
 import { DEFAULT_SYMBOL, OBJECT_COLORS } from '@northing/design';
 import type { LatLon } from '@northing/geo';
-import type { MapObject } from '@northing/protocol';
-
-export type EditableFields = Pick<
-  MapObject,
-  'kind' | 'name' | 'symbol' | 'colour' | 'note' | 'coords' | 'groupId'
->;
+import {
+  type EditableFields,
+  type MapObject,
+  selectChanges,
+} from '@northing/protocol';
 
 export interface ObjectDraft extends EditableFields {
   /** The object as it was opened, or `null` for a new one. */
@@ -52,26 +51,6 @@ export function getDraftCoords({
   coords,
 }: EditableFields): readonly LatLon[] {
   return kind === 'point' && coords.length > 1 ? coords.slice(0, 1) : coords;
-}
-
-/**
- * Returns the `fields` that differ from `original`, so that a save keeps what
- * a teammate has changed in the others. `kind` and `coords` change together.
- */
-export function selectChanges(
-  { kind, coords, name, symbol, colour, note, groupId }: EditableFields,
-  original: EditableFields
-): Partial<EditableFields> {
-  const isGeometryChanged =
-    kind !== original.kind || coords !== original.coords;
-  return {
-    ...(isGeometryChanged && { kind, coords }),
-    ...(name !== original.name && { name }),
-    ...(symbol !== original.symbol && { symbol }),
-    ...(colour !== original.colour && { colour }),
-    ...(note !== original.note && { note }),
-    ...(groupId !== original.groupId && { groupId }),
-  };
 }
 
 export function isDraftModified(draft: ObjectDraft): boolean {

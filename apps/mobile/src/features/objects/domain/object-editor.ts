@@ -1,17 +1,15 @@
-import type { MapObject } from '@northing/protocol';
+import {
+  type EditableFields,
+  type MapObject,
+  selectChanges,
+} from '@northing/protocol';
 import { ok } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppResult } from '@/core/errors/app-error';
 
 import { applyCoordinateText } from './edit-vertices';
-import {
-  buildDraft,
-  type EditableFields,
-  isDraftModified,
-  type ObjectDraft,
-  selectChanges,
-} from './object-draft';
+import { buildDraft, isDraftModified, type ObjectDraft } from './object-draft';
 import type { ObjectOperations } from './object-operations';
 import { type DraftErrors, validateDraft } from './validate-draft';
 

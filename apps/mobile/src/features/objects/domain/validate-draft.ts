@@ -1,20 +1,16 @@
 import {
+  type EditableFields,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_VERTEX_COUNT,
+  MIN_VERTEX_COUNTS,
 } from '@northing/protocol';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
 
 import { applyCoordinateText } from './edit-vertices';
-import {
-  type EditableFields,
-  getDraftCoords,
-  type ObjectDraft,
-} from './object-draft';
-
-export const MIN_VERTEX_COUNTS = { point: 1, line: 2, area: 3 } as const;
+import { getDraftCoords, type ObjectDraft } from './object-draft';
 
 export interface DraftErrors {
   readonly name?: AppError;

@@ -1,6 +1,7 @@
 import { OBJECT_COLORS } from '@northing/design';
 import type { NorthReference } from '@northing/geo';
 import type { MapObject } from '@northing/protocol';
+import { buildNumberedName } from '@northing/text';
 import { err, ok } from 'neverthrow';
 
 import type { Clock } from '@/core/clock/clock';
@@ -8,7 +9,6 @@ import type { AppResult } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
-import { buildNumberedName } from '@/features/objects/domain/build-object';
 
 import { locateTarget } from './locate-target';
 import type { RangeFinderStore } from './range-finder-state';

@@ -35,7 +35,7 @@ export function TrackerForm(): ReactNode {
       ? z.flattenError(result.error).fieldErrors
       : {};
     setErrors({
-      imei: imei && t('trackerList.invalidImei'),
+      imei: imei && t('tracker.error.imei'),
       name: name && t('account.error.invalidName'),
     });
     if (result.success) mutate(result.data);
@@ -46,7 +46,7 @@ export function TrackerForm(): ReactNode {
       <h3>{t('trackerList.new')}</h3>
       <div className={styles.columns}>
         <TextField
-          label={t('trackerList.imei')}
+          label={t('tracker.imei')}
           inputMode="numeric"
           value={fields.imei}
           error={errors.imei}
@@ -59,10 +59,10 @@ export function TrackerForm(): ReactNode {
           onChange={(name) => setFields({ ...fields, name })}
         />
         <SelectField
-          label={t('trackerList.icon')}
+          label={t('tracker.icon')}
           value={resolveTrackerIcon(fields.icon)}
           options={TRACKER_ICONS}
-          getLabel={(icon) => t(`trackers.icon.${icon}`)}
+          getLabel={(icon) => t(`tracker.icon.${icon}`)}
           onChange={(icon) => setFields({ ...fields, icon })}
         />
       </div>
@@ -70,7 +70,7 @@ export function TrackerForm(): ReactNode {
         <Button
           type="submit"
           icon={PlusIcon}
-          label={t('trackerList.add')}
+          label={t('tracker.add')}
           isPending={isPending}
         />
       </DialogActions>

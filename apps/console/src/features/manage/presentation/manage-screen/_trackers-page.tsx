@@ -75,7 +75,7 @@ function TrackerRow({
   });
   const contact = lastContactAt
     ? t('team.lastContact', { time: formatDateTime(lastContactAt) })
-    : t('trackerList.noContact');
+    : t('tracker.status.new');
 
   return (
     <ListRow
@@ -88,7 +88,7 @@ function TrackerRow({
         role === 'leader' && (
           <ConfirmedAction
             title={t('member.removeTitle', { name })}
-            message={t('trackerList.removeMessage')}
+            message={t('tracker.remove.message')}
             confirmLabel={t('member.removeConfirm')}
             onConfirm={removal.mutate}
           >
@@ -118,19 +118,25 @@ function TrackerEndpointsCard(): ReactNode {
   const { host, listeners, osmandUrl } = query.data;
   const endpoints = [
     ...listeners.map(({ protocol, port }) => ({
-      protocol,
+      label: t(`tracker.protocol.${protocol}`),
       address: `${host}:${port}`,
     })),
-    { protocol: 'osmand', address: osmandUrl },
+    { label: t('tracker.setup.traccar'), address: osmandUrl },
   ];
   return (
     <div className="card stack">
-      <h3>{t('trackerList.endpoints')}</h3>
-      <p className="secondary">{t('trackerList.endpointsHint')}</p>
+      <h3>{t('tracker.setup')}</h3>
+      <p className="secondary">
+        {t(
+          listeners.length > 0
+            ? 'tracker.setup.instructions'
+            : 'tracker.setup.noListeners'
+        )}
+      </p>
       <dl className={styles.columns}>
-        {endpoints.map(({ protocol, address }) => (
-          <div key={protocol}>
-            <dt className="label">{protocol}</dt>
+        {endpoints.map(({ label, address }) => (
+          <div key={label}>
+            <dt className="label">{label}</dt>
             <dd>{address}</dd>
           </div>
         ))}

@@ -1,8 +1,8 @@
+import { calculateAnchor } from '@northing/geo';
 import type { MapObject } from '@northing/protocol';
 import { memo, type ReactNode } from 'react';
 
 import { formatCount } from '@/core/i18n/translate';
-import { calculateAnchor } from '@/features/objects/domain/object-anchor';
 import { ObjectBadge } from '@/features/objects/presentation/object-badge';
 import {
   useEditorState,

@@ -1,12 +1,10 @@
 import { sizes } from '@northing/design';
 import { calculateBounds, fitCameraToBounds } from '@northing/geo';
+import type { EditableFields } from '@northing/protocol';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { SheetHeightContext } from '@/core/components/sheet';
-import {
-  type EditableFields,
-  getDraftCoords,
-} from '@/features/objects/domain/object-draft';
+import { getDraftCoords } from '@/features/objects/domain/object-draft';
 import { ObjectEditorSheet } from '@/features/objects/presentation/object-editor';
 import {
   useEditorState,

@@ -1,4 +1,5 @@
 import { spacing } from '@northing/design';
+import { MIN_VERTEX_COUNTS } from '@northing/protocol';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
@@ -12,7 +13,6 @@ import { t } from '@/core/i18n/translate';
 
 import { removeVertex, selectVertex } from '../../domain/edit-vertices';
 import type { ObjectDraft } from '../../domain/object-draft';
-import { MIN_VERTEX_COUNTS } from '../../domain/validate-draft';
 import { useObjectsFeature } from '../objects-context';
 import { useGeometrySummary } from '../use-geometry-summary';
 
