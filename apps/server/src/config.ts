@@ -31,6 +31,12 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   GPS103_PORT: portSchema.optional(),
   TELTONIKA_PORT: portSchema.optional(),
   TRUST_PROXY: z.string().default('loopback'),
+  POSITION_RETENTION_DAYS: z.coerce
+    .number('must be an integer from 1 to 36500')
+    .int()
+    .min(1)
+    .max(36_500)
+    .default(30),
   MAP_DIRECTORY: z.string().default('data/maps'),
   GOOGLE_MAP_TILES_API_KEY: z.string().optional(),
   LICENCE_PRIVATE_KEY: signingKeySchema.optional(),

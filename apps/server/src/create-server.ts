@@ -25,6 +25,7 @@ import { registerPositionRoutes } from './features/positions/position-routes';
 import { PositionWriter } from './features/positions/position-writer';
 import { RealtimeHub } from './features/realtime/realtime-hub';
 import { registerSocketRoute } from './features/realtime/socket-route';
+import { RetentionJob } from './features/retention/retention-job';
 import { registerTrackerGateway } from './features/trackers/tracker-gateway';
 import { registerTrackerRoutes } from './features/trackers/tracker-routes';
 
@@ -42,6 +43,11 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
   const positionWriter = new PositionWriter(database, logger);
   const hub = new RealtimeHub({ database, eventBus, positionWriter, logger });
   registerArchiveCleanup(eventBus, { database, archives, logger });
+  const retentionJob = new RetentionJob({
+    database,
+    logger,
+    positionRetentionDays: config.POSITION_RETENTION_DAYS,
+  });
   await eventBus.connect();
 
   server.get('/health', async () => {
@@ -55,7 +61,6 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
     config,
     database,
     eventBus,
-    hub,
     positionWriter,
   });
 
@@ -70,7 +75,7 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
       config,
       logger,
     });
-    registerPositionRoutes(authenticatedScope, { database, hub });
+    registerPositionRoutes(authenticatedScope, { database, positionWriter });
     registerConsoleConfigRoute(authenticatedScope, config);
     await registerMapRoutes(authenticatedScope, { database, archives });
     registerTrackerRoutes(authenticatedScope, { database, getEndpoints });
@@ -80,6 +85,7 @@ export async function createServer(config: ServerConfig): Promise<HttpServer> {
   server.addHook('onClose', async () => {
     hub.close();
     await positionWriter.close();
+    await retentionJob.close();
     await eventBus.close();
     await database.$client.end();
   });

@@ -4,7 +4,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { groups } from '../src/features/groups/group-tables';
 import { grantSubscription } from '../src/features/groups/subscriptions';
 import { buildMemberReport } from '../src/features/positions/build-member-report';
-import { insertPositions } from '../src/features/positions/position-queries';
+import { insertPositions } from '../src/features/positions/insert-positions';
 import {
   latestPositions,
   positions,

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 
-import { sql } from 'drizzle-orm';
+import { positionReportSchema } from '@northing/protocol';
+import { type SQL, sql } from 'drizzle-orm';
 import pg from 'pg';
 import { z } from 'zod';
 
@@ -10,6 +11,11 @@ import type { Logger } from './logger';
 
 const CHANNEL = 'northing_events';
 const RECONNECT_DELAY_MS = 1000;
+
+// A connection that only listens cannot tell lost packets from silence, and
+// would keep a removed member's socket open.
+const PING_INTERVAL_MS = 5000;
+const PING_TIMEOUT_MS = 10_000;
 
 const busEventSchema = z.discriminatedUnion('type', [
   /** The name, sessions or membership of a user changed. */
@@ -23,6 +29,11 @@ const busEventSchema = z.discriminatedUnion('type', [
     entityId: z.string(),
     isAccountDeleted: z.boolean().optional(),
   }),
+  z.object({
+    type: z.literal('position-stored'),
+    groupId: z.string(),
+    report: positionReportSchema,
+  }),
   z.object({ type: z.literal('objects-changed'), groupId: z.string() }),
   z.object({ type: z.literal('epoch-changed') }),
 ]);
@@ -33,9 +44,12 @@ export async function publishBusEvent(
   database: Database,
   event: BusEvent
 ): Promise<void> {
-  await database.execute(
-    sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`
-  );
+  await database.execute(sql`select ${buildNotifyCall(JSON.stringify(event))}`);
+}
+
+/** Returns an SQL expression that publishes the bus event in `eventJson`. */
+export function buildNotifyCall(eventJson: SQL | string): SQL {
+  return sql`pg_notify(${CHANNEL}, ${eventJson})`;
 }
 
 /**
@@ -48,7 +62,8 @@ export class EventBus extends EventEmitter<{
 }> {
   isConnected = false;
   private client: pg.Client | null = null;
-  private reconnectTimer?: NodeJS.Timeout;
+  /** Runs the next ping or the next connection attempt. */
+  private timer?: NodeJS.Timeout;
 
   constructor(
     private readonly databaseUrl: string,
@@ -62,7 +77,7 @@ export class EventBus extends EventEmitter<{
     const client = new pg.Client({
       connectionString: this.databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
+      query_timeout: PING_TIMEOUT_MS,
     });
     this.client = client;
     client.on('error', (error) => this.handleFailure(client, error));
@@ -75,6 +90,7 @@ export class EventBus extends EventEmitter<{
       await client.connect();
       await client.query(`listen ${CHANNEL}`);
       this.isConnected = true;
+      this.schedulePing(client);
     } catch (error) {
       this.handleFailure(client, error);
     }
@@ -84,8 +100,19 @@ export class EventBus extends EventEmitter<{
     const { client } = this;
     this.client = null;
     this.isConnected = false;
-    clearTimeout(this.reconnectTimer);
+    clearTimeout(this.timer);
     await client?.end();
+  }
+
+  private schedulePing(client: pg.Client): void {
+    if (client !== this.client) return;
+
+    this.timer = setTimeout(() => {
+      client.query('select 1').then(
+        () => this.schedulePing(client),
+        (error: unknown) => this.handleFailure(client, error)
+      );
+    }, PING_INTERVAL_MS);
   }
 
   private handleFailure(client: pg.Client, error: unknown): void {
@@ -94,9 +121,6 @@ export class EventBus extends EventEmitter<{
     this.logger.error({ error: describeError(error) }, 'LISTEN failed');
     void this.close();
     this.emit('disconnect');
-    this.reconnectTimer = setTimeout(
-      () => void this.connect(),
-      RECONNECT_DELAY_MS
-    );
+    this.timer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
   }
 }

@@ -10,8 +10,12 @@ import pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../../paths';
 import { describeError } from '../errors/describe-error';
 import type { Logger } from '../logger';
+import { createTransactionRunner } from './run-transaction';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Frees a connection whose packets are lost, which TCP takes minutes to report. */
+const QUERY_TIMEOUT_MS = 60_000;
 
 /** An arbitrary advisory lock key that every server process agrees on. */
 const MIGRATION_LOCK_KEY = 66_784_464;
@@ -24,37 +28,38 @@ export async function openDatabase(
   databaseUrl: string,
   logger: Logger
 ): Promise<NodePgDatabase & { $client: pg.Pool }> {
-  const pool = new pg.Pool({
+  const options = {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  };
   // An `error` event without a listener would terminate the process.
   const logError = (error: Error): void =>
     logger.error({ error: describeError(error) }, 'database connection lost');
+
+  await migrateDatabase(new pg.Client(options).on('error', logError));
+
+  const pool = new pg.Pool({ ...options, query_timeout: QUERY_TIMEOUT_MS });
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
-
-  try {
-    await migrateDatabase(pool);
-  } catch (error) {
-    await pool.end();
-    throw new Error(
-      `cannot use the database at DATABASE_URL: ${describeError(error)}`,
-      { cause: error }
-    );
-  }
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
 
-async function migrateDatabase(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect();
+async function migrateDatabase(client: pg.Client): Promise<void> {
   try {
+    await client.connect();
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
     await migrate(drizzle({ client }), {
       migrationsFolder: MIGRATIONS_DIRECTORY,
     });
+  } catch (error) {
+    throw new Error(
+      `cannot use the database at DATABASE_URL: ${describeError(error)}`,
+      { cause: error }
+    );
   } finally {
-    // Destroying the connection releases the advisory lock.
-    client.release(true);
+    // Ending the connection releases the advisory lock.
+    await client.end();
   }
 }

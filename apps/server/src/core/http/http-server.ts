@@ -31,6 +31,12 @@ export type HttpServer = FastifyInstance<
   ZodTypeProvider
 >;
 
+const SOCKET_OPTIONS = {
+  maxPayload: MAX_MESSAGE_SIZE_BYTES,
+  // A phone without coverage never confirms a close, and would delay shutdown.
+  closeTimeout: 3000,
+};
+
 /** Creates Fastify with the plugins and error format that all routes share. */
 export async function createHttpServer(
   config: ServerConfig
@@ -40,6 +46,8 @@ export async function createHttpServer(
     bodyLimit: MAX_MESSAGE_SIZE_BYTES,
     logger: {
       level: config.LOG_LEVEL,
+      // @fastify/websocket logs the URL of an upgrade to another route.
+      redact: ['path'],
       serializers: {
         // The route pattern replaces the URL, which can contain coordinates.
         req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }),
@@ -59,9 +67,7 @@ export async function createHttpServer(
   await server.register(helmet);
   await server.register(cookie);
   await server.register(rateLimit, { global: false });
-  await server.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_SIZE_BYTES },
-  });
+  await server.register(websocket, { options: SOCKET_OPTIONS });
   await server.register(swagger, {
     openapi: { info: { title: 'Northing', version: '1' } },
     transform: jsonSchemaTransform,

@@ -1,15 +1,16 @@
 import { randomBytes } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { publishBusEvent } from '../../core/event-bus';
+import { memoizeByInstance } from '../../core/memoize-by-instance';
 import { groups, members } from '../groups/group-tables';
 import { sessions, users } from './auth-tables';
 import type { Caller } from './caller';
 import { hashSecret } from './hash-secret';
 
-const MAX_IDLE_TIME_MS = 90 * 24 * 3_600_000;
+export const MAX_IDLE_TIME_MS = 90 * 24 * 3_600_000;
 
 /** `lastUsedAt` is written at most this often, to keep requests read-only. */
 const LAST_USED_RESOLUTION_MS = 3_600_000;
@@ -36,13 +37,9 @@ export function revokeSession(
   });
 }
 
-/** Returns the caller of an unexpired session, and extends that session. */
-export async function findCaller(
-  database: Database,
-  tokenHash: string
-): Promise<Caller | null> {
-  const hasTokenHash = eq(sessions.tokenHash, tokenHash);
-  const [row] = await database
+/** Every request runs this query, so it is built and planned once. */
+const getCallerQuery = memoizeByInstance((database: Database) =>
+  database
     .select({
       lastUsedAt: sessions.lastUsedAt,
       userId: users.id,
@@ -59,7 +56,16 @@ export async function findCaller(
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(members, eq(members.userId, users.id))
     .leftJoin(groups, eq(groups.id, members.groupId))
-    .where(hasTokenHash);
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_caller')
+);
+
+/** Returns the caller of an unexpired session, and extends that session. */
+export async function findCaller(
+  database: Database,
+  tokenHash: string
+): Promise<Caller | null> {
+  const [row] = await getCallerQuery(database).execute({ tokenHash });
   if (row === undefined) return null;
 
   const { lastUsedAt, ...caller } = row;
@@ -69,7 +75,7 @@ export async function findCaller(
     await database
       .update(sessions)
       .set({ lastUsedAt: new Date() })
-      .where(hasTokenHash);
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return { ...caller, tokenHash };
 }

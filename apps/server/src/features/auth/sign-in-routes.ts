@@ -27,6 +27,9 @@ import { findOrCreateUser } from './users';
 
 const MAX_CODES_PER_EMAIL = 5;
 
+/** Anyone can name a recipient. This admits 500 people with five codes each. */
+const MAX_CODES_PER_IP = 500 * MAX_CODES_PER_EMAIL;
+
 interface SignInDependencies {
   readonly database: Database;
   readonly mailer: Mailer;
@@ -39,7 +42,12 @@ export function registerSignInRoutes(
 ): void {
   const sessionCookie = new SessionCookie(config.PUBLIC_URL);
   const limitFailedAttempts = createFailedAttemptLimiter(server);
-  const limitCodeRequests = createRateLimiter(server, {
+  const limitCodesByIp = createRateLimiter(server, {
+    maxCount: MAX_CODES_PER_IP,
+    windowMinutes: CODE_LIFETIME_MINUTES,
+    getKey: ({ ip }) => ip,
+  });
+  const limitCodesByEmail = createRateLimiter(server, {
     maxCount: MAX_CODES_PER_EMAIL,
     windowMinutes: CODE_LIFETIME_MINUTES,
     getKey: (request) => codeRequestSchema.parse(request.body).email,
@@ -63,7 +71,8 @@ export function registerSignInRoutes(
     '/auth/code',
     { schema: { body: codeRequestSchema } },
     async (request, reply) => {
-      await limitCodeRequests(request);
+      await limitCodesByEmail(request);
+      await limitCodesByIp(request);
       const code = await issueSignInCode(database, request.body.email);
       try {
         await mailer.sendMail({

@@ -4,10 +4,30 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import { publishBusEvent } from '../../core/event-bus';
-import { deleteGroupPositions } from '../positions/delete-positions';
+import { type Caller, requireLeader } from '../auth/caller';
 import { groups, memberRemovals, members } from './group-tables';
 import { lockGroup } from './lock-group';
 import { type MemberKey, requireMember } from './membership';
+
+/**
+ * Runs `operation` if `caller` is still a leader once the group is locked. Two
+ * leaders who remove each other would otherwise delete the group.
+ */
+export function runAsLeader(
+  { database, caller }: { database: Database; caller: Caller },
+  operation: (transaction: Database) => Promise<void>
+): Promise<void> {
+  const groupId = requireLeader(caller).id;
+  return database.transaction(async (transaction) => {
+    await lockGroup(transaction, groupId);
+    const { role } = await requireMember(transaction, {
+      groupId,
+      userId: caller.userId,
+    });
+    requireLeader({ ...caller, role });
+    await operation(transaction);
+  });
+}
 
 export function changeMemberRole(
   database: Database,
@@ -45,7 +65,10 @@ export function removeMember(
   });
 }
 
-/** Ends a membership. The group is deleted with its last member. */
+/**
+ * Ends a membership. The group is deleted with its last member; its positions,
+ * which can be millions, are left to the retention job.
+ */
 export function leaveGroup(
   database: Database,
   member: MemberKey & { isAccountDeleted?: boolean }
@@ -62,7 +85,6 @@ export function leaveGroup(
       requireRemainingLeader(roles);
     } else {
       await transaction.delete(groups).where(eq(groups.id, groupId));
-      await deleteGroupPositions(transaction, groupId);
     }
     await publishBusEvent(transaction, {
       type: 'entity-removed',

@@ -3,8 +3,13 @@ import { memberParamsSchema, memberUpdateSchema } from '@northing/protocol';
 import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
 import { getCaller } from '../auth/authentication';
-import { requireGroup, requireLeader } from '../auth/caller';
-import { changeMemberRole, leaveGroup, removeMember } from './member-changes';
+import { requireGroup } from '../auth/caller';
+import {
+  changeMemberRole,
+  leaveGroup,
+  removeMember,
+  runAsLeader,
+} from './member-changes';
 
 export function registerMemberRoutes(
   server: HttpServer,
@@ -14,11 +19,14 @@ export function registerMemberRoutes(
     '/group/members/:userId',
     { schema: { params: memberParamsSchema, body: memberUpdateSchema } },
     async (request, reply) => {
-      await changeMemberRole(database, {
-        groupId: requireLeader(getCaller(request)).id,
-        userId: request.params.userId,
-        role: request.body.role,
-      });
+      const caller = getCaller(request);
+      await runAsLeader({ database, caller }, (transaction) =>
+        changeMemberRole(transaction, {
+          groupId: requireGroup(caller).id,
+          userId: request.params.userId,
+          role: request.body.role,
+        })
+      );
       return reply.code(204).send();
     }
   );
@@ -34,8 +42,9 @@ export function registerMemberRoutes(
       if (userId === caller.userId) {
         await leaveGroup(database, member);
       } else {
-        requireLeader(caller);
-        await removeMember(database, member);
+        await runAsLeader({ database, caller }, (transaction) =>
+          removeMember(transaction, member)
+        );
       }
       return reply.code(204).send();
     }

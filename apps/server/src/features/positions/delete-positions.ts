@@ -24,13 +24,3 @@ export async function deleteEntityPositions(
       )
     );
 }
-
-export async function deleteGroupPositions(
-  transaction: Database,
-  groupId: string
-): Promise<void> {
-  await transaction.delete(positions).where(eq(positions.groupId, groupId));
-  await transaction
-    .delete(latestPositions)
-    .where(eq(latestPositions.groupId, groupId));
-}

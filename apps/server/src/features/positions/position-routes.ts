@@ -12,28 +12,25 @@ import type { HttpServer } from '../../core/http/http-server';
 import { getCaller } from '../auth/authentication';
 import { requireSubscription } from '../auth/caller';
 import { requireMember } from '../groups/membership';
-import type { RealtimeHub } from '../realtime/realtime-hub';
 import { buildMemberReport } from './build-member-report';
 import { isPlausibleFixTime } from './position-filter';
 import { readPositionHistory } from './position-history';
-import { insertPositions } from './position-queries';
+import type { PositionWriter } from './position-writer';
 
 export function registerPositionRoutes(
   server: HttpServer,
-  { database, hub }: { database: Database; hub: RealtimeHub }
+  {
+    database,
+    positionWriter,
+  }: { database: Database; positionWriter: PositionWriter }
 ): void {
-  /** Commits the `reports` of one entity, then distributes the newest. */
-  async function commitReports(
+  function commitReports(
     groupId: string,
     reports: readonly PositionReport[]
   ): Promise<void> {
-    const batch = reports
-      .map((report) => ({ groupId, report }))
-      .sort((a, b) => Date.parse(a.report.at) - Date.parse(b.report.at));
-    await insertPositions(database, batch);
-
-    const newestPosition = batch.at(-1);
-    if (newestPosition) hub.distributePosition(newestPosition);
+    return positionWriter.commit(
+      reports.map((report) => ({ groupId, report }))
+    );
   }
 
   server.post(

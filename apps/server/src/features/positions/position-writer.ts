@@ -1,22 +1,28 @@
 import type { Database } from '../../core/database/open-database';
 import { describeError } from '../../core/errors/describe-error';
 import type { Logger } from '../../core/logger';
-import { type GroupPosition, insertPositions } from './position-queries';
+import { type GroupPosition, insertPositions } from './insert-positions';
 
-const WRITE_INTERVAL_MS = 1000;
+/** Also the longest delay before another process learns of a position. */
+const WRITE_INTERVAL_MS = 250;
 const MAX_BATCH_SIZE = 5000;
 
 /** Bounds memory while PostgreSQL is unreachable. */
 const MAX_QUEUE_LENGTH = 100_000;
+
+/** Half of the minute after which a heartbeat confirms a position to a phone. */
+const STALL_TIMEOUT_MS = 30_000;
 
 /** Queues positions and writes them in batches, retrying a failed batch. */
 export class PositionWriter {
   private readonly queue: GroupPosition[] = [];
   private latestFlush: Promise<void> = Promise.resolve();
   private isFlushWaiting = false;
-  private droppedCount = 0;
+  private isFailing = false;
+  /** Every position that was queued before this time is committed. */
+  private committedUntilMs = performance.now();
   private readonly timer = setInterval(
-    () => void this.flushAndLog(),
+    () => void this.flushInBackground(),
     WRITE_INTERVAL_MS
   );
 
@@ -25,9 +31,17 @@ export class PositionWriter {
     private readonly logger: Logger
   ) {}
 
-  enqueue(position: GroupPosition): void {
-    if (this.queue.length < MAX_QUEUE_LENGTH) this.queue.push(position);
-    else this.droppedCount++;
+  get isStalled(): boolean {
+    const delayMs = performance.now() - this.committedUntilMs;
+    return this.queue.length > 0 && delayMs > STALL_TIMEOUT_MS;
+  }
+
+  /** Returns `false`, and drops `position`, if the queue is full. */
+  enqueue(position: GroupPosition): boolean {
+    if (this.queue.length >= MAX_QUEUE_LENGTH) return false;
+
+    this.queue.push(position);
+    return true;
   }
 
   /**
@@ -53,11 +67,12 @@ export class PositionWriter {
 
   async close(): Promise<void> {
     clearInterval(this.timer);
-    await this.flushAndLog();
+    await this.flush().catch((error: unknown) => this.logFailure(error));
   }
 
   private async writeQueue(): Promise<void> {
     this.isFlushWaiting = false;
+    const startMs = performance.now();
     let remainingCount = this.queue.length;
     while (remainingCount > 0) {
       const batch = this.queue.slice(0, MAX_BATCH_SIZE);
@@ -65,20 +80,24 @@ export class PositionWriter {
       this.queue.splice(0, batch.length);
       remainingCount -= batch.length;
     }
+    this.committedUntilMs = startMs;
   }
 
-  private async flushAndLog(): Promise<void> {
+  /** Logs only the first of consecutive failures. */
+  private async flushInBackground(): Promise<void> {
     try {
       await this.flush();
+      this.isFailing = false;
     } catch (error) {
-      this.logger.error(
-        {
-          error: describeError(error),
-          queuedCount: this.queue.length,
-          droppedCount: this.droppedCount,
-        },
-        'position write failed'
-      );
+      if (!this.isFailing) this.logFailure(error);
+      this.isFailing = true;
     }
+  }
+
+  private logFailure(error: unknown): void {
+    this.logger.error(
+      { error: describeError(error), queuedCount: this.queue.length },
+      'position write failed'
+    );
   }
 }

@@ -6,15 +6,12 @@ import {
   readLatestCursor,
   type SyncCursor,
 } from '../objects/sync-cursor';
-import { listLatestPositions } from '../positions/position-queries';
-import type { PositionWriter } from '../positions/position-writer';
 import type { GroupChannel } from './group-channel';
 import type { MemberConnection } from './member-connection';
 import { encodeObjectFrames } from './object-feed';
 
 interface CatchUpContext {
   readonly database: Database;
-  readonly positionWriter: PositionWriter;
   readonly channel: GroupChannel;
   readonly connection: MemberConnection;
 }
@@ -34,7 +31,7 @@ export async function sendCatchUp(
   }
 
   let cursor = clientCursor ?? { ...latestCursor, revision: 0 };
-  while (connection.isOpen) {
+  while (connection.isOpen && cursor.revision < latestCursor.revision) {
     const nextCursor = await sendObjectPage(cursor, context);
     if (nextCursor === null) break;
 
@@ -46,13 +43,12 @@ export async function sendCatchUp(
   if (connection.isOpen) await channel.objectFeed.subscribe(connection, cursor);
 }
 
-async function sendLatestPositions(context: CatchUpContext): Promise<void> {
-  const { database, positionWriter, channel, connection } = context;
-  await positionWriter.flush();
-
-  await connection.runExclusive(async () => {
-    const reports = await listLatestPositions(database, connection.groupId);
-    for (const report of reports) channel.advanceFixTime(report);
+function sendLatestPositions({
+  channel,
+  connection,
+}: CatchUpContext): Promise<void> {
+  return connection.runExclusive(async () => {
+    const reports = await channel.latestReports.listReports();
     connection.sendEvents(
       reports.map((report) => ({ type: 'position', ...report }))
     );

@@ -34,7 +34,7 @@ export class ClientEventHandler {
 
     if (event.isErr()) {
       const { message, objectVersion: version } = event.error;
-      if (!this.admitEvent()) return;
+      if (!this.admitEvent(frameLength)) return;
       this.sendError('invalid-event', message);
       if (version) await this.rejectInvalidObject({ version, frameLength });
     } else if (event.value.type === 'publish') {
@@ -42,15 +42,15 @@ export class ClientEventHandler {
       await this.answerPublish({ version: object, frameLength }, () =>
         storeObject(database, { groupId, object, updatedBy: caller.name })
       );
-    } else if (this.admitEvent()) {
-      const report = buildMemberReport(caller, event.value);
-      hub.publishPosition({ groupId, report });
+    } else if (this.admitEvent(frameLength)) {
+      hub.publishPosition(connection, buildMemberReport(caller, event.value));
     }
   }
 
   /** Returns `false` beyond the rate limit, and says so once per window. */
-  private admitEvent(): boolean {
-    const excessCount = this.limits.countEvent(performance.now());
+  admitEvent(frameLength: number): boolean {
+    const excessCount = this.limits.countEvent(frameLength, performance.now());
+    if (this.limits.isFlooding) this.context.connection.terminate();
     if (excessCount === 1) this.sendError('rate-limited', RATE_LIMIT_MESSAGE);
     return excessCount === 0;
   }
@@ -77,6 +77,7 @@ export class ClientEventHandler {
 
     if (!this.limits.reservePublish(frameLength)) {
       sendResult({ status: 'rejected', code: 'rate-limited' });
+      this.admitEvent(frameLength);
       return;
     }
     // A client ignores `object` events for a pending row, so no later version

@@ -50,8 +50,8 @@ export class MemberConnection {
   writeFrames(frames: Buffer): void {
     if (!this.isOpen) return;
 
-    const { webSocket, tcpSocket } = this.sockets;
-    if (tcpSocket.writableLength > MAX_BUFFERED_BYTES) webSocket.terminate();
+    const { tcpSocket } = this.sockets;
+    if (tcpSocket.writableLength > MAX_BUFFERED_BYTES) this.terminate();
     else tcpSocket.write(frames);
   }
 
@@ -81,6 +81,16 @@ export class MemberConnection {
     return result;
   }
 
+  /** Runs `task` exclusively, and reads no frame of the client meanwhile. */
+  async runSuspended(task: () => Promise<void>): Promise<void> {
+    this.sockets.webSocket.pause();
+    try {
+      await this.runExclusive(task);
+    } finally {
+      this.sockets.webSocket.resume();
+    }
+  }
+
   /** Resolves when the kernel has all written frames, or the socket fails. */
   async waitUntilFlushed(): Promise<void> {
     if (!this.isOpen) return;
@@ -108,5 +118,10 @@ export class MemberConnection {
   /** Closes the socket so that the client reconnects and catches up. */
   requestReconnect(): void {
     this.sockets.webSocket.close(TRY_AGAIN_LATER_CLOSE_CODE);
+  }
+
+  /** Destroys the socket with its buffers, without a closing handshake. */
+  terminate(): void {
+    this.sockets.webSocket.terminate();
   }
 }

@@ -1,19 +1,16 @@
+import type { PositionReport } from '@northing/protocol';
+
 import type { Database } from '../../core/database/open-database';
 import { describeError } from '../../core/errors/describe-error';
 import type { BusEvent, EventBus } from '../../core/event-bus';
 import type { Logger } from '../../core/logger';
 import { findCaller } from '../auth/sessions';
 import { isPlausibleFixTime } from '../positions/position-filter';
-import type { GroupPosition } from '../positions/position-queries';
 import type { PositionWriter } from '../positions/position-writer';
 import { sendCatchUp } from './catch-up';
 import { createHeartbeat } from './create-heartbeat';
 import { GroupChannel } from './group-channel';
 import type { MemberConnection } from './member-connection';
-import { ObjectFeed } from './object-feed';
-
-/** A third of the clients' stale timeout. */
-const HEARTBEAT_INTERVAL_MS = 20_000;
 
 /** A subscription that reaches its end date produces no bus event. */
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
@@ -28,10 +25,6 @@ interface HubDependencies {
 /** Owns the open connections of this process, by group. */
 export class RealtimeHub {
   private readonly channels = new Map<string, GroupChannel>();
-  private readonly heartbeatTimer = setInterval(
-    () => this.sendHeartbeats(),
-    HEARTBEAT_INTERVAL_MS
-  );
   private readonly expiryTimer = setInterval(
     () => this.closeExpiredConnections(),
     EXPIRY_CHECK_INTERVAL_MS
@@ -39,7 +32,7 @@ export class RealtimeHub {
 
   constructor(private readonly dependencies: HubDependencies) {
     dependencies.eventBus.on('event', (event) => this.handleBusEvent(event));
-    dependencies.eventBus.on('disconnect', () => this.reconnectAll());
+    dependencies.eventBus.on('disconnect', () => this.closeChannels());
   }
 
   /** Subscribes `connection` to its group, and sends it the catch-up. */
@@ -47,25 +40,22 @@ export class RealtimeHub {
     connection: MemberConnection,
     cursorText: string
   ): Promise<void> {
-    if (!this.dependencies.eventBus.isConnected) {
+    const { database, eventBus } = this.dependencies;
+    if (!eventBus.isConnected) {
       connection.requestReconnect();
       return;
     }
     const channel =
       this.channels.get(connection.groupId) ??
-      new GroupChannel(new ObjectFeed(this.dependencies.database));
+      new GroupChannel(connection.groupId, this.dependencies);
     this.channels.set(connection.groupId, channel);
-    channel.connections.add(connection);
+    channel.addConnection(connection);
     connection.sendEvents([createHeartbeat()]);
 
     await this.runOrReconnect(connection, async () => {
       // A revocation between authentication and subscription was not received.
-      await this.refreshCaller(connection);
-      await sendCatchUp(cursorText, {
-        ...this.dependencies,
-        channel,
-        connection,
-      });
+      await connection.runSuspended(() => this.refreshCaller(connection));
+      await sendCatchUp(cursorText, { database, channel, connection });
     });
   }
 
@@ -74,21 +64,24 @@ export class RealtimeHub {
     channel?.connections.delete(connection);
     channel?.objectFeed.unsubscribe(connection);
     if (channel?.connections.size === 0) {
+      channel.close();
       this.channels.delete(connection.groupId);
     }
   }
 
-  /** Stores `position` and distributes it, unless its time is implausible. */
-  publishPosition(position: GroupPosition): void {
-    if (!isPlausibleFixTime(Date.parse(position.report.at), Date.now())) return;
+  /**
+   * Stores `report`, unless its time is implausible. This process distributes
+   * it without waiting for the commit, which tells the other processes.
+   */
+  publishPosition(connection: MemberConnection, report: PositionReport): void {
+    if (!isPlausibleFixTime(Date.parse(report.at), Date.now())) return;
 
-    this.dependencies.positionWriter.enqueue(position);
-    this.distributePosition(position);
-  }
-
-  /** Sends `position` to its group, unless a newer fix is known. */
-  distributePosition(position: GroupPosition): void {
-    this.channels.get(position.groupId)?.enqueuePosition(position.report);
+    const { groupId } = connection;
+    this.channels.get(groupId)?.enqueuePosition(report);
+    if (!this.dependencies.positionWriter.enqueue({ groupId, report })) {
+      // After a reconnect the phone uploads its recent reports again.
+      connection.requestReconnect();
+    }
   }
 
   /** After a failed `operation`, the client catches up and repeats its sends. */
@@ -105,42 +98,36 @@ export class RealtimeHub {
   }
 
   close(): void {
-    clearInterval(this.heartbeatTimer);
     clearInterval(this.expiryTimer);
-  }
-
-  private sendHeartbeats(): void {
-    for (const channel of this.channels.values()) {
-      channel.broadcastEvents([createHeartbeat()]);
-    }
+    this.closeChannels();
   }
 
   private closeExpiredConnections(): void {
-    for (const connection of this.listConnections()) {
-      connection.updateCaller(connection.caller);
+    for (const { connections } of this.channels.values()) {
+      for (const connection of connections) {
+        connection.updateCaller(connection.caller);
+      }
     }
   }
 
-  private reconnectAll(): void {
-    for (const connection of this.listConnections()) {
-      connection.requestReconnect();
-    }
+  /** Discards all cached state, and makes every client catch up. */
+  private closeChannels(): void {
+    for (const channel of this.channels.values()) channel.close();
+    this.channels.clear();
   }
 
   private handleBusEvent(event: BusEvent): void {
     const channel =
       'groupId' in event ? this.channels.get(event.groupId) : null;
     switch (event.type) {
+      case 'position-stored':
+        return channel?.enqueuePosition(event.report);
       case 'user-changed':
-        return this.refreshCallers(
-          this.listConnections().filter(
-            ({ caller }) => caller.userId === event.userId
-          )
-        );
+        return this.refreshCallers(this.listUserConnections(event.userId));
       case 'subscription-changed':
         return this.refreshCallers(channel?.connections ?? []);
       case 'group-changed':
-        return channel?.broadcastEvents([{ type: 'group-changed' }]);
+        return channel?.enqueueGroupChange();
       case 'entity-removed':
         return channel?.removeEntity(event);
       case 'objects-changed':
@@ -148,8 +135,14 @@ export class RealtimeHub {
           .sendChanges()
           .catch((error: unknown) => this.logFailure(error));
       case 'epoch-changed':
-        return this.reconnectAll();
+        return this.closeChannels();
     }
+  }
+
+  private listUserConnections(userId: string): MemberConnection[] {
+    return [...this.channels.values()].flatMap((channel) =>
+      channel.listUserConnections(userId)
+    );
   }
 
   private refreshCallers(connections: Iterable<MemberConnection>): void {
@@ -171,11 +164,5 @@ export class RealtimeHub {
       { error: describeError(error) },
       'connection update failed'
     );
-  }
-
-  private listConnections(): MemberConnection[] {
-    return [...this.channels.values()].flatMap(({ connections }) => [
-      ...connections,
-    ]);
   }
 }

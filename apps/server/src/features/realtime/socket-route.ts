@@ -28,6 +28,8 @@ export function registerSocketRoute(
       );
       const handler = new ClientEventHandler({ connection, database, hub });
       webSocket.on('close', () => hub.removeConnection(connection));
+      // `ws` buffers a pong for each ping, whether or not the client reads.
+      webSocket.on('ping', (data) => handler.admitEvent(data.length));
       webSocket.on('message', (data) => {
         // `ws` delivers messages until the client confirms the close.
         if (!connection.isOpen) return;

@@ -1,7 +1,6 @@
 import type { Database } from '../../core/database/open-database';
-import type { GroupPosition } from '../positions/position-queries';
+import type { GroupPosition } from '../positions/insert-positions';
 import type { PositionWriter } from '../positions/position-writer';
-import type { RealtimeHub } from '../realtime/realtime-hub';
 import type { ContactWriter } from './contact-writer';
 import { selectUsableFixes } from './fix-filter';
 import type { TrackerFix, TrackerMessage } from './protocols/tracker-message';
@@ -19,7 +18,6 @@ export type MessageHandler = (
 
 interface HandlerDependencies {
   readonly database: Database;
-  readonly hub: RealtimeHub;
   readonly positionWriter: PositionWriter;
   readonly registry: TrackerRegistry;
   readonly contactWriter: ContactWriter;
@@ -27,7 +25,6 @@ interface HandlerDependencies {
 
 export function createMessageHandler({
   database,
-  hub,
   positionWriter,
   registry,
   contactWriter,
@@ -38,14 +35,10 @@ export function createMessageHandler({
     contactWriter.recordContact(tracker.id);
 
     const fixes = messages.flatMap((message) => message.fixes);
-    const positions = selectUsableFixes(fixes, Date.now())
-      .sort((a, b) => b.timeMs - a.timeMs)
-      .map((fix) => buildTrackerPosition(tracker, fix));
-    const [newestPosition] = positions;
-    if (newestPosition) {
-      hub.distributePosition(newestPosition);
-      await positionWriter.commit(positions);
-    }
+    const positions = selectUsableFixes(fixes, Date.now()).map((fix) =>
+      buildTrackerPosition(tracker, fix)
+    );
+    if (positions.length > 0) await positionWriter.commit(positions);
 
     const sos = messages.findLast(({ isSos }) => isSos);
     if (sos) {

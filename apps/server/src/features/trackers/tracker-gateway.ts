@@ -9,7 +9,6 @@ import { describeError } from '../../core/errors/describe-error';
 import type { EventBus } from '../../core/event-bus';
 import type { HttpServer } from '../../core/http/http-server';
 import type { PositionWriter } from '../positions/position-writer';
-import type { RealtimeHub } from '../realtime/realtime-hub';
 import { ContactWriter } from './contact-writer';
 import { createMessageHandler } from './message-handler';
 import { OSMAND_PATH, registerOsmandRoute } from './osmand-route';
@@ -27,7 +26,6 @@ interface GatewayDependencies {
   readonly config: ServerConfig;
   readonly database: Database;
   readonly eventBus: EventBus;
-  readonly hub: RealtimeHub;
   readonly positionWriter: PositionWriter;
 }
 

@@ -1,0 +1,11 @@
+/** Returns a function that calls `createValue` once for each instance. */
+export function memoizeByInstance<Instance extends object, Value>(
+  createValue: (instance: Instance) => Value
+): (instance: Instance) => Value {
+  const values = new WeakMap<Instance, Value>();
+  return (instance) => {
+    const value = values.get(instance) ?? createValue(instance);
+    values.set(instance, value);
+    return value;
+  };
+}
