@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { IconButton } from '@/core/components/icon-button';
@@ -19,6 +19,9 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useCameraState } from '../../map-context';
 import { useDisplayedFix } from '../_use-displayed-fix';
+
+/** In a narrower window, a large coordinate wraps beside the send button. */
+const MIN_LARGE_READOUT_WIDTH = 375;
 
 export function CoordinateRow(): ReactNode {
   const fix = useDisplayedFix();
@@ -78,6 +81,10 @@ function CoordinateReadout({
   isOld,
 }: CoordinateReadoutProps): ReactNode {
   const coordFormat = useSetting('coordFormat');
+  const { width } = useWindowDimensions();
+  const isCompact =
+    coordFormat === 'degrees-minutes' || width < MIN_LARGE_READOUT_WIDTH;
+
   return (
     <View accessible style={styles.readout}>
       <Text
@@ -88,7 +95,7 @@ function CoordinateReadout({
         {caption}
       </Text>
       <Text
-        variant={coordFormat === 'degrees-minutes' ? 'heading' : 'readout'}
+        variant={isCompact ? 'heading' : 'readout'}
         color={isOld ? 'secondaryText' : 'text'}
         isTabular
       >
