@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { del, get, keys, set } from 'idb-keyval';
+import { delMany, get, getMany, keys, setMany } from 'idb-keyval';
 import { addProtocol } from 'maplibre-gl';
 
 import {
@@ -18,7 +18,7 @@ export function createBrowserMapStorage(): FakeMapArchiveStorage {
   });
 
   return new FakeMapArchiveStorage(
-    { get, set, delete: del, keys },
+    { getMany, setMany, deleteMany: delMany, listPaths: keys },
     {
       pickArchive: async () => {
         const { assets } = await getDocumentAsync({ base64: false });

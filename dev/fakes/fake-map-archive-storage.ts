@@ -10,12 +10,17 @@ import type {
 
 export const FAKE_FILE_SCHEME = 'stored';
 
-/** File contents by path. A `Map` satisfies it. */
+/** An extraction reports its progress, and can be aborted, between batches. */
+const EXTRACTION_BATCH_COUNT = 4;
+
+type FileEntry = [path: string, bytes: Uint8Array | undefined];
+
+/** File contents by path. Each call is one IndexedDB transaction. */
 interface FileTable {
-  get(path: string): Promise<Uint8Array | undefined> | Uint8Array | undefined;
-  set(path: string, bytes: Uint8Array): unknown;
-  delete(path: string): unknown;
-  keys(): Promise<Iterable<string>> | Iterable<string>;
+  getMany(paths: string[]): Promise<(Uint8Array | undefined)[]>;
+  setMany(entries: FileEntry[]): Promise<void>;
+  deleteMany(paths: string[]): Promise<void>;
+  listPaths(): Promise<string[]>;
 }
 
 interface ArchivePicker {
@@ -42,7 +47,8 @@ export class FakeMapArchiveStorage implements MapArchiveStorage {
   }
 
   async copyArchive(archive: PickedArchive, toPath: string): Promise<void> {
-    await this.files.set(toPath, await this.picker.readArchive(archive));
+    const bytes = await this.picker.readArchive(archive);
+    await this.files.setMany([[toPath, bytes]]);
   }
 
   async downloadArchive({
@@ -54,7 +60,7 @@ export class FakeMapArchiveStorage implements MapArchiveStorage {
     const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`response has status ${response.status}`);
     const bytes = await response.bytes();
-    await this.files.set(toPath, bytes);
+    await this.files.setMany([[toPath, bytes]]);
     onProgress(bytes.length);
   }
 
@@ -85,14 +91,16 @@ export class FakeMapArchiveStorage implements MapArchiveStorage {
         filter: ({ name }) =>
           entryPath === undefined ? !name.endsWith('/') : name === entryPath,
       })
-    );
-    for (const [index, [name, bytes]] of entries.entries()) {
+    ).map(([name, bytes]): FileEntry => [
+      `${outputDirectory}/${name.replace(/^\.\//, '')}`,
+      bytes,
+    ]);
+    const batchSize = Math.ceil(entries.length / EXTRACTION_BATCH_COUNT);
+    for (let start = 0; start < entries.length; start += batchSize) {
       if (signal?.aborted) throw new Error('extraction was aborted');
-      await this.files.set(
-        `${outputDirectory}/${name.replace(/^\.\//, '')}`,
-        bytes
-      );
-      onProgress?.((index + 1) / entries.length);
+      const batch = entries.slice(start, start + batchSize);
+      await this.files.setMany(batch);
+      onProgress?.((start + batch.length) / entries.length);
     }
   }
 
@@ -105,27 +113,25 @@ export class FakeMapArchiveStorage implements MapArchiveStorage {
   }
 
   async readFile(path: string): Promise<Uint8Array> {
-    const bytes = await this.files.get(path);
+    const [bytes] = await this.files.getMany([path]);
     if (bytes === undefined) throw new Error(`no file at ${path}`);
     return bytes;
   }
 
   async movePath(fromPath: string, toPath: string): Promise<void> {
     const paths = await this.listFilesAt(fromPath);
-    await Promise.all(
-      paths.map(async (path) =>
-        this.files.set(
-          toPath + path.slice(fromPath.length),
-          await this.readFile(path)
-        )
-      )
+    const contents = await this.files.getMany(paths);
+    await this.files.setMany(
+      paths.map((path, index) => [
+        toPath + path.slice(fromPath.length),
+        contents[index],
+      ])
     );
     await this.deletePath(fromPath);
   }
 
   async deletePath(path: string): Promise<void> {
-    const paths = await this.listFilesAt(path);
-    await Promise.all(paths.map((filePath) => this.files.delete(filePath)));
+    await this.files.deleteMany(await this.listFilesAt(path));
   }
 
   getUri(path: string): string {
@@ -133,7 +139,7 @@ export class FakeMapArchiveStorage implements MapArchiveStorage {
   }
 
   private async listFilesAt(path: string): Promise<string[]> {
-    return [...(await this.files.keys())].filter(
+    return (await this.files.listPaths()).filter(
       (key) => key === path || key.startsWith(`${path}/`)
     );
   }

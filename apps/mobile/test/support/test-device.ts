@@ -19,6 +19,15 @@ export function createMemoryStorage() {
   };
 }
 
+function createFileTable(files) {
+  return {
+    getMany: async (paths) => paths.map((path) => files.get(path)),
+    setMany: async (entries) => entries.forEach((entry) => files.set(...entry)),
+    deleteMany: async (paths) => paths.forEach((path) => files.delete(path)),
+    listPaths: async () => [...files.keys()],
+  };
+}
+
 /**
  * Returns the adapters of one phone, with handles for a test. Its storage
  * outlives the services, so creating them again is a restart. It needs neither
@@ -58,7 +67,7 @@ export async function createTestDevice({
     keyValueStorage,
     licenceStore,
     locationProvider: new FakeLocationProvider(),
-    mapArchiveStorage: new FakeMapArchiveStorage(files, {
+    mapArchiveStorage: new FakeMapArchiveStorage(createFileTable(files), {
       pickArchive: async () =>
         device.pickedFile && {
           ...device.pickedFile,
