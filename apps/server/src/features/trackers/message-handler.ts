@@ -42,7 +42,9 @@ export function createMessageHandler({
 
     const sos = messages.findLast(({ isSos }) => isSos);
     if (sos) {
-      const deviceTimeMs = sos.fixes[0]?.timeMs ?? null;
+      // Without a fix the clock can stop, so a new press would look retransmitted.
+      const deviceTimeMs =
+        sos.fixes.find(({ isValid }) => isValid)?.timeMs ?? null;
       await raiseTrackerEmergency(database, { tracker, deviceTimeMs });
     }
     return true;

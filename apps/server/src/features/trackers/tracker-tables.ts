@@ -31,6 +31,6 @@ export const trackerAlarms = pgTable('tracker_alarms', {
     .references(() => trackers.id, { onDelete: 'cascade' }),
   emergencyId: uuid().notNull(),
   receivedAt: timestamp({ withTimezone: true }).notNull(),
-  /** The unfiltered time in the message, if it had one. */
+  /** The unfiltered time of the message's fix, if it had one. */
   deviceTimeMs: doublePrecision(),
 });
