@@ -82,6 +82,16 @@ describe('adding a tracker', () => {
     ).toHaveLength(2);
   });
 
+  it('then returns to the group, not to the form', async () => {
+    const { httpServer } = await renderGroup();
+    httpServer.setResponse('POST /group/trackers', buildTracker());
+    await submitTracker(IMEI);
+
+    await pressControl('Back');
+
+    expect(screen).toHavePathname('/group');
+  });
+
   it('explains an IMEI of the wrong length', async () => {
     await renderGroup();
 

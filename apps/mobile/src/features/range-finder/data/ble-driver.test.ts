@@ -4,6 +4,7 @@ import {
   connectRangeFinder,
   GATT_SERVICES,
 } from '../../../../test/support/connect-range-finder';
+import { createBleDriver } from './ble-driver';
 
 const BRIC_ERRORS_UUID = GATT_SERVICES.bric.characteristicUuids[2];
 
@@ -201,3 +202,31 @@ describe('$PLTIT', () => {
     expect(measurements).toEqual([]);
   });
 });
+
+it.each([
+  [1, 0],
+  [2, 1],
+])(
+  'after %d of 2 subscriptions fail, disconnects %d times',
+  async (failureCount, expected) => {
+    const subscribe = jest.fn();
+    const onDisconnect = jest.fn();
+    const connect = async () =>
+      ['a', 'b'].map((uuid) => ({
+        serviceUuid: 'vendor',
+        uuid,
+        isSubscribable: true,
+        subscribe,
+      }));
+    await createBleDriver({ connect }).connect(
+      { name: 'TP360i' },
+      { onDisconnect }
+    );
+
+    subscribe.mock.calls
+      .slice(0, failureCount)
+      .forEach(([, onError]) => onError());
+
+    expect(onDisconnect).toHaveBeenCalledTimes(expected);
+  }
+);

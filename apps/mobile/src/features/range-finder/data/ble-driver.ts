@@ -15,6 +15,7 @@ import { bricProtocol } from './protocols/bric';
 import { distoxBleProtocol } from './protocols/distoxble';
 import { pltitProtocol } from './protocols/pltit';
 import type {
+  CharacteristicValue,
   DecoderEvent,
   RangeFinderProtocol,
 } from './protocols/range-finder-protocol';
@@ -53,11 +54,10 @@ export function createBleDriver(transport: BleTransport): RangeFinderDriver {
 
       const decodeNotification = protocol.createDecoder(device.name);
       const handleEvent = createEventHandler(characteristics, options);
-      for (const { uuid, subscribe } of sources) {
-        subscribe((bytes) =>
-          decodeNotification({ uuid, bytes }).forEach(handleEvent)
-        );
-      }
+      subscribeToSources(sources, {
+        onValue: (value) => decodeNotification(value).forEach(handleEvent),
+        onAllFailed: options.onDisconnect,
+      });
       return ok();
     },
   };
@@ -74,6 +74,28 @@ function findProtocol({
       protocol.serviceUuids.some((uuid) => serviceUuids.includes(uuid))
     )
   );
+}
+
+interface SourceListener {
+  readonly onValue: (value: CharacteristicValue) => void;
+  readonly onAllFailed: () => void;
+}
+
+/** An unrelated source, such as a firmware update service, may refuse. */
+function subscribeToSources(
+  sources: readonly BleCharacteristic[],
+  { onValue, onAllFailed }: SourceListener
+): void {
+  const activeSources = new Set(sources);
+  for (const source of sources) {
+    source.subscribe(
+      (bytes) => onValue({ uuid: source.uuid, bytes }),
+      () => {
+        activeSources.delete(source);
+        if (activeSources.size === 0) onAllFailed();
+      }
+    );
+  }
 }
 
 function createEventHandler(

@@ -99,26 +99,21 @@ export class BlePlxTransport implements BleTransport {
     const characteristics = await Promise.all(
       services.map((service) => service.characteristics())
     );
-    return characteristics
-      .flat()
-      .map((characteristic) =>
-        convertCharacteristic(characteristic, onDisconnect)
-      );
+    return characteristics.flat().map(convertCharacteristic);
   }
 }
 
 function convertCharacteristic(
-  characteristic: Characteristic,
-  onMonitorError: () => void
+  characteristic: Characteristic
 ): BleCharacteristic {
   return {
     serviceUuid: characteristic.serviceUUID,
     uuid: characteristic.uuid,
     isSubscribable: characteristic.isNotifiable || characteristic.isIndicatable,
     // The library removes the monitor when the connection ends.
-    subscribe: (onValue) =>
+    subscribe: (onValue, onError) =>
       characteristic.monitor((error, update) => {
-        if (error) onMonitorError();
+        if (error) onError();
         else if (update?.value) onValue(base64.decode(update.value));
       }),
     write: async (bytes) => {

@@ -12,8 +12,11 @@ export interface BleCharacteristic {
   readonly uuid: string;
   /** `true` if it sends notifications or indications. */
   readonly isSubscribable: boolean;
-  /** Delivers values until the connection ends. */
-  readonly subscribe: (onValue: (bytes: Uint8Array) => void) => void;
+  /** Delivers values until the connection ends or `onError` is called. */
+  readonly subscribe: (
+    onValue: (bytes: Uint8Array) => void,
+    onError: () => void
+  ) => void;
   readonly write: (bytes: Uint8Array) => Promise<void>;
 }
 

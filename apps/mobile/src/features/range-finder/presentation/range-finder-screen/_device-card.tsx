@@ -44,7 +44,7 @@ export function DeviceCard({
           isConnected ? (
             <IconBadge icon={BluetoothConnected} />
           ) : (
-            <IconBadge icon={BluetoothSearching} color="stale" />
+            <IconBadge icon={BluetoothSearching} color="warning" />
           )
         }
         trailing={<ForgetButton name={device.name} />}

@@ -101,7 +101,7 @@ function DeviceRow({ device }: { readonly device: NearbyDevice }): ReactNode {
         device.isRangeFinder ? (
           <IconBadge icon={Binoculars} />
         ) : (
-          <IconBadge icon={Bluetooth} color="stale" />
+          <IconBadge icon={Bluetooth} color="secondaryText" />
         )
       }
       onPress={isIdle ? handlePress : undefined}
