@@ -1,3 +1,5 @@
+import { toRadians } from '../angles';
+import type { Bounds } from '../bounds';
 import { SQUARE_SIZE_M } from '../utm';
 import {
   calculateMetersPerDp,
@@ -65,8 +67,8 @@ export function calculateMgrsGrid({
     return { spacingM: null, lines: [], labels: [] };
 
   const spacingM = selectSpacingM(camera, viewport);
-  const { maxSegmentM, maxSegmentDeg } = calculateSegmentLimits(camera);
   const bounds = calculateViewportBounds(camera, viewport);
+  const { maxSegmentM, maxSegmentDeg } = calculateSegmentLimits(camera, bounds);
   const regions = listZoneRegions(bounds);
   const utmLines =
     spacingM === null
@@ -117,14 +119,19 @@ function selectSpacingM(
   return level?.spacingM ?? null;
 }
 
-function calculateSegmentLimits(camera: CameraPosition): {
+function calculateSegmentLimits(
+  camera: CameraPosition,
+  { n, s }: Bounds
+): {
   maxSegmentM: number;
   maxSegmentDeg: number;
 } {
   const worldSizeDp = calculateWorldSizeDp(camera.zoom);
-  // A grid line's radius of curvature is at least worldSizeDp / 2π, so a chord
-  // of this length stays within 0.5 dp of it.
-  const maxSegmentDp = Math.sqrt((2 * worldSizeDp) / Math.PI);
+  // On the screen, a grid line bends with the sine of the latitude, and by up
+  // to 0.1 more at a zone's edge. A chord of this length stays within 0.5 dp.
+  const curvature = Math.min(1, Math.sin(toRadians(Math.max(n, -s))) + 0.1);
+  const minRadiusDp = worldSizeDp / (2 * Math.PI * curvature);
+  const maxSegmentDp = 2 * Math.sqrt(minRadiusDp);
 
   return {
     maxSegmentM: maxSegmentDp * calculateMetersPerDp(camera),
