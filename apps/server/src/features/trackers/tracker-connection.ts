@@ -48,7 +48,9 @@ export class TrackerConnection {
         this.socket.destroy();
     } else if (await handleMessages(deviceId, messages)) {
       this.recordActivity(deviceId);
-      for (const { reply } of messages) this.sendReply(reply);
+      this.sendReply(
+        Buffer.concat(messages.flatMap(({ reply }) => (reply ? [reply] : [])))
+      );
     } else {
       this.sendReply(frameReader.rejectionReply);
       this.socket.destroy();
@@ -65,7 +67,7 @@ export class TrackerConnection {
   }
 
   private sendReply(reply: Buffer | undefined): void {
-    if (reply && this.socket.writable) this.socket.write(reply);
+    if (reply?.length && this.socket.writable) this.socket.write(reply);
     if (this.socket.writableLength > MAX_UNPROCESSED_BYTES)
       this.socket.destroy();
   }
