@@ -21,7 +21,7 @@ const busEventSchema = z.discriminatedUnion('type', [
   /** The name, sessions or membership of a user changed. */
   z.object({ type: z.literal('user-changed'), userId: z.string() }),
   z.object({ type: z.literal('subscription-changed'), groupId: z.string() }),
-  /** A member or tracker was added or renamed, or a role changed. */
+  /** An entity was added or renamed, a role changed, or a last position expired. */
   z.object({ type: z.literal('group-changed'), groupId: z.string() }),
   z.object({
     type: z.literal('entity-removed'),

@@ -1,7 +1,5 @@
 import type { HttpServer } from './http-server';
 
-const REQUEST_GRACE_PERIOD_MS = 5000;
-
 /** Docker kills the process 10 s after SIGTERM. */
 const SHUTDOWN_TIMEOUT_MS = 9000;
 
@@ -9,11 +7,6 @@ const SHUTDOWN_TIMEOUT_MS = 9000;
 export function closeOnSignal(server: HttpServer): void {
   async function closeServer(signal: string): Promise<void> {
     server.log.info({ signal }, 'shutdown started');
-    // A map transfer can take an hour, and the flush follows the last request.
-    setTimeout(
-      () => server.server.closeAllConnections(),
-      REQUEST_GRACE_PERIOD_MS
-    );
     setTimeout(() => {
       server.log.error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
       process.exit(1);

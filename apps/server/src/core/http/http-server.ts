@@ -31,6 +31,9 @@ export type HttpServer = FastifyInstance<
   ZodTypeProvider
 >;
 
+/** Closing waits this long for requests, as a map transfer can take an hour. */
+const CLOSE_GRACE_PERIOD_MS = 5000;
+
 const SOCKET_OPTIONS = {
   maxPayload: MAX_MESSAGE_SIZE_BYTES,
   // A phone without coverage never confirms a close, and would delay shutdown.
@@ -62,6 +65,10 @@ export async function createHttpServer(
   );
   server.setNotFoundHandler(() => {
     throw new RequestError('not-found', 'no route matches the request');
+  });
+  server.addHook('preClose', async () => {
+    const closeConnections = (): void => server.server.closeAllConnections();
+    setTimeout(closeConnections, CLOSE_GRACE_PERIOD_MS).unref();
   });
 
   await server.register(helmet);

@@ -1,6 +1,7 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
+import { publishBusEvent } from '../../core/event-bus';
 import { groups } from '../groups/group-tables';
 import { latestPositions, positions } from '../positions/position-tables';
 
@@ -61,9 +62,12 @@ async function deleteGroupPositions(
   }
 
   // These rows go last, because an interrupted run finds the group by them.
-  await database
+  const { rowCount } = await database
     .delete(latestPositions)
     .where(
       and(eq(latestPositions.groupId, groupId), lt(latestPositions.at, cutoff))
     );
+  if (rowCount !== 0) {
+    await publishBusEvent(database, { type: 'group-changed', groupId });
+  }
 }
