@@ -2,14 +2,17 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import appConfig from '../apps/mobile/app.config';
+import { createBaseConfig } from '../apps/mobile/config/base-config';
 
+const baseConfig = createBaseConfig('../apps/mobile/assets');
+
+/** Needs no variable. `package.json` excludes Firebase from autolinking. */
 const config: ExpoConfig = {
-  ...appConfig,
+  ...baseConfig,
   name: 'Northing Dev',
   platforms: ['android', 'ios', 'web'],
-  android: { ...appConfig.android, package: 'app.northing.dev' },
-  ios: { ...appConfig.ios, bundleIdentifier: 'app.northing.dev' },
+  android: { ...baseConfig.android, package: 'app.northing.dev' },
+  ios: { ...baseConfig.ios, bundleIdentifier: 'app.northing.dev' },
   web: { bundler: 'metro', output: 'single' },
 };
 
