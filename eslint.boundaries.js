@@ -8,6 +8,7 @@ const FEATURE_ROWS = [
   ['objects'],
   ['sharing', 'range-finder'],
   ['group'],
+  ['readiness'],
   ['menu'],
   ['map'],
 ];

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { AppRoot } from '@/app-root';
 import type { Services } from '@/create-services';
 
+import { consoleCrashReporter } from '../fakes/console-crash-reporter';
 import { ComposerDialog } from './composer-dialog';
 import { ControlPanel } from './control-panel';
 import { installDemoMap } from './demo-actions';
@@ -34,7 +35,10 @@ export default function BrowserPreview(): ReactNode {
   return (
     <div className="preview">
       <main className="preview-phone">
-        <AppRoot loadServices={loadServices} />
+        <AppRoot
+          crashReporter={consoleCrashReporter}
+          loadServices={loadServices}
+        />
       </main>
       <ComposerDialog />
       {services && <ControlPanel services={services} />}

@@ -6,7 +6,9 @@ import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 
 import { DEMO_SIGNING_KEYS } from '../demo/demo-sales';
+import { consoleCrashReporter } from '../fakes/console-crash-reporter';
 import { FakeEmergencyNotifier } from '../fakes/fake-emergency-notifier';
+import { FakePowerMonitor } from '../fakes/fake-power-monitor';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
 import { silentRecordingNotifier } from '../fakes/silent-recording-notifier';
 import { createBrowserMapStorage } from './browser-map-storage';
@@ -27,6 +29,7 @@ export const loadServices = createServiceLoader(async () => {
   return {
     bleTransport: startSimulatedBluetooth(),
     clock: Date,
+    crashReporter: consoleCrashReporter,
     defaultServerUrl,
     emergencyNotifier: new FakeEmergencyNotifier(),
     fetch: simulatedFetch,
@@ -44,6 +47,11 @@ export const loadServices = createServiceLoader(async () => {
     mapEngine: mapLibreEngine,
     messageComposer: browserMessageComposer,
     openSocket: openSimulatedSocket,
+    // The state of a new Android installation.
+    powerMonitor: new FakePowerMonitor({
+      isBatteryOptimized: true,
+      isPowerSaving: false,
+    }),
     qrCamera: new FakeQrCamera(),
     readBatteryPercent: async () => 76,
     recordingNotifier: silentRecordingNotifier,

@@ -4,14 +4,17 @@ import { AppRoot } from '@/app-root';
 import { createDeviceAdapters } from '@/create-device-adapters';
 import { createServiceLoader } from '@/create-service-loader';
 
+import { consoleCrashReporter } from '../fakes/console-crash-reporter';
 import { FakeLicenceStore } from '../fakes/fake-licence-store';
 
 export const loadServices = createServiceLoader(async () => {
-  const adapters = await createDeviceAdapters();
+  const adapters = await createDeviceAdapters(consoleCrashReporter);
   const licenceStore = new FakeLicenceStore(adapters.keyValueStorage);
   return { ...adapters, licenceStore };
 });
 
 export default function DevelopmentBuild(): ReactNode {
-  return <AppRoot loadServices={loadServices} />;
+  return (
+    <AppRoot crashReporter={consoleCrashReporter} loadServices={loadServices} />
+  );
 }

@@ -1,6 +1,7 @@
 import type { HttpTransport, OpenSocket } from '@northing/client';
 
 import type { Clock } from '@/core/clock/clock';
+import type { CrashReporter } from '@/core/crash-reports/crash-reporter';
 import type { SqlConnection } from '@/core/database/database';
 import type { QrCamera } from '@/core/qr-scanner/qr-camera';
 import type { KeyValueStorage } from '@/core/storage/stored-value';
@@ -12,6 +13,7 @@ import type { LocationProvider } from '@/features/location/domain/location-provi
 import type { MapEngine } from '@/features/map/map-engine';
 import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
 import type { BleTransport } from '@/features/range-finder/domain/ble-transport';
+import type { PowerMonitor } from '@/features/readiness/domain/power-monitor';
 import type { GuidanceHaptics } from '@/features/routes/domain/guidance-haptics';
 import type { ImportReader } from '@/features/sharing/domain/import-reader';
 import type { MessageComposer } from '@/features/sharing/domain/message-composer';
@@ -21,6 +23,7 @@ import type { RecordingNotifier } from '@/features/tracks/domain/recording-notif
 export interface Adapters {
   readonly bleTransport: BleTransport;
   readonly clock: Clock;
+  readonly crashReporter: CrashReporter;
   readonly defaultServerUrl: string | null;
   readonly emergencyNotifier: EmergencyNotifier;
   readonly fetch: HttpTransport['fetch'];
@@ -33,6 +36,7 @@ export interface Adapters {
   readonly mapEngine: MapEngine;
   readonly messageComposer: MessageComposer;
   readonly openSocket: OpenSocket;
+  readonly powerMonitor: PowerMonitor;
   readonly qrCamera: QrCamera;
   readonly readBatteryPercent: ReadBatteryPercent;
   readonly recordingNotifier: RecordingNotifier;

@@ -10,6 +10,7 @@ import { MapContext } from '@/features/map/presentation/map-context';
 import { ObjectsContext } from '@/features/objects/presentation/objects-context';
 import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline-maps-context';
 import { RangeFinderContext } from '@/features/range-finder/presentation/range-finder-context';
+import { ReadinessContext } from '@/features/readiness/presentation/readiness-context';
 import { RoutesContext } from '@/features/routes/presentation/routes-context';
 import { SettingsContext } from '@/features/settings/presentation/settings-context';
 import { SettingsThemeProvider } from '@/features/settings/presentation/settings-theme-provider';
@@ -40,6 +41,7 @@ export function AppProviders({
     bindContext(SharingContext, services.sharing),
     bindContext(RangeFinderContext, services.rangeFinder),
     bindContext(GroupContext, services.group),
+    bindContext(ReadinessContext, services.readiness),
     bindContext(MapContext, services.map),
   ];
 

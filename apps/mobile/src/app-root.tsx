@@ -2,9 +2,10 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { useErrorBoundary } from 'react-error-boundary';
 
-import { FatalErrorScreen } from '@/core/errors/fatal-error-screen';
+import type { CrashReporter } from '@/core/crash-reports/crash-reporter';
+import { RootErrorBoundary } from '@/core/errors/root-error-boundary';
 import { FONT_ASSETS } from '@/core/theme/fonts';
 
 import { AppProviders } from './app-providers';
@@ -14,22 +15,26 @@ import type { Services } from './create-services';
 const routeContext = require.context('./app');
 
 interface AppRootProps {
+  /** Separate from the services, so that it can report their failure to load. */
+  readonly crashReporter: CrashReporter;
   readonly loadServices: LoadServices;
 }
 
-export function AppRoot({ loadServices }: AppRootProps): ReactNode {
+export function AppRoot({
+  crashReporter,
+  loadServices,
+}: AppRootProps): ReactNode {
   return (
-    <ErrorBoundary
-      FallbackComponent={FatalErrorScreen}
-      onError={() => hideSplashScreen()}
-    >
+    <RootErrorBoundary crashReporter={crashReporter}>
       <LoadedApp loadServices={loadServices} />
-    </ErrorBoundary>
+    </RootErrorBoundary>
   );
 }
 
 /** Keeps the splash screen until the fonts and the services are loaded. */
-function LoadedApp({ loadServices }: AppRootProps): ReactNode {
+function LoadedApp({
+  loadServices,
+}: Pick<AppRootProps, 'loadServices'>): ReactNode {
   const { showBoundary } = useErrorBoundary();
   const [services, setServices] = useState<Services | null>(null);
   // After a font error the app continues with the system font.

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readBuildConfig } from '@/core/build-config';
+import type { CrashReporter } from '@/core/crash-reports/crash-reporter';
 import { openSqliteConnection } from '@/core/database/open-sqlite-connection';
 import { expoQrCamera } from '@/core/qr-scanner/expo-qr-camera';
 import { secureTokenStorage } from '@/features/account/data/secure-token-storage';
@@ -12,6 +13,7 @@ import { expoLocationProvider } from '@/features/location/data/expo-location-pro
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
 import { BlePlxTransport } from '@/features/range-finder/data/ble-plx-transport';
+import { devicePowerMonitor } from '@/features/readiness/data/device-power-monitor';
 import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-haptics';
 import { deviceImportReader } from '@/features/sharing/data/device-import-reader';
 import { deviceMessageComposer } from '@/features/sharing/data/device-message-composer';
@@ -19,11 +21,14 @@ import { deviceRecordingNotifier } from '@/features/tracks/data/device-recording
 
 import type { Adapters } from './adapters';
 
-export async function createDeviceAdapters(): Promise<Adapters> {
+export async function createDeviceAdapters(
+  crashReporter: CrashReporter
+): Promise<Adapters> {
   const buildConfig = readBuildConfig();
   return {
     bleTransport: new BlePlxTransport(),
     clock: Date,
+    crashReporter,
     defaultServerUrl: buildConfig.defaultServerUrl,
     emergencyNotifier: deviceEmergencyNotifier,
     fetch,
@@ -40,6 +45,7 @@ export async function createDeviceAdapters(): Promise<Adapters> {
     mapEngine: createGoogleMapEngine(buildConfig),
     messageComposer: deviceMessageComposer,
     openSocket: openNativeSocket,
+    powerMonitor: devicePowerMonitor,
     qrCamera: expoQrCamera,
     readBatteryPercent: readDeviceBatteryPercent,
     recordingNotifier: deviceRecordingNotifier,

@@ -32,6 +32,10 @@ import {
   type RangeFinderFeature,
 } from '@/features/range-finder/create-range-finder-feature';
 import {
+  createReadinessFeature,
+  type ReadinessFeature,
+} from '@/features/readiness/create-readiness-feature';
+import {
   createRoutesFeature,
   type RoutesFeature,
 } from '@/features/routes/create-routes-feature';
@@ -63,6 +67,7 @@ export interface Services {
   readonly sharing: SharingFeature;
   readonly rangeFinder: RangeFinderFeature;
   readonly group: GroupFeature;
+  readonly readiness: ReadinessFeature;
   readonly map: MapFeature;
 }
 
@@ -102,6 +107,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     tracks,
     objects,
   });
+  const readiness = createReadinessFeature(base);
   const map = await createMapFeature({ ...base, location, routes });
 
   return {
@@ -117,6 +123,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     sharing,
     rangeFinder,
     group,
+    readiness,
     map,
   };
 }

@@ -1,15 +1,7 @@
 import { screen } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
-import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
-
-import { buildTileArchive } from './support/builders';
-import {
-  getMapCenter,
-  getMapProps,
-  longPressMap,
-  panMap,
-} from './support/map-actions';
+import { getMapCenter, longPressMap, panMap } from './support/map-actions';
 import {
   advanceTime,
   emitFix,
@@ -140,35 +132,5 @@ describe('location access', () => {
     await emitFix(device, OSLO);
 
     expect(getMapCenter()).toEqual(OSLO);
-  });
-});
-
-describe('Google map adapter', () => {
-  it('mounts no map view without a key', async () => {
-    await renderApp({
-      ...device,
-      mapEngine: createGoogleMapEngine({ hasMapKey: false }),
-    });
-
-    expect(screen.queryByTestId('MapView')).toBeNull();
-  });
-
-  it('caps the zoom on iOS and scales tiles on Android', async () => {
-    const { offlineMaps } = await renderApp(device);
-    device.pickedFile = {
-      name: 'map.zip',
-      bytes: buildTileArchive(['13/0/0.png']),
-    };
-
-    await runAction(offlineMaps.pickAndImportArchive);
-
-    const { maxZoomLevel } = getMapProps();
-    const { maximumNativeZ } = screen.getByTestId('UrlTile').props;
-    expect({ maxZoomLevel, maximumNativeZ }).toEqual(
-      Platform.select({
-        ios: { maxZoomLevel: 13 },
-        android: { maxZoomLevel: 20, maximumNativeZ: 13 },
-      })
-    );
   });
 });

@@ -65,7 +65,10 @@ export function MapLibreCanvas(props: MapCanvasProps): ReactNode {
     });
     mapRef.current = map;
     bindMapEvents(map, () => getProps());
-    map.on('load', () => setLoadedMap(map));
+    map.on('load', () => {
+      setLoadedMap(map);
+      getProps().onOnlineLoad();
+    });
     // The children remove their layers after this cleanup has run.
     return () => queueMicrotask(() => map.remove());
   }, []);

@@ -9,6 +9,7 @@ import {
 import { UpgradePrompt } from '@/features/licence/presentation/upgrade-prompt';
 import { LocationAccessPrompt } from '@/features/location/presentation/location-access-prompt';
 import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
+import { useReadinessOffer } from '@/features/readiness/presentation/use-readiness-offer';
 import { GuidanceWakeLock } from '@/features/routes/presentation/guidance-wake-lock';
 
 /** Puts the map beneath a screen that a link opens. */
@@ -19,6 +20,7 @@ export default function RootLayout(): ReactNode {
   useSessionRefresh();
   useForegroundReconnect();
   useEmergencyResponses();
+  useReadinessOffer();
 
   return (
     <>

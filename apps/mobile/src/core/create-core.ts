@@ -4,6 +4,10 @@ import type { Clock } from './clock/clock';
 import { createServerClock, type ServerClock } from './clock/server-clock';
 import { createTicker, type Ticker } from './clock/ticker';
 import {
+  type CrashReporter,
+  reportError,
+} from './crash-reports/crash-reporter';
+import {
   type Database,
   openDatabase,
   type SqlConnection,
@@ -24,6 +28,7 @@ export interface CoreServices {
 
 interface CoreDependencies {
   readonly clock: Clock;
+  readonly crashReporter: CrashReporter;
   readonly keyValueStorage: KeyValueStorage;
   readonly qrCamera: QrCamera;
   readonly sqlConnection: SqlConnection;
@@ -31,6 +36,7 @@ interface CoreDependencies {
 
 export async function createCore({
   clock,
+  crashReporter,
   keyValueStorage,
   qrCamera,
   sqlConnection,
@@ -41,7 +47,11 @@ export async function createCore({
     ticker: createTicker(clock),
     database: await openDatabase(sqlConnection),
     qrCamera,
-    toasts: createToasts(),
+    toasts: createToasts(({ textKey, cause }) => {
+      // An error without a cause is an expected refusal.
+      if (cause === undefined) return;
+      reportError(crashReporter, { source: textKey, cause });
+    }),
     // A server on the local network is reachable without Internet access, and
     // the user decides on a retry.
     queryClient: new QueryClient({

@@ -5,6 +5,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-network', () => ({
+  useNetworkState: jest.fn(() => ({ isInternetReachable: true })),
+}));
 jest.mock('react-native-maps', () => jest.requireActual('./native-maps-mock'));
 jest.mock('react-native-sortables', () =>
   jest.requireActual('./sortables-mock')

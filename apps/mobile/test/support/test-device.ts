@@ -4,6 +4,7 @@ import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
 import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
 import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
 import { createFakeMessageComposer } from '../../../../dev/fakes/fake-message-composer';
+import { FakePowerMonitor } from '../../../../dev/fakes/fake-power-monitor';
 import { FakeQrCamera } from '../../../../dev/fakes/fake-qr-camera';
 import { silentRecordingNotifier } from '../../../../dev/fakes/silent-recording-notifier';
 import { FakeSocketServer } from '../../../../packages/client/test/fake-socket-server';
@@ -53,10 +54,12 @@ export async function createTestDevice({
     pickedFile: null,
     guidanceSignals: [],
     composedMessages: [],
+    crashReports: [],
     hasMessagingApps: true,
 
     bleTransport: new FakeBleTransport(),
     clock: { now: () => Date.now() },
+    crashReporter: { recordError: (error) => device.crashReports.push(error) },
     defaultServerUrl: 'https://default.northing.test',
     emergencyNotifier: new FakeEmergencyNotifier(),
     fetch: httpServer.fetch,
@@ -80,6 +83,7 @@ export async function createTestDevice({
       onMessage: (message) => device.composedMessages.push(message),
     }),
     openSocket: socketServer.openSocket,
+    powerMonitor: new FakePowerMonitor(),
     qrCamera: new FakeQrCamera(),
     readBatteryPercent: async () => 76,
     recordingNotifier: silentRecordingNotifier,

@@ -22,8 +22,6 @@ export function RootNavigator(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
-          // Android's map keeps ghost markers that change while it is detached.
-          freezeOnBlur: true,
           contentStyle: { backgroundColor: background },
         }}
       />

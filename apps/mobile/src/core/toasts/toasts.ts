@@ -30,13 +30,15 @@ export interface Toasts {
   readonly dismissUpgradePrompt: () => void;
 }
 
-export function createToasts(): Toasts {
+/** `onError` observes each error that is shown. */
+export function createToasts(onError?: (error: AppError) => void): Toasts {
   const store = createStore<ToastState>(() => ({
     toast: null,
     upgradeReason: null,
   }));
 
   function showError(error: AppError, action?: LabeledAction): void {
+    onError?.(error);
     const text = t(error.textKey, error.values);
     if (error.isUpgradeRequired) store.setState({ upgradeReason: text });
     else store.setState({ toast: { text, tone: 'error', action } });

@@ -34,6 +34,7 @@ export function createLocationFeature({
     access: null,
     fix: null,
     headingDeg: null,
+    hasBackgroundFailure: false,
     blockedAction: null,
   }));
   const fixStream = createFixStream(store, clock);

@@ -35,6 +35,8 @@ export interface MapCanvasProps {
   readonly onGestureStart: () => void;
   readonly onCameraMove: (camera: Camera) => void;
   readonly onCameraIdle: (camera: Camera) => void;
+  /** The map has been drawn, and the Internet is reachable. */
+  readonly onOnlineLoad: () => void;
   /** Only the engine's markers and shapes, at any depth. */
   readonly children: ReactNode;
 }

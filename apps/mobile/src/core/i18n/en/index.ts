@@ -12,6 +12,7 @@ import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
 import { qrScanner } from './qr-scanner';
 import { rangeFinder } from './range-finder';
+import { readiness } from './readiness';
 import { routes } from './routes';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -33,6 +34,7 @@ export const en = {
   ...offlineMaps,
   ...qrScanner,
   ...rangeFinder,
+  ...readiness,
   ...routes,
   ...settings,
   ...sharing,

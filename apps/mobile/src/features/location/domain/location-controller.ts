@@ -73,6 +73,9 @@ export function createLocationController({
     try {
       if (subscribers.size > 0) await background.startUpdates();
     } finally {
+      store.setState({
+        hasBackgroundFailure: subscribers.size > 0 && !background.isRunning(),
+      });
       await watcher.startWatching();
     }
   }

@@ -14,6 +14,8 @@ export interface LocationState {
   readonly fix: Fix | null;
   /** The direction of the phone's top edge, in whole degrees from true north. */
   readonly headingDeg: number | null;
+  /** `true` while background updates are needed and their start has failed. */
+  readonly hasBackgroundFailure: boolean;
   /** The refused action that the access prompt explains. */
   readonly blockedAction: LocationAction | null;
 }

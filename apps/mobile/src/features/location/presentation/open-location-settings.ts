@@ -5,7 +5,7 @@ import { type AppResult, catchAsError } from '@/core/errors/app-error';
 
 import type { LocationAccess } from '../domain/location-provider';
 
-export function openLocationSettings(access: LocationAccess): AppResult {
+export function openLocationSettings(access: LocationAccess | null): AppResult {
   return catchAsError('error.unexpected', async () => {
     if (access === 'services-off' && Platform.OS === 'android') {
       await sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');

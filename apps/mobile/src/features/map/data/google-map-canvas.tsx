@@ -1,17 +1,16 @@
-import type { ReactNode } from 'react';
+import { useNetworkState } from 'expo-network';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, {
-  type MapType,
-  PROVIDER_GOOGLE,
-  UrlTile,
-} from 'react-native-maps';
+import MapView, { type MapType, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import type { MapCanvasProps, TileOverlay } from '../map-engine';
+import type { MapCanvasProps } from '../map-engine';
 import {
   convertFromLatLng,
   convertToNativeCamera,
 } from './convert-coordinates';
 import { GoogleTint } from './google-shapes';
+import { GoogleTiles } from './google-tiles';
+import { unmountWhileCovered } from './unmount-while-covered';
 import { useNativeCamera } from './use-native-camera';
 
 const MAX_ZOOM = 20;
@@ -22,10 +21,21 @@ const MAP_TYPES: Record<MapCanvasProps['baseLayer'], MapType> = {
   none: 'none',
 };
 
+const Tiles = unmountWhileCovered(GoogleTiles);
+const Tint = unmountWhileCovered(GoogleTint);
+
 export function GoogleMapCanvas(props: MapCanvasProps): ReactNode {
-  const { baseLayer, tileOverlay, tintColor } = props;
+  const { tileOverlay, tintColor, onOnlineLoad } = props;
   const { isReady, mapViewRef, cameraHandlers } = useNativeCamera(props);
   const isIos = Platform.OS === 'ios';
+  const { isInternetReachable } = useNetworkState();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const baseLayer =
+    tileOverlay && isInternetReachable === false ? 'none' : props.baseLayer;
+
+  useEffect(() => {
+    if (isLoaded && isInternetReachable) onOnlineLoad();
+  }, [isLoaded, isInternetReachable, onOnlineLoad]);
 
   return (
     <MapView
@@ -45,42 +55,24 @@ export function GoogleMapCanvas(props: MapCanvasProps): ReactNode {
       toolbarEnabled={false}
       showsCompass={false}
       showsMyLocationButton={false}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action === 'marker-press') return;
-        props.onPress(convertFromLatLng(nativeEvent.coordinate));
+      onMapLoaded={() => setIsLoaded(true)}
+      onPress={({ nativeEvent: { action = 'press', coordinate } }) => {
+        // Android also sends the map each press on a line or an area.
+        if (action === 'press') props.onPress(convertFromLatLng(coordinate));
       }}
+      // A place label consumes a press, which only Android can turn off.
+      poiClickEnabled={false}
+      onPoiClick={({ nativeEvent }) =>
+        props.onPress(convertFromLatLng(nativeEvent.coordinate))
+      }
       onLongPress={({ nativeEvent }) =>
         props.onLongPress(convertFromLatLng(nativeEvent.coordinate))
       }
       {...cameraHandlers}
     >
-      {tileOverlay && (
-        // iOS ignores changes to a mounted tile layer.
-        <OfflineTiles
-          key={tileOverlay.urlTemplate + tileOverlay.rowOrder}
-          {...tileOverlay}
-        />
-      )}
-      {tintColor !== null && <GoogleTint color={tintColor} />}
+      {tileOverlay && <Tiles {...tileOverlay} />}
+      {tintColor !== null && <Tint color={tintColor} />}
       {props.children}
     </MapView>
-  );
-}
-
-/** `LocalTile` does not exist on iOS, and cannot scale tiles on Android. */
-function OfflineTiles({
-  urlTemplate,
-  rowOrder,
-  minZoom,
-  maxZoom,
-  tileSize,
-}: TileOverlay): ReactNode {
-  const androidProps = { minimumZ: minZoom, maximumNativeZ: maxZoom, tileSize };
-  return (
-    <UrlTile
-      urlTemplate={urlTemplate}
-      flipY={rowOrder === 'tms'}
-      {...(Platform.OS === 'android' && androidProps)}
-    />
   );
 }

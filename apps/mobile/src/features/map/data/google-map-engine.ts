@@ -3,6 +3,7 @@ import { GoogleMapCanvas } from './google-map-canvas';
 import { GoogleMarker } from './google-marker';
 import { GoogleArea, GoogleCircle, GoogleLine } from './google-shapes';
 import { MissingKeyCanvas } from './missing-key-canvas';
+import { unmountWhileCovered } from './unmount-while-covered';
 
 export function createGoogleMapEngine({
   hasMapKey,
@@ -12,9 +13,9 @@ export function createGoogleMapEngine({
   return {
     // Google's map view crashes the app when it is mounted without a key.
     MapCanvas: hasMapKey ? GoogleMapCanvas : MissingKeyCanvas,
-    Marker: GoogleMarker,
-    Line: GoogleLine,
-    Area: GoogleArea,
-    Circle: GoogleCircle,
+    Marker: unmountWhileCovered(GoogleMarker),
+    Line: unmountWhileCovered(GoogleLine),
+    Area: unmountWhileCovered(GoogleArea),
+    Circle: unmountWhileCovered(GoogleCircle),
   };
 }

@@ -32,6 +32,8 @@ export function GoogleMarker({
       zIndex={zIndex}
       flat={rotationDeg !== undefined}
       rotation={rotationDeg ?? 0}
+      // iOS centres the camera on any tappable marker that is pressed.
+      tappable={onPress !== undefined || onDragEnd !== undefined}
       stopPropagation
       onPress={onPress}
       draggable={onDragEnd !== undefined}

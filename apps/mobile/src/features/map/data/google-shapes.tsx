@@ -4,7 +4,7 @@ import { Circle, Polygon, Polyline } from 'react-native-maps';
 import type { AreaProps, CircleProps, LineProps } from '../map-engine';
 import { convertToLatLng } from './convert-coordinates';
 
-/** The tile overlay is at 0. Markers are above every shape. */
+/** Tiles are beneath every shape, and markers above. */
 const Z_INDEX = { tint: 1, circle: 2, area: 3, line: 4 };
 
 /** Google draws each edge the short way round, so the world takes three. */
@@ -14,6 +14,22 @@ const WORLD_SECTORS = [-180, -60, 60].map((west) => [
   { latitude: -85, longitude: west + 120 },
   { latitude: -85, longitude: west },
 ]);
+
+interface PressProps {
+  readonly tappable: boolean;
+  readonly onPress: (event: { stopPropagation: () => void }) => void;
+}
+
+function buildPressProps(onPress: LineProps['onPress']): PressProps {
+  return {
+    tappable: onPress !== undefined,
+    onPress: (event) => {
+      // The event would bubble to the map, and on iOS it has no true coordinate.
+      event.stopPropagation();
+      onPress?.();
+    },
+  };
+}
 
 export function GoogleTint({ color }: { readonly color: string }): ReactNode {
   return WORLD_SECTORS.map((coordinates, index) => (
@@ -42,8 +58,7 @@ export function GoogleLine({
       strokeWidth={width}
       geodesic
       zIndex={Z_INDEX.line}
-      tappable={onPress !== undefined}
-      onPress={onPress}
+      {...buildPressProps(onPress)}
     />
   );
 }
@@ -80,8 +95,7 @@ export function GoogleArea({
       fillColor={fillColor}
       geodesic
       zIndex={Z_INDEX.area}
-      tappable={onPress !== undefined}
-      onPress={onPress}
+      {...buildPressProps(onPress)}
     />
   );
 }

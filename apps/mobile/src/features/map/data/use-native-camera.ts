@@ -1,5 +1,12 @@
 import { durationsMs } from '@northing/design';
-import { type RefObject, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type RefObject,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Platform } from 'react-native';
 import type MapView from 'react-native-maps';
 import type { MapViewProps } from 'react-native-maps';
 
@@ -21,24 +28,41 @@ interface NativeCameraBinding {
 /** Implements the camera part of {@link MapCanvasProps} for a `MapView`. */
 export function useNativeCamera({
   ref,
+  padding,
   onGestureStart,
   onCameraMove,
   onCameraIdle,
 }: MapCanvasProps): NativeCameraBinding {
   const mapViewRef = useRef<MapView>(null);
-  const deferredCameraRef = useRef<Camera>(null);
+  /** The latest request, until a gesture supersedes it. */
+  const requestedCameraRef = useRef<Camera>(null);
+  const isAnimationCancelledRef = useRef(false);
   const lastReportTimeRef = useRef(0);
   const [isReady, setIsReady] = useState(false);
 
+  function animateCamera(camera: Camera): void {
+    mapViewRef.current?.animateCamera(convertToNativeCamera(camera), {
+      duration: durationsMs.camera,
+    });
+  }
+
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) => {
-      deferredCameraRef.current = isReady ? null : camera;
-      if (!isReady) return;
-      mapViewRef.current?.animateCamera(convertToNativeCamera(camera), {
-        duration: durationsMs.camera,
-      });
+      requestedCameraRef.current = camera;
+      if (isReady) animateCamera(camera);
     },
   }));
+
+  // Android applies padding with a camera move, which ends a running animation.
+  useEffect(() => {
+    isAnimationCancelledRef.current = Platform.OS === 'android';
+  }, [padding.top, padding.bottom]);
+
+  function resumeCancelledAnimation(): void {
+    if (!isAnimationCancelledRef.current) return;
+    isAnimationCancelledRef.current = false;
+    if (requestedCameraRef.current) animateCamera(requestedCameraRef.current);
+  }
 
   // An event's region is the middle of a bounding box, not the camera's target.
   async function reportCamera(
@@ -57,15 +81,17 @@ export function useNativeCamera({
     isReady,
     mapViewRef,
     cameraHandlers: {
+      // Android repeats this when it restores a covered map to its old camera.
       onMapReady: () => {
         setIsReady(true);
-        const camera = deferredCameraRef.current;
+        const camera = requestedCameraRef.current;
         if (camera)
           mapViewRef.current?.setCamera(convertToNativeCamera(camera));
-        deferredCameraRef.current = null;
       },
       onRegionChangeStart: (_region, { isGesture }) => {
-        if (isGesture) onGestureStart();
+        if (!isGesture) return;
+        requestedCameraRef.current = null;
+        onGestureStart();
       },
       onRegionChange: () => {
         const nowMs = performance.now();
@@ -73,7 +99,10 @@ export function useNativeCamera({
         lastReportTimeRef.current = nowMs;
         void reportCamera(onCameraMove);
       },
-      onRegionChangeComplete: () => void reportCamera(onCameraIdle),
+      onRegionChangeComplete: () => {
+        void reportCamera(onCameraIdle);
+        resumeCancelledAnimation();
+      },
     },
   };
 }

@@ -2,6 +2,7 @@ import Binoculars from 'lucide-react-native/icons/binoculars';
 import Download from 'lucide-react-native/icons/download';
 import Footprints from 'lucide-react-native/icons/footprints';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RouteIcon from 'lucide-react-native/icons/route';
@@ -17,6 +18,7 @@ import { useIsLicensed } from '@/features/licence/presentation/licence-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
 import { useRangeFinderState } from '@/features/range-finder/presentation/range-finder-context';
+import { useReadinessStatus } from '@/features/readiness/presentation/use-readiness';
 import { useRoutesStatus } from '@/features/routes/presentation/use-routes-status';
 import { useSettingsStatus } from '@/features/settings/presentation/use-settings-status';
 import { useTracksStatus } from '@/features/tracks/presentation/use-tracks-status';
@@ -31,6 +33,7 @@ export function useMenuItems(): MenuItem[] {
   const activeMap = useActiveOfflineMap();
   const group = useAccount()?.group;
   const connectionStatus = useGroupState((state) => state.connection.status);
+  const readinessStatus = useReadinessStatus();
   const settingsStatus = useSettingsStatus();
   const isLicensed = useIsLicensed();
   const lockedStatus = isLicensed ? null : t('licence.status.locked');
@@ -89,6 +92,12 @@ export function useMenuItems(): MenuItem[] {
       icon: Server,
       title: t('connection.title'),
       status: lockedStatus ?? t(`connection.status.${connectionStatus}`),
+    },
+    {
+      id: 'readiness',
+      icon: ListChecks,
+      title: t('readiness.title'),
+      status: readinessStatus,
     },
     {
       id: 'settings',

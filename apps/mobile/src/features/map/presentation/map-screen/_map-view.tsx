@@ -8,6 +8,7 @@ import {
   useActiveOfflineMap,
   useOfflineMapsFeature,
 } from '@/features/offline-maps/presentation/offline-maps-context';
+import { useReadinessFeature } from '@/features/readiness/presentation/readiness-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import type { MapCanvasHandle, MapCanvasProps } from '../../map-engine';
@@ -38,6 +39,7 @@ export function MapView({
   const { engine, cameraController, setSelection, saveCamera } =
     useMapFeature();
   const { getTileUrlTemplate } = useOfflineMapsFeature();
+  const { recordOnlineMapLoad } = useReadinessFeature();
   const offlineMap = useActiveOfflineMap();
   const baseLayer = useSetting('baseLayer');
   const isNight = useThemeName() === 'night';
@@ -97,6 +99,7 @@ export function MapView({
       onGestureStart={cameraController.handleGestureStart}
       onCameraMove={cameraController.handleCameraMove}
       onCameraIdle={cameraController.handleCameraIdle}
+      onOnlineLoad={recordOnlineMapLoad}
     >
       <OptionalLayer settingName="showGrid">
         <GridLayer labelAreaHeight={labelAreaHeight} />

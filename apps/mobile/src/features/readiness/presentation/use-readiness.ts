@@ -1,0 +1,74 @@
+import { formatCount, t } from '@/core/i18n/translate';
+import { useResultQuery } from '@/core/server-calls/use-result-query';
+import {
+  useFreshFix,
+  useLocationState,
+} from '@/features/location/presentation/location-context';
+import { useObjectsState } from '@/features/objects/presentation/objects-context';
+import { useOfflineMapsState } from '@/features/offline-maps/presentation/offline-maps-context';
+
+import {
+  evaluateChecks,
+  type ReadinessCheck,
+} from '../domain/readiness-checks';
+import { useReadinessFeature } from './readiness-context';
+
+/** The system sends no event when one of these settings changes. */
+const POLL_INTERVAL_MS = 2000;
+
+type Readiness =
+  | { readonly status: 'loading' | 'error' }
+  | { readonly status: 'loaded'; readonly checks: readonly ReadinessCheck[] };
+
+export function useReadiness(): Readiness {
+  const { readDeviceStatus } = useReadinessFeature();
+  const { data: deviceStatus, isError } = useResultQuery({
+    queryKey: ['device-status'],
+    load: readDeviceStatus,
+    refetchIntervalMs: POLL_INTERVAL_MS,
+  });
+  const appStatus = {
+    access: useLocationState((state) => state.access) ?? 'undetermined',
+    hasBackgroundFailure: useLocationState(
+      (state) => state.hasBackgroundFailure
+    ),
+    position: useFreshFix(),
+    maps: useOfflineMapsState((state) => state.maps),
+    pendingCount: useObjectsState((state) => state.pendingById.size),
+  };
+
+  if (isError) return { status: 'error' };
+  if (deviceStatus === undefined) return { status: 'loading' };
+  return {
+    status: 'loaded',
+    checks: evaluateChecks({ ...deviceStatus, ...appStatus }),
+  };
+}
+
+/** Returns the status line of the menu item. */
+export function useReadinessStatus(): string {
+  const readiness = useReadiness();
+  if (readiness.status !== 'loaded') return t('readiness.menuStatus');
+  return summarizeChecks(readiness.checks).title;
+}
+
+/** Returns the overall result, which has the worst status of `checks`. */
+export function summarizeChecks(
+  checks: readonly ReadinessCheck[]
+): ReadinessCheck {
+  const failedCount = checks.filter(({ status }) => status === 'failed').length;
+  if (failedCount > 0) {
+    return {
+      status: 'failed',
+      title: formatCount('readiness.failedCount', failedCount),
+      message: t('readiness.failed.message'),
+    };
+  }
+  const isComplete = checks.every(({ status }) => status === 'passed');
+  const status = isComplete ? 'passed' : 'unknown';
+  return {
+    status,
+    title: t(`readiness.${status}.title`),
+    message: t(`readiness.${status}.message`),
+  };
+}

@@ -1,0 +1,165 @@
+import { useNetworkState } from 'expo-network';
+import { router } from 'expo-router';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
+
+import { buildTileArchive } from './support/builders';
+import { getMapCenter, getMapProps, panMap } from './support/map-actions';
+import { storeObjects } from './support/object-actions';
+import { emitFix, renderApp, runAction } from './support/render-app';
+import { createTestDevice } from './support/test-device';
+
+const OSLO = { lat: 59.91273, lon: 10.74609 };
+const BERGEN = { lat: 60.39, lon: 5.32 };
+const TRIANGLE = [OSLO, { ...OSLO, lat: 59.914 }, { ...OSLO, lon: 10.749 }];
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  useNetworkState.mockReturnValue({ isInternetReachable: true });
+});
+
+async function renderOfflineMap() {
+  const { offlineMaps } = await renderApp(device);
+  device.pickedFile = {
+    name: 'map.zip',
+    bytes: buildTileArchive(['13/0/0.png']),
+  };
+  await runAction(offlineMaps.pickAndImportArchive);
+}
+
+function moveNativeCamera({ lat, lon }) {
+  return runAction(() =>
+    getMapProps().instance.setCamera({
+      center: { latitude: lat, longitude: lon },
+    })
+  );
+}
+
+it('mounts no map view without a key', async () => {
+  await renderApp({
+    ...device,
+    mapEngine: createGoogleMapEngine({ hasMapKey: false }),
+  });
+
+  expect(screen.queryByTestId('MapView')).toBeNull();
+});
+
+describe('offline tiles', () => {
+  it('cap the zoom on iOS and are scaled on Android', async () => {
+    await renderOfflineMap();
+
+    const { maxZoomLevel } = getMapProps();
+    const { maximumNativeZ } = screen.getByTestId('UrlTile').props;
+    expect({ maxZoomLevel, maximumNativeZ }).toEqual(
+      Platform.select({
+        ios: { maxZoomLevel: 13 },
+        android: { maxZoomLevel: 20, maximumNativeZ: 13 },
+      })
+    );
+  });
+
+  it('lie beneath polygons on Android', async () => {
+    await renderOfflineMap();
+
+    expect(screen.getByTestId('UrlTile').props.zIndex).toBe(
+      Platform.select({ android: -1 })
+    );
+  });
+
+  it.each([
+    [true, 'terrain'],
+    [false, 'none'],
+  ])(
+    'with isInternetReachable %s have the base layer %s',
+    async (isInternetReachable, expectedMapType) => {
+      useNetworkState.mockReturnValue({ isInternetReachable });
+
+      await renderOfflineMap();
+
+      expect(getMapProps().mapType).toBe(expectedMapType);
+    }
+  );
+});
+
+describe.each([
+  ['line', 'Polyline', 'polyline-press'],
+  ['area', 'Polygon', 'polygon-press'],
+])('a press on a %s', (kind, testId, action) => {
+  const stopPropagation = jest.fn();
+  let services;
+
+  beforeEach(async () => {
+    stopPropagation.mockClear();
+    services = await renderApp(device);
+    await emitFix(device, OSLO);
+    await storeObjects(services, [{ kind, coords: TRIANGLE }]);
+
+    const shape = screen
+      .getAllByTestId(testId)
+      .find(({ props }) => props.tappable);
+    await runAction(() => shape.props.onPress({ stopPropagation }));
+  });
+
+  it('does not bubble to the map', () => {
+    expect(stopPropagation).toHaveBeenCalled();
+  });
+
+  it('keeps the selection when Android repeats it on the map', async () => {
+    const coordinate = { latitude: OSLO.lat, longitude: OSLO.lon };
+
+    await runAction(() =>
+      getMapProps().onPress({ nativeEvent: { action, coordinate } })
+    );
+
+    expect(services.map.screenStore.getState().selection).not.toBeNull();
+  });
+});
+
+describe('with the camera on a fix', () => {
+  beforeEach(async () => {
+    await renderApp(device);
+    await emitFix(device, OSLO);
+  });
+
+  it('repeats the request when the map is restored', async () => {
+    await moveNativeCamera(BERGEN);
+
+    await runAction(getMapProps().onMapReady);
+
+    expect(getMapCenter()).toEqual(OSLO);
+  });
+
+  it('repeats no request that a gesture superseded', async () => {
+    await panMap(BERGEN);
+
+    await runAction(getMapProps().onMapReady);
+
+    expect(getMapCenter()).toEqual(BERGEN);
+  });
+
+  it('resumes on Android an animation that new padding cancelled', async () => {
+    await runAction(() =>
+      fireEvent(screen.getByText(/59\.91273/), 'layout', {
+        nativeEvent: { layout: { height: 200 } },
+      })
+    );
+
+    await moveNativeCamera(BERGEN);
+
+    expect(getMapCenter()).toEqual(
+      Platform.select({ android: OSLO, ios: BERGEN })
+    );
+  });
+
+  it('unmounts the markers of a covered map on Android', async () => {
+    await runAction(() => router.navigate('/settings'));
+
+    expect(
+      screen.queryAllByTestId('Marker', { includeHiddenElements: true })
+    ).toHaveLength(Platform.select({ android: 0, ios: 1 }));
+  });
+});

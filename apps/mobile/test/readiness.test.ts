@@ -1,0 +1,219 @@
+import { useNetworkState } from 'expo-network';
+import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+
+import { buildTileArchive } from './support/builders';
+import { getMapProps } from './support/map-actions';
+import {
+  advanceTime,
+  emitFix,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAction,
+} from './support/render-app';
+import { createTestDevice } from './support/test-device';
+
+const OSLO = { lat: 59.91273, lon: 10.74609 };
+const BERGEN = { lat: 60.39, lon: 5.32 };
+const OSLO_TILE = '8/135/74.png';
+const POLL_INTERVAL_MS = 2000;
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  useNetworkState.mockReturnValue({ isInternetReachable: true });
+});
+
+async function openReadiness() {
+  const services = await renderApp(device, '/readiness');
+  await advanceTime(1);
+  return services;
+}
+
+async function installOsloMap({ offlineMaps }) {
+  device.pickedFile = {
+    name: 'Oslo.zip',
+    bytes: buildTileArchive([OSLO_TILE]),
+  };
+  await runAction(offlineMaps.pickAndImportArchive);
+  return offlineMaps.store.getState().maps[0];
+}
+
+describe('the first run', () => {
+  beforeEach(async () => {
+    device.locationProvider.access = 'undetermined';
+    await renderApp(device);
+  });
+
+  it('requests no location permission before a tap', () => {
+    expect(device.locationProvider.access).toBe('undetermined');
+  });
+
+  it('offers the checks once location is allowed', async () => {
+    await pressControl('Allow');
+
+    await pressControl('Check');
+
+    expect(screen).toHavePathname('/readiness');
+  });
+});
+
+it('counts the failed checks in the menu', async () => {
+  await renderApp(device);
+
+  await pressControl('Menu');
+  await advanceTime(1);
+
+  expect(screen.getByText('2 things to fix')).toBeOnTheScreen();
+});
+
+it('is ready when every check passes', async () => {
+  const services = await openReadiness();
+
+  await installOsloMap(services);
+  await emitFix(device, OSLO);
+  await runAction(services.readiness.recordOnlineMapLoad);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(screen.getByText('Ready for the field')).toBeOnTheScreen();
+});
+
+it('says so when the device status is unreadable', async () => {
+  jest.spyOn(device.powerMonitor, 'readStatus').mockRejectedValue(new Error());
+
+  await openReadiness();
+
+  expect(screen.getByText('Could not check this phone')).toBeOnTheScreen();
+});
+
+describe('permissions', () => {
+  it('requests an undetermined location permission', async () => {
+    device.locationProvider.access = 'undetermined';
+    await openReadiness();
+
+    await pressControl('Allow location');
+
+    expect(device.locationProvider.access).toBe('granted');
+  });
+
+  it('fails for an approximate location', async () => {
+    device.locationProvider.access = 'approximate';
+
+    await openReadiness();
+
+    expect(screen.getByText(/kilometres off/)).toBeOnTheScreen();
+  });
+
+  it('opens the settings when notifications are refused', async () => {
+    device.emergencyNotifier.isPermitted = false;
+    await openReadiness();
+
+    await pressControl('Allow notifications');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('background updates', () => {
+  it.each([
+    ['isBatteryOptimized', 'Open app settings'],
+    ['isPowerSaving', 'Turn off battery saver'],
+  ])('passes again once %s is turned off', async (restriction, remedy) => {
+    device.powerMonitor.status[restriction] = true;
+    await openReadiness();
+
+    await pressControl(remedy);
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.queryByRole('button', { name: remedy })).toBeNull();
+  });
+
+  it('omits battery optimisation where the system has none', async () => {
+    device.powerMonitor.status.isBatteryOptimized = null;
+
+    await openReadiness();
+
+    expect(screen.queryByText('Battery optimisation')).toBeNull();
+  });
+
+  it('restarts a task that failed to start', async () => {
+    const { location } = await openReadiness();
+    jest
+      .spyOn(device.locationProvider, 'startBackgroundUpdates')
+      .mockRejectedValueOnce(new Error());
+    await runAction(() => location.holdBackgroundUpdates('recording'));
+
+    await pressControl('Try again');
+
+    expect(device.locationProvider.hasBackgroundUpdates).toBe(true);
+  });
+});
+
+describe('with an offline map', () => {
+  let services;
+  let map;
+
+  beforeEach(async () => {
+    services = await openReadiness();
+    map = await installOsloMap(services);
+  });
+
+  it('fails outside its bounds', async () => {
+    await emitFix(device, BERGEN);
+
+    expect(screen.getByText(/None of your maps covers/)).toBeOnTheScreen();
+  });
+
+  it('fails while it is inactive', async () => {
+    await emitFix(device, OSLO);
+
+    await runAction(() =>
+      services.offlineMaps.saveMap({ ...map, active: false })
+    );
+
+    expect(screen.getByText(/Oslo covers this spot, but/)).toBeOnTheScreen();
+  });
+
+  it('gives no result from an old fix', async () => {
+    await emitFix(device, { ...OSLO, timeMs: Date.now() - 60_000 });
+
+    expect(screen.getByText(/Waiting for a GPS fix/)).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  [true, /can start without coverage/],
+  [false, /once with Internet access/],
+])(
+  'records a map load according to isInternetReachable %s',
+  async (isInternetReachable, expectedMessage) => {
+    useNetworkState.mockReturnValue({ isInternetReachable });
+    await renderApp(device);
+    await runAction(getMapProps().onMapLoaded);
+
+    await restartApp(device, '/readiness');
+    await advanceTime(1);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  }
+);
+
+it('fails below 500 MB of free storage', async () => {
+  device.mapArchiveStorage.freeBytes = 499_000_000;
+
+  await openReadiness();
+
+  expect(screen.getByText(/^Only 499 MB free/)).toBeOnTheScreen();
+});
+
+it('counts the changes that wait to be sent', async () => {
+  const { objects } = await openReadiness();
+
+  await runAction(() =>
+    objects.store.setState({ pendingById: new Map([['object-id', {}]]) })
+  );
+
+  expect(screen.getByText(/^1 change has not reached/)).toBeOnTheScreen();
+});
