@@ -24,7 +24,9 @@ export function convertToFix({ coords, timestamp }: LocationObject): Fix {
 export function convertToCompassReading({
   trueHeading,
   magHeading,
-}: LocationHeadingObject): CompassReading {
+}: LocationHeadingObject): CompassReading | null {
+  // iOS marks an invalid reading with a negative value.
+  if (magHeading < 0) return null;
   return trueHeading === -1
     ? { headingDeg: magHeading, northReference: 'magnetic' }
     : { headingDeg: trueHeading, northReference: 'true' };

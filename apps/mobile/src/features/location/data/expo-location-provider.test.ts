@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Dimensions } from 'react-native';
 
 import { convertToCompassReading, convertToFix } from './convert-location';
 import { expoLocationProvider } from './expo-location-provider';
@@ -7,6 +8,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -83,4 +85,29 @@ it.each([
   expect(convertToCompassReading({ trueHeading, magHeading: 10 })).toEqual(
     expected
   );
+});
+
+it('discards an invalid compass reading', () => {
+  expect(
+    convertToCompassReading({ trueHeading: -1, magHeading: -1 })
+  ).toBeNull();
+});
+
+it.each([
+  [
+    { width: 390, height: 844 },
+    { headingDeg: 14, northReference: 'true' },
+  ],
+  [{ width: 844, height: 390 }, null],
+])('on a screen of %j reads the compass as %j', async (size, expected) => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue(size);
+  const onReading = jest.fn();
+  await expoLocationProvider.watchCompass(onReading);
+
+  Location.watchHeadingAsync.mock.lastCall[0]({
+    trueHeading: 14,
+    magHeading: 10,
+  });
+
+  expect(onReading).toHaveBeenCalledWith(expected);
 });

@@ -1,6 +1,11 @@
 import { palettes } from '@northing/design';
 import * as Location from 'expo-location';
-import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import {
+  AppState,
+  Dimensions,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 
 import { t } from '@/core/i18n/translate';
 
@@ -59,9 +64,12 @@ export const expoLocationProvider: LocationProvider = {
   },
 
   watchCompass(onReading) {
-    return Location.watchHeadingAsync((heading) =>
-      onReading(convertToCompassReading(heading))
-    );
+    return Location.watchHeadingAsync((heading) => {
+      // The heading is that of the device's top edge, which in landscape is 90°
+      // to an unknown side of the screen's.
+      const { width, height } = Dimensions.get('screen');
+      onReading(width > height ? null : convertToCompassReading(heading));
+    });
   },
 
   setBackgroundListener,

@@ -31,7 +31,7 @@ export function createForegroundWatcher({
     const [compass] = await Promise.allSettled([
       locationProvider.watchCompass((reading) =>
         store.setState(({ fix }) => ({
-          headingDeg: convertToTrueHeadingDeg(reading, fix),
+          headingDeg: reading && convertToTrueHeadingDeg(reading, fix),
         }))
       ),
     ]);

@@ -23,8 +23,9 @@ export interface LocationProvider {
   requestPermission(): Promise<void>;
   /** Delivers fixes while the app is in the foreground. */
   watchFixes(onFix: (fix: Fix) => void): Promise<Subscription>;
+  /** `reading` is `null` while the compass gives no usable direction. */
   watchCompass(
-    onReading: (reading: CompassReading) => void
+    onReading: (reading: CompassReading | null) => void
   ): Promise<Subscription>;
   setBackgroundListener(listener: BackgroundListener): void;
   /** Starts or restarts delivery to the listener. The app must be visible. */
