@@ -11,6 +11,14 @@ function buildSquare({ lat, west, east }) {
   ];
 }
 
+/** Parses `x,y` pairs in units of 0.01°. */
+function parseRing(text) {
+  return text.split(' ').map((pair) => {
+    const [x, y] = pair.split(',');
+    return { lat: y / 100, lon: x / 100 };
+  });
+}
+
 describe('calculateAreaM2', () => {
   it.each([
     ['at the equator', { lat: 0, west: 0, east: 0.01 }, 1_236_431],
@@ -19,6 +27,25 @@ describe('calculateAreaM2', () => {
     ['across 180°', { lat: 0, west: 179.995, east: -179.995 }, 1_236_431],
   ])('measures a square of 0.01° %s', (_name, square, expectedM2) => {
     expect(calculateAreaM2(buildSquare(square))).toBeCloseTo(expectedM2, -1);
+  });
+
+  it.each([
+    ['two edges cross', '0,0 1,1 1,0 0,1'],
+    ['two loops meet at a vertex', '0,0 1,1 2,2 2,0 1,1 0,2'],
+    ['the closing edge crosses another', '0,0 0,2 1,0 1,2'],
+  ])('returns null if %s', (_name, vertices) => {
+    expect(calculateAreaM2(parseRing(vertices))).toBeNull();
+  });
+
+  it.each([
+    ['is concave', '0,0 3,0 3,2 2,2 2,1 1,1 1,2 0,2', 5],
+    ['repeats its first vertex', '0,0 1,0 1,1 0,1 0,0', 1],
+    ['repeats a vertex', '0,0 1,0 1,0 1,1 0,1', 1],
+    ['has collinear vertices', '0,0 1,0 2,0 3,0 3,1 3,2 3,3 0,3', 9],
+  ])('measures a ring that %s', (_name, vertices, squareCount) => {
+    expect(calculateAreaM2(parseRing(vertices)) / 1_236_431).toBeCloseTo(
+      squareCount
+    );
   });
 });
 

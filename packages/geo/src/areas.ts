@@ -1,6 +1,7 @@
 import { normalizeLongitude, toRadians } from './angles';
 import type { LatLon } from './lat-lon';
 import { calculateLineLengthM } from './lines';
+import { hasSelfIntersection } from './self-intersection';
 import { EARTH_RADIUS_M } from './sphere';
 import { formatInteger, type UnitSystem } from './units';
 
@@ -23,8 +24,10 @@ const AREA_UNITS: Record<UnitSystem, readonly [AreaUnit, ...AreaUnit[]]> = {
   nautical: [SQUARE_METER, HECTARE, { symbol: 'NM²', areaM2: 1852 ** 2 }],
 };
 
-/** Returns the area on the sphere of an open `ring` that does not cross itself. */
-export function calculateAreaM2(ring: readonly LatLon[]): number {
+/** Returns the area of `ring` on the sphere, or `null` if it crosses itself. */
+export function calculateAreaM2(ring: readonly LatLon[]): number | null {
+  if (hasSelfIntersection(ring)) return null;
+
   // Sums the signed spherical excess between each edge and the equator.
   const excessRad = ring.reduce((sum, to, index) => {
     const from = ring.at(index - 1) ?? to;

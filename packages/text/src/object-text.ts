@@ -32,10 +32,11 @@ export function describeGeometry(
     const length = formatDistance(calculateLineLengthM(coords), units);
     return t('objects.lineSize', { length });
   }
-  return t('objects.areaSize', {
-    area: formatArea(calculateAreaM2(coords), units),
-    perimeter: formatDistance(calculatePerimeterM(coords), units),
-  });
+  const areaM2 = calculateAreaM2(coords);
+  const perimeter = formatDistance(calculatePerimeterM(coords), units);
+  return areaM2 === null
+    ? t('objects.selfIntersection', { perimeter })
+    : t('objects.areaSize', { area: formatArea(areaM2, units), perimeter });
 }
 
 /** Returns a name such as `Point 3`, with the lowest number not in use. */
