@@ -33,18 +33,18 @@ export async function createTracksFeature(
   services: TracksDependencies
 ): Promise<TracksFeature> {
   const repository = new SqliteTrackRepository(services.database);
-  const dependencies = { ...services, repository };
   const summaries = await repository.listTracks();
   const tracks = createTracksStore(
     summaries.filter(({ state }) => state === 'finished'),
-    dependencies
+    { ...services, repository }
   );
+  const dependencies = { ...services, repository, tracks };
 
   const unfinishedTrack = summaries.find(({ state }) => state !== 'finished');
   const recorderState = unfinishedTrack
     ? await recoverRecording(unfinishedTrack, dependencies)
     : IDLE_STATE;
-  const recorder = createRecorder(recorderState, { ...dependencies, tracks });
+  const recorder = createRecorder(recorderState, dependencies);
   connectRecorder(recorder, dependencies);
 
   services.toasts.reportFailure(

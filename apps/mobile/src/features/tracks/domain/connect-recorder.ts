@@ -39,11 +39,16 @@ export function connectRecorder(
     if (notification.isErr()) toasts.showError(notification.error);
   }
 
-  function synchronizeSubscriptions({ recording }: RecorderState): void {
-    const isRunning = recording?.track.state === 'recording';
+  function synchronizeSubscriptions({
+    recording,
+    closedInterval,
+  }: RecorderState): void {
+    // Stopping the location task would discard the fixes that it has queued.
+    const isRunning =
+      recording?.track.state === 'recording' || closedInterval !== null;
     if (isRunning && unsubscribeTicker === null) {
       unsubscribeTicker = ticker.subscribe(() =>
-        reportOutcome(recorder.enforceLimit())
+        reportOutcome(recorder.handleTick())
       );
       toasts.reportFailure(location.holdBackgroundUpdates('recording'));
     } else if (!isRunning && unsubscribeTicker !== null) {

@@ -1,7 +1,6 @@
 import { err, ok } from 'neverthrow';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '@/core/clock/clock';
 import { createTaskQueue } from '@/core/create-task-queue';
 import type { AppResult } from '@/core/errors/app-error';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
@@ -9,21 +8,19 @@ import { createLimitError } from '@/features/licence/domain/tier-limits';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import type { Fix } from '@/features/location/domain/fix';
 
-import { appendFix, isClockSetBack } from './append-fix';
+import { isFixInInterval, isIntervalExpired } from './closed-interval';
+import { createFixWriter } from './fix-writer';
 import {
   buildRecording,
   calculateElapsedSec,
-  markPaused,
   markResumed,
   type Recording,
 } from './recording';
 import {
   createRecordingStore,
-  IDLE_STATE,
   type RecorderState,
   type RecordingStoreDependencies,
 } from './recording-store';
-import type { TracksStore } from './tracks-store';
 
 /** An operation past the tier's limit finishes the track and returns an error. */
 export interface Recorder {
@@ -32,16 +29,16 @@ export interface Recorder {
   readonly startRecording: () => AppResult<boolean>;
   readonly pauseRecording: () => AppResult;
   readonly stopRecording: () => AppResult;
+  /** Requires fixes in time order. */
   readonly recordFix: (fix: Fix) => AppResult;
-  readonly enforceLimit: () => AppResult;
+  /** Applies the tier's limit, and the timeout for late fixes. */
+  readonly handleTick: () => AppResult;
   readonly loadLine: () => AppResult;
 }
 
 interface RecorderDependencies extends RecordingStoreDependencies {
-  readonly tracks: TracksStore;
   readonly licence: Pick<LicenceFeature, 'getLimits'>;
   readonly location: LocationFeature;
-  readonly clock: Clock;
 }
 
 type RecordingOperation = (recording: Recording, timeMs: number) => AppResult;
@@ -50,58 +47,65 @@ export function createRecorder(
   initialState: RecorderState,
   dependencies: RecorderDependencies
 ): Recorder {
-  const { tracks, licence, location, clock } = dependencies;
-  const { store, saveRecording, loadLine } = createRecordingStore(
-    initialState,
+  const { licence, location, clock } = dependencies;
+  const recordingStore = createRecordingStore(initialState, dependencies);
+  const { store, saveRecording, saveFinish } = recordingStore;
+  const { saveFix, saveLateFix } = createFixWriter(
+    recordingStore,
     dependencies
   );
   const enqueue = createTaskQueue();
 
-  async function finishTrack(recording: Recording, timeMs: number): AppResult {
-    const durationSec = Math.min(
-      calculateElapsedSec(recording, timeMs),
-      Math.max(
-        licence.getLimits().trackDurationSec,
-        recording.track.durationSec
-      )
+  function finishTrack(recording: Recording, timeMs: number): AppResult {
+    const maxDurationSec = Math.max(
+      licence.getLimits().trackDurationSec,
+      recording.track.durationSec
     );
-    const result = await tracks.saveSummary({
-      ...recording.track,
-      state: 'finished',
-      durationSec,
-      resumedAtMs: null,
-    });
-    return result.map(() => store.setState(IDLE_STATE));
+    const elapsedSec = calculateElapsedSec(recording, timeMs);
+    return saveFinish(recording, Math.min(elapsedSec, maxDurationSec));
   }
 
-  /** Queues `operation`, which runs if the limit is not passed at `timeMs`. */
-  function runWithinLimit(
+  /** Runs `operation` unless the limit is passed at `timeMs`. */
+  async function runWithinLimit(
     operation: RecordingOperation,
-    timeMs = clock.now()
+    timeMs: number
   ): AppResult {
-    return enqueue(async () => {
-      const { recording } = store.getState();
-      if (recording === null) return ok();
+    const { recording } = store.getState();
+    if (recording === null) return ok();
 
-      const { trackDurationSec } = licence.getLimits();
-      if (calculateElapsedSec(recording, timeMs) < trackDurationSec) {
-        return operation(recording, timeMs);
-      }
-      const result = await finishTrack(recording, timeMs);
-      return result.andThen(() => err(createLimitError('trackDurationSec')));
-    });
+    const { trackDurationSec } = licence.getLimits();
+    if (calculateElapsedSec(recording, timeMs) < trackDurationSec) {
+      return operation(recording, timeMs);
+    }
+    const result = await finishTrack(recording, timeMs);
+    return result.andThen(() => err(createLimitError('trackDurationSec')));
   }
 
-  async function saveFix(previous: Recording, fix: Fix): AppResult {
-    const nowMs = Math.max(clock.now(), fix.timeMs);
-    const { recording, point } = appendFix(
-      isClockSetBack(previous, nowMs) ? markResumed(previous, nowMs) : previous,
-      fix
-    );
-    if (point !== null) return saveRecording(recording, point);
+  function enqueueOperation(operation: RecordingOperation): AppResult {
+    const timeMs = clock.now();
+    return enqueue(() => runWithinLimit(operation, timeMs));
+  }
 
-    store.setState({ recording });
-    return ok();
+  async function recordFix(fix: Fix): AppResult {
+    const { closedInterval } = store.getState();
+    if (closedInterval && isFixInInterval(fix, closedInterval)) {
+      return saveLateFix(closedInterval, fix);
+    }
+    const result = await runWithinLimit(
+      (recording) => saveFix(recording, fix),
+      fix.timeMs
+    );
+    if (store.getState().closedInterval)
+      store.setState({ closedInterval: null });
+    return result;
+  }
+
+  function handleTick(): AppResult {
+    const { closedInterval } = store.getState();
+    if (closedInterval && isIntervalExpired(closedInterval, clock.now())) {
+      store.setState({ closedInterval: null });
+    }
+    return runWithinLimit(async () => ok(), clock.now());
   }
 
   async function saveStart(): AppResult {
@@ -124,14 +128,10 @@ export function createRecorder(
   return {
     store,
     startRecording,
-    pauseRecording: () =>
-      runWithinLimit((recording, timeMs) =>
-        saveRecording(markPaused(recording, timeMs))
-      ),
-    stopRecording: () => runWithinLimit(finishTrack),
-    recordFix: (fix) =>
-      runWithinLimit((recording) => saveFix(recording, fix), fix.timeMs),
-    enforceLimit: () => runWithinLimit(async () => ok()),
-    loadLine: () => runWithinLimit(loadLine),
+    pauseRecording: () => enqueueOperation(recordingStore.savePause),
+    stopRecording: () => enqueueOperation(finishTrack),
+    loadLine: () => enqueueOperation(recordingStore.loadLine),
+    recordFix: (fix) => enqueue(() => recordFix(fix)),
+    handleTick: () => enqueue(handleTick),
   };
 }

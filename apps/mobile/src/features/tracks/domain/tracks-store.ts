@@ -25,8 +25,11 @@ export interface TracksStore {
     transaction: Transaction,
     contents: readonly TrackContent[]
   ) => Promise<TrackSummary[]>;
-  /** Stores the summary of a finished track whose points are stored. */
-  readonly saveSummary: (track: TrackSummary) => AppResult;
+  /** Stores a finished track whose points, except `newPoints`, are stored. */
+  readonly saveTrack: (
+    track: TrackSummary,
+    newPoints?: readonly TrackPoint[]
+  ) => AppResult;
   readonly deleteTrack: (track: TrackSummary) => AppResult;
   /** Undoes `deleteTrack`, until the next start of the app. */
   readonly restoreTrack: (track: TrackSummary) => AppResult;
@@ -79,10 +82,10 @@ export function createTracksStore(
       transaction.afterCommit(() => putTracks(tracks));
       return tracks;
     },
-    saveSummary: (track) =>
+    saveTrack: (track, newPoints) =>
       catchAsError('error.saveFailed', async () => {
         await database.runTransaction((transaction) =>
-          repository.saveTrack(transaction, { track })
+          repository.saveTrack(transaction, { track, newPoints })
         );
         putTracks([track]);
       }),

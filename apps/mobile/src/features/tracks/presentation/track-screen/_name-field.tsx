@@ -14,7 +14,7 @@ export function NameField({
   readonly track: TrackSummary;
 }): ReactNode {
   const { toasts } = useCore();
-  const { saveSummary } = useTracksFeature();
+  const { saveTrack } = useTracksFeature();
   const [text, setText] = useState(track.name);
   const name = parseTrackName(text);
 
@@ -22,7 +22,7 @@ export function NameField({
     setText(newText);
     const newName = parseTrackName(newText);
     if (newName.isOk()) {
-      toasts.reportFailure(saveSummary({ ...track, name: newName.value }));
+      toasts.reportFailure(saveTrack({ ...track, name: newName.value }));
     }
   }
 
