@@ -1,3 +1,8 @@
+import { persistDraft } from '@/core/storage/persist-draft';
+import {
+  createStoredValue,
+  type KeyValueStorage,
+} from '@/core/storage/stored-value';
 import type { RoutesFeature } from '@/features/routes/create-routes-feature';
 
 import { SqliteObjectRepository } from './data/sqlite-object-repository';
@@ -8,6 +13,11 @@ import {
   type ObjectOperations,
   type OperationDependencies,
 } from './domain/object-operations';
+import {
+  buildObjectSnapshot,
+  objectSnapshotSchema,
+  restoreObjectDraft,
+} from './domain/object-snapshot';
 import { createObjectsStore, type ObjectsStore } from './domain/objects-store';
 
 export interface ObjectsFeature extends ObjectsStore, ObjectOperations {
@@ -15,6 +25,7 @@ export interface ObjectsFeature extends ObjectsStore, ObjectOperations {
 }
 
 interface ObjectsDependencies extends OperationDependencies {
+  readonly keyValueStorage: KeyValueStorage;
   readonly routes: RoutesFeature;
 }
 
@@ -27,9 +38,19 @@ export async function createObjectsFeature(
   const operations = createObjectOperations(objectsStore, dependencies);
   followGuidanceTarget(objectsStore, dependencies.routes.guidanceController);
 
-  return {
-    ...objectsStore,
-    ...operations,
-    editor: createObjectEditor(operations),
-  };
+  const editor = createObjectEditor(operations);
+  await persistDraft(editor.store, {
+    storedSnapshot: createStoredValue(dependencies.keyValueStorage, {
+      key: 'objectDraft.v1',
+      schema: objectSnapshotSchema.nullable(),
+      defaultValue: null,
+    }),
+    buildSnapshot: buildObjectSnapshot,
+    restoreSnapshot: (snapshot) => {
+      const { objectsById } = objectsStore.store.getState();
+      editor.setDraft(restoreObjectDraft(snapshot, objectsById));
+    },
+  });
+
+  return { ...objectsStore, ...operations, editor };
 }

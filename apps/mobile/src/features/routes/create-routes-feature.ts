@@ -1,5 +1,6 @@
 import type { Clock } from '@/core/clock/clock';
 import type { Database } from '@/core/database/database';
+import { persistDraft } from '@/core/storage/persist-draft';
 import {
   createStoredValue,
   type KeyValueStorage,
@@ -16,6 +17,11 @@ import {
 } from './domain/guidance-controller';
 import type { GuidanceHaptics } from './domain/guidance-haptics';
 import { createRoutePlanner, type RoutePlanner } from './domain/route-planner';
+import {
+  buildRouteSnapshot,
+  restoreRouteDraft,
+  routeSnapshotSchema,
+} from './domain/route-snapshot';
 import { createRoutesStore, type RoutesStore } from './domain/routes-store';
 
 export interface RoutesFeature extends RoutesStore {
@@ -53,9 +59,19 @@ export async function createRoutesFeature(
     }),
   });
 
-  return {
-    ...routes,
-    planner: createRoutePlanner(routes, clock),
-    guidanceController,
-  };
+  const planner = createRoutePlanner(routes, clock);
+  await persistDraft(planner.store, {
+    storedSnapshot: createStoredValue(keyValueStorage, {
+      key: 'routeDraft.v1',
+      schema: routeSnapshotSchema.nullable(),
+      defaultValue: null,
+    }),
+    buildSnapshot: buildRouteSnapshot,
+    restoreSnapshot: (snapshot) => {
+      const { routesById } = routes.store.getState();
+      planner.setDraft(restoreRouteDraft(snapshot, routesById));
+    },
+  });
+
+  return { ...routes, planner, guidanceController };
 }

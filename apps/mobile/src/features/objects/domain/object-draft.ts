@@ -53,7 +53,13 @@ export function getDraftCoords({
   return kind === 'point' && coords.length > 1 ? coords.slice(0, 1) : coords;
 }
 
+export function selectDraftChanges(
+  draft: ObjectDraft
+): Partial<EditableFields> {
+  return selectChanges(draft, draft.original ?? EMPTY_FIELDS);
+}
+
 export function isDraftModified(draft: ObjectDraft): boolean {
-  const changes = selectChanges(draft, draft.original ?? EMPTY_FIELDS);
+  const changes = selectDraftChanges(draft);
   return Boolean(draft.coordinateText) || Object.keys(changes).length > 0;
 }
