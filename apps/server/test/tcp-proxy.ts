@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+import { onTestFinished } from 'vitest';
+
+const DEFAULT_POSTGRESQL_PORT = 5432;
+
+/** Forwards a loopback port to `targetUrl` for the current test, with faults. */
+export async function startTcpProxy(targetUrl) {
+  const sockets = new Set();
+  let target = new URL(targetUrl);
+  let isRefusing = false;
+
+  const server = createServer((client) => {
+    if (isRefusing) return client.destroy();
+
+    const upstream = connect(
+      target.port || DEFAULT_POSTGRESQL_PORT,
+      target.hostname
+    );
+    sockets.add(client).add(upstream);
+    pipeline(client, upstream, () => sockets.delete(client));
+    pipeline(upstream, client, () => sockets.delete(upstream));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = new URL(targetUrl);
+  url.host = `127.0.0.1:${server.address().port}`;
+
+  /** Resets every connection, and refuses new ones. */
+  function disconnect() {
+    isRefusing = true;
+    for (const socket of sockets) socket.destroy();
+  }
+  onTestFinished(() => {
+    disconnect();
+    server.close();
+  });
+
+  return {
+    url: url.href.replace(/\/$/, ''),
+    disconnect,
+    /** The open connections stay open, and deliver nothing. */
+    stallConnections: () => {
+      for (const socket of sockets) socket.unpipe().pause();
+    },
+    restore: () => {
+      isRefusing = false;
+    },
+    /** Sends new connections to `nextUrl`, as a load balancer does. */
+    changeTarget: (nextUrl) => {
+      target = new URL(nextUrl);
+    },
+  };
+}
