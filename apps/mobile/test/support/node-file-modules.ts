@@ -29,6 +29,7 @@ export const fileSystemModule = {
       return fs.statSync(this.path).size;
     }
     copy = async (destination) => fs.copyFileSync(this.path, destination.path);
+    delete = () => fs.rmSync(this.path);
     bytes = async () => Uint8Array.from(fs.readFileSync(this.path));
   },
   getFreeDiskStorageAsync: async () => 1e9,

@@ -46,10 +46,9 @@ export const deviceMapArchiveStorage: MapArchiveStorage = {
   },
 
   async releaseArchive({ uri }) {
-    // On Android `uri` is the user's own document.
-    if (Platform.OS === 'ios') {
-      await FileSystem.deleteAsync(uri, { idempotent: true });
-    }
+    // On Android `uri` is the user's own document. On iOS it is a copy in
+    // `tmp`, which the legacy `deleteAsync` does not treat as writable.
+    if (Platform.OS === 'ios') new File(uri).delete();
   },
 
   async copyArchive({ uri }, toPath) {
