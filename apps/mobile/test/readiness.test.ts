@@ -205,7 +205,7 @@ it('fails below 500 MB of free storage', async () => {
 
   await openReadiness();
 
-  expect(screen.getByText(/^Only 499 MB free/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Only 499\.0 MB free/)).toBeOnTheScreen();
 });
 
 it('counts the changes that wait to be sent', async () => {
