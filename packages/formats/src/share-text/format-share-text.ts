@@ -2,11 +2,7 @@ import type { LatLon } from '@northing/geo';
 
 import type { ShareObject } from '../content/exchange-content';
 import { convertToSingleLine } from '../content/text-fields';
-
-export const DECIMAL_COUNT = 5;
-
-/** Stands for the coordinates of an emergency that was raised without a fix. */
-export const UNKNOWN_POSITION_TEXT = 'position unknown';
+import { DECIMAL_COUNT, UNKNOWN_POSITION_TEXT } from './t1-syntax';
 
 export interface SharedPosition extends LatLon {
   readonly name: string;

@@ -1,6 +1,6 @@
-import { isT1Line, isVertexList } from './parse-t1-line';
-import type { SmsPart, TextLine } from './read-sms-parts';
+import type { SmsPart } from './read-sms-parts';
 import { calculateMessageTag } from './split-sms-parts';
+import { isDataLine, isVertexList, joinText, type TextLine } from './t1-syntax';
 
 export interface JoinedLine extends TextLine {
   /** The next part continues the line, but the end of this part was lost. */
@@ -25,14 +25,6 @@ export function joinSmsParts(parts: readonly SmsPart[]): JoinedParts {
     lines: messages.flatMap((message) => joinLines(message.parts)),
     missingParts: findMissingParts(messages),
   };
-}
-
-function isDataLine({ text }: TextLine): boolean {
-  return isT1Line(text) || isVertexList(text);
-}
-
-function joinText(lines: readonly TextLine[]): string {
-  return lines.map(({ text }) => text).join('\n');
 }
 
 function removeRepeatedParts(parts: readonly SmsPart[]): SmsPart[] {

@@ -1,61 +1,52 @@
-import { parseCoordinate } from '@northing/geo';
-
-import {
-  DEFAULT_IMPORT_SYMBOL,
-  type ParsedShareObject,
-} from '../content/exchange-content';
+import type { ParsedShareObject } from '../content/exchange-content';
 import type { SharedPosition } from './format-share-text';
 import { type JoinedLine, joinSmsParts } from './join-sms-parts';
-import { isT1Line, parseT1Line, type SkipReason } from './parse-t1-line';
-import { readSmsParts, type TextLine } from './read-sms-parts';
+import { findLinks, parsePlainPoints } from './parse-plain-points';
+import { parseT1Line, type SkipReason } from './parse-t1-line';
+import { readSmsParts } from './read-sms-parts';
+import { isComment, isT1Line, joinText, type TextLine } from './t1-syntax';
 
 /** The limit that an interface applies to pasted text. */
 export const MAX_SHARE_TEXT_LENGTH = 1024 * 1024;
 
-/** A coordinate or a map link, with the sentences around it. */
-const MAX_COORDINATE_TEXT_LENGTH = 2000;
-
 export interface SkippedLine extends TextLine {
-  readonly reason: SkipReason;
+  readonly reason: SkipReason | 'link-without-coordinate';
 }
 
-export interface ParsedShareText {
+interface ParsedLines {
   readonly objects: ParsedShareObject[];
   readonly positions: SharedPosition[];
   readonly skippedLines: SkippedLine[];
+}
+
+export interface ParsedShareText extends ParsedLines {
   /** The 1-based numbers of the SMS parts that the text lacks. */
   readonly missingParts: number[];
 }
 
 /**
  * Parses T1 lines, whole or as SMS parts in any order. Text with neither is
- * tried as one coordinate or map link.
+ * tried as one coordinate or as map links.
  */
 export function parseShareText(text: string): ParsedShareText {
   const { unnumberedLines, parts } = readSmsParts(text);
-  const point = parts.length === 0 ? parsePlainPoint(unnumberedLines) : null;
-  if (point !== null) {
-    return {
-      objects: [point],
-      positions: [],
-      skippedLines: [],
-      missingParts: [],
-    };
+  const isPlainText =
+    parts.length === 0 && !unnumberedLines.some((line) => isT1Line(line.text));
+  if (isPlainText) {
+    return { ...parsePlainLines(unnumberedLines), missingParts: [] };
   }
 
   const { lines, missingParts } = joinSmsParts(parts);
-  return { ...parseLines([...unnumberedLines, ...lines]), missingParts };
+  return { ...parseT1Lines([...unnumberedLines, ...lines]), missingParts };
 }
 
-function parseLines(
-  lines: readonly JoinedLine[]
-): Omit<ParsedShareText, 'missingParts'> {
+function parseT1Lines(lines: readonly JoinedLine[]): ParsedLines {
   const objects: ParsedShareObject[] = [];
   const positions: SharedPosition[] = [];
   const skippedLines: SkippedLine[] = [];
 
   for (const { lineNumber, text, isCutOff } of lines) {
-    if (text.startsWith('#')) continue;
+    if (isComment(text)) continue;
 
     const result = parseT1Line(text);
     if (isCutOff) {
@@ -71,19 +62,18 @@ function parseLines(
   return { objects, positions, skippedLines };
 }
 
-function parsePlainPoint(lines: readonly TextLine[]): ParsedShareObject | null {
-  if (lines.some(({ text }) => isT1Line(text))) return null;
+function parsePlainLines(lines: readonly TextLine[]): ParsedLines {
+  const objects = parsePlainPoints(joinText(lines));
+  if (objects.length > 0) return { objects, positions: [], skippedLines: [] };
 
-  const plainText = lines.map(({ text }) => text).join('\n');
-  if (plainText.length > MAX_COORDINATE_TEXT_LENGTH) return null;
-
-  return parseCoordinate(plainText).match<ParsedShareObject | null>(
-    (position) => ({
-      kind: 'point',
-      name: 'Imported point',
-      symbol: DEFAULT_IMPORT_SYMBOL,
-      coords: [position],
-    }),
-    () => null
-  );
+  const skippedLines = lines
+    .filter(({ text }) => !isComment(text))
+    .map<SkippedLine>((line) => ({
+      ...line,
+      reason:
+        findLinks(line.text).length > 0
+          ? 'link-without-coordinate'
+          : 'unrecognized',
+    }));
+  return { objects, positions: [], skippedLines };
 }

@@ -17,11 +17,13 @@ import {
   normalizeText,
   truncateText,
 } from '../content/text-fields';
+import type { SharedPosition } from './format-share-text';
 import {
-  DECIMAL_COUNT,
-  type SharedPosition,
+  findSeparator,
+  FULL_NUMBER,
+  isVertexList,
   UNKNOWN_POSITION_TEXT,
-} from './format-share-text';
+} from './t1-syntax';
 
 export type SkipReason =
   | 'unrecognized'
@@ -42,22 +44,10 @@ interface Fields {
   readonly coordinates: string;
 }
 
-/** Some operators replace `|`. No character of a vertex list can stand for it. */
-const SEPARATOR_PATTERN = /^T1\s*([^A-Z\d.,;+-])/i;
 const NUMBER = String.raw`\s*([+-]?\d+(?:\.\d+)?)\s*`;
 const VERTEX_PATTERN = new RegExp(`^${NUMBER},${NUMBER}$`);
-const FULL_NUMBER = String.raw`\s*-?\d+\.\d{${DECIMAL_COUNT}}`;
 const FULL_START_PATTERN = new RegExp(String.raw`^${FULL_NUMBER}(?!\d)`);
-const FULL_END_PATTERN = new RegExp(String.raw`,${FULL_NUMBER}\d*$`);
-
-export function isT1Line(text: string): boolean {
-  return SEPARATOR_PATTERN.test(text);
-}
-
-/** Recognizes the continuation of a line that was split between SMS parts. */
-export function isVertexList(text: string): boolean {
-  return /^-?\d+\.\d+,[-\d.,;\s]*$/.test(text);
-}
+const FULL_END_PATTERN = new RegExp(String.raw`,\s*${FULL_NUMBER}\d*$`);
 
 export function parseT1Line(
   text: string
@@ -68,7 +58,7 @@ export function parseT1Line(
 }
 
 function splitFields(text: string): Result<Fields, SkipReason> {
-  const separator = SEPARATOR_PATTERN.exec(text)?.[1];
+  const separator = findSeparator(text);
   if (separator === undefined) {
     return err(isVertexList(text) ? 'cut-off' : 'unrecognized');
   }

@@ -1,8 +1,5 @@
-export interface TextLine {
-  /** The 1-based number of the line in the parsed text. */
-  readonly lineNumber: number;
-  readonly text: string;
-}
+import type { TextLine } from './t1-syntax';
+import { readTextLines } from './text-lines';
 
 export interface SmsPart {
   readonly partNumber: number;
@@ -20,20 +17,12 @@ export interface TextSections {
 const HEADER_PATTERN =
   /^\( ?(\d{1,4}) ?\/ ?(\d{1,4}) ?\)\s*(?:#([0-9a-f]{4})\b\s*)?/i;
 
-/** Parts that are pasted one after another have no line break between them. */
-const APPENDED_HEADER_PATTERN =
-  /([\d;]) ?(\(\d{1,4}\/\d{1,4}\)(?: #[0-9a-f]{4})?)$/i;
-
-/** Quoting, spaces, and the direction marks that messaging apps insert. */
-const LINE_PREFIX_PATTERN = /^[>\s\u200B-\u200F\u202A-\u202E\u2066-\u2069]+/;
-const LINE_SUFFIX_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]$/;
-
-/** Splits `text` at its part headers, without quoting and blank lines. */
+/** Splits `text` at its part headers. */
 export function readSmsParts(text: string): TextSections {
   const unnumberedLines: TextLine[] = [];
   const parts: SmsPart[] = [];
 
-  for (const line of splitLines(text)) {
+  for (const line of readTextLines(text)) {
     const part = parseHeader(line.text);
     if (part !== null) parts.push(part);
 
@@ -42,18 +31,6 @@ export function readSmsParts(text: string): TextSections {
     if (body !== '') lines.push({ lineNumber: line.lineNumber, text: body });
   }
   return { unnumberedLines, parts };
-}
-
-function splitLines(text: string): TextLine[] {
-  return text.split(/\r\n?|\n/).flatMap((line, index) =>
-    line
-      .replace(LINE_PREFIX_PATTERN, '')
-      .trimEnd()
-      .replace(LINE_SUFFIX_PATTERN, '')
-      .replace(APPENDED_HEADER_PATTERN, '$1\n$2')
-      .split('\n')
-      .map((lineText) => ({ lineNumber: index + 1, text: lineText }))
-  );
 }
 
 function parseHeader(text: string): SmsPart | null {

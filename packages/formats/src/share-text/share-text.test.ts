@@ -103,10 +103,23 @@ describe('parseShareText', () => {
   it.each([
     '59.91273, 10.74609',
     'Meet here https://maps.google.com/?q=59.91273,10.74609',
+    '59.91273, 10.74609\nhttps://maps.app.goo.gl/Ab12',
   ])('reads %s as a point', (text) => {
     expect(parseShareText(text).objects).toMatchObject([
       { kind: 'point', coords: CAMP.coords },
     ]);
+  });
+
+  it('reads a point from each map link', () => {
+    const { objects } = parseShareText('Car geo:59.9,10.7 and hut geo:60,11');
+
+    expect(objects.map(({ coords }) => coords[0].lat)).toEqual([59.9, 60]);
+  });
+
+  it('skips a short link as link-without-coordinate', () => {
+    expect(
+      parseShareText('https://maps.app.goo.gl/Ab12').skippedLines
+    ).toMatchObject([{ reason: 'link-without-coordinate' }]);
   });
 
   it('returns the objects that were formatted', () => {

@@ -13,6 +13,7 @@ export const exchange = {
   'import.position.note': 'Position of {name} on {time}',
   'import.skipped': 'Line {lineNumber}: {reason}',
   'import.skipped.unrecognized': 'not an object or a coordinate',
+  'import.skipped.link-without-coordinate': 'this link has no coordinate',
   'import.skipped.missing-field': 'a field is missing',
   'import.skipped.unknown-kind': 'not a point, line or area',
   'import.skipped.missing-name': 'it has no name',
@@ -51,6 +52,14 @@ export const exchange = {
     '{count} route or track loses its description.',
   'import.warning.note-omitted.other':
     '{count} routes or tracks lose their description.',
+  'import.warning.colour-omitted.one':
+    '{count} route or track loses its colour.',
+  'import.warning.colour-omitted.other':
+    '{count} routes or tracks lose their colour.',
+  'import.warning.waypoint-detail-omitted.one':
+    '{count} route waypoint keeps only its name and position.',
+  'import.warning.waypoint-detail-omitted.other':
+    '{count} route waypoints keep only their name and position.',
   'import.warning.name-shortened.one':
     '{count} name is shortened to 40 characters.',
   'import.warning.name-shortened.other':
