@@ -99,7 +99,9 @@ export class ContentBuilder {
       return;
     }
 
-    if (item.note) this.addWarning('note-omitted');
+    this.countOmittedProperties(item);
+    const detailed = vertices.filter(({ alt, note }) => alt || note);
+    this.addWarning('waypoint-detail-omitted', detailed.length);
     this.routes.push({
       name: this.fitName(item.name) || this.defaultName,
       waypoints: vertices.map(({ lat, lon, name }) => ({
@@ -111,7 +113,7 @@ export class ContentBuilder {
   }
 
   private addTrack(item: SourceItem): void {
-    if (item.note) this.addWarning('note-omitted');
+    this.countOmittedProperties(item);
     this.tracks.push({
       name: this.fitName(item.name) || this.defaultName,
       points: item.segments.flatMap((vertices, segmentIndex) =>
@@ -125,6 +127,12 @@ export class ContentBuilder {
         }))
       ),
     });
+  }
+
+  /** Routes and tracks have neither a note nor a colour. */
+  private countOmittedProperties({ note, colour }: SourceItem): void {
+    if (note) this.addWarning('note-omitted');
+    if (colour) this.addWarning('colour-omitted');
   }
 
   private removeInvalidVertices(

@@ -40,6 +40,8 @@ export interface ImportWarning {
     | 'no-geometry'
     | 'altitude-omitted'
     | 'note-omitted'
+    | 'colour-omitted'
+    | 'waypoint-detail-omitted'
     | 'name-shortened'
     | 'note-shortened'
     | 'route-as-line'

@@ -8,6 +8,7 @@ export interface SourceVertex extends LatLon {
   readonly t?: string | null;
   readonly acc?: number | null;
   readonly name?: string;
+  readonly note?: string;
 }
 
 export interface SourceProperties {

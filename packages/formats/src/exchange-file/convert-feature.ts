@@ -23,6 +23,7 @@ export interface SourceFeature extends Omit<SourceProperties, 'colour'> {
 /** Returns an item for each geometry, but one track for all track segments. */
 export function convertFeature(feature: SourceFeature): SourceItem[] {
   const { name, symbol, note, createdAt, declaredKind } = feature;
+  const lineProperties = { name, note, colour: feature.lineColour };
   const items: SourceItem[] = [];
   const trackSegments: SourceGeometry['vertices'][] = [];
 
@@ -34,7 +35,7 @@ export function convertFeature(feature: SourceFeature): SourceItem[] {
         ...vertex,
         name: feature.waypointNames[index],
       }));
-      items.push({ kind: 'route', name, note, segments: [waypoints] });
+      items.push({ ...lineProperties, kind: 'route', segments: [waypoints] });
     } else {
       const colour =
         kind === 'point' ? feature.pointColour : feature.lineColour;
@@ -45,7 +46,7 @@ export function convertFeature(feature: SourceFeature): SourceItem[] {
 
   // The builder reports a feature without geometry as an empty track.
   if (trackSegments.length > 0 || items.length === 0) {
-    items.push({ kind: 'track', name, note, segments: trackSegments });
+    items.push({ ...lineProperties, kind: 'track', segments: trackSegments });
   }
   return items;
 }

@@ -1,6 +1,7 @@
 import { ok } from 'neverthrow';
 
-import { type ParseSteps, rejectFile } from './exchange-file-error';
+import { rejectFile } from './exchange-file-error';
+import type { ParseSteps } from './parse-steps';
 
 /** Bounds the time for which one step blocks the JavaScript thread. */
 const CHUNK_SIZE_BYTES = 32 * 1024;

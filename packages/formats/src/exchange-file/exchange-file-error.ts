@@ -23,9 +23,6 @@ export interface ExchangeFileError {
   readonly lineNumber?: number;
 }
 
-/** Yields the completed fraction between steps, and returns the result. */
-export type ParseSteps<T> = Generator<number, Result<T, ExchangeFileError>>;
-
 export function rejectFile(
   code: ExchangeFileError['code'],
   lineNumber?: number

@@ -7,17 +7,20 @@ import { convertToSingleLine, truncateText } from '../content/text-fields';
 import {
   type ExchangeFileError,
   MAX_EXCHANGE_FILE_SIZE_BYTES,
-  type ParseSteps,
   rejectFile,
 } from './exchange-file-error';
+import { type ParseSteps, scaleProgress } from './parse-steps';
 import { readGeoJsonInSteps } from './read-geojson';
-import { readGpx } from './read-gpx';
-import { readKml } from './read-kml';
+import { createGpxConsumer } from './read-gpx';
+import { readKmlInSteps } from './read-kml';
 import { unpackKmz } from './unpack-kmz';
 import { parseXmlInSteps } from './xml-tree';
 
 const SIGNATURE_SIZE_BYTES = 1024;
 const KML_ROOT_NAMES = ['kml', 'Document', 'Folder'];
+
+/** The progress at which the XML is parsed, and KML's placemarks remain. */
+const PARSED_XML_FRACTION = 0.9;
 
 export interface ExchangeFile {
   readonly fileName: string;
@@ -75,8 +78,12 @@ function* readKmzInSteps(
   const documents = unpackKmz(bytes);
   if (documents.isErr()) return err(documents.error);
 
-  for (const document of documents.value) {
-    const result = yield* readXmlInSteps(document, builder);
+  const documentCount = documents.value.length;
+  for (const [index, document] of documents.value.entries()) {
+    const result = yield* scaleProgress(readXmlInSteps(document, builder), [
+      index / documentCount,
+      (index + 1) / documentCount,
+    ]);
     if (result.isErr()) return result;
   }
   return ok();
@@ -86,13 +93,19 @@ function* readXmlInSteps(
   bytes: Uint8Array,
   builder: ContentBuilder
 ): ParseSteps<void> {
-  const parsed = yield* parseXmlInSteps(bytes);
-  return parsed.andThen((root) => {
-    if (root.name === 'gpx') readGpx(root, builder);
-    else if (KML_ROOT_NAMES.includes(root.name)) readKml(root, builder);
-    else return rejectFile('unknown-format');
-    return ok();
-  });
+  const root = yield* scaleProgress(
+    parseXmlInSteps(bytes, createGpxConsumer(builder)),
+    [0, PARSED_XML_FRACTION]
+  );
+  if (root.isErr()) return err(root.error);
+  if (root.value.name === 'gpx') return ok();
+  if (!KML_ROOT_NAMES.includes(root.value.name)) {
+    return rejectFile('unknown-format');
+  }
+  return yield* scaleProgress(readKmlInSteps(root.value, builder), [
+    PARSED_XML_FRACTION,
+    1,
+  ]);
 }
 
 function getDefaultName(fileName: string): string {

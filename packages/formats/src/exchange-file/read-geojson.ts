@@ -1,4 +1,4 @@
-import { err, fromThrowable, ok } from 'neverthrow';
+import { err, fromThrowable } from 'neverthrow';
 
 import type { ContentBuilder } from '../content/content-builder';
 import type { SourceVertex } from '../content/source-item';
@@ -8,7 +8,7 @@ import {
   type SourceGeometry,
 } from './convert-feature';
 import { decodeTextInSteps } from './decode-text';
-import { type ParseSteps, rejectFile } from './exchange-file-error';
+import { rejectFile } from './exchange-file-error';
 import {
   documentSchema,
   featureSchema,
@@ -17,6 +17,7 @@ import {
   type GeoJsonGeometry,
   type GeoJsonPosition,
 } from './geojson-schemas';
+import { type ParseSteps, scaleProgress, visitInSteps } from './parse-steps';
 import {
   convertEpochTime,
   parseColour,
@@ -27,6 +28,12 @@ import {
 /** WGS 84, and ETRS89 and NAD83, which are within about 2 m of it. */
 const SUPPORTED_CRS_PATTERN = /CRS:?84|\b(?:4326|4979|4258|4269)\b/i;
 
+/** The progress at which the text is decoded, and the features remain. */
+const DECODED_TEXT_FRACTION = 0.1;
+
+/** A smaller fourth value of a position is a measure, such as a distance. */
+const MIN_POSITION_TIME_MS = Date.UTC(1980, 0);
+
 const parseJson = fromThrowable((text: string): unknown => JSON.parse(text));
 
 /** Adds a GeoJSON feature collection, feature or bare geometry. */
@@ -35,7 +42,10 @@ export function* readGeoJsonInSteps(
   builder: ContentBuilder
 ): ParseSteps<void> {
   const chunks: string[] = [];
-  const decoded = yield* decodeTextInSteps(bytes, (text) => chunks.push(text));
+  const decoded = yield* scaleProgress(
+    decodeTextInSteps(bytes, (text) => chunks.push(text)),
+    [0, DECODED_TEXT_FRACTION]
+  );
   if (decoded.isErr()) return err(decoded.error);
 
   const json = parseJson(chunks.join(''));
@@ -45,18 +55,19 @@ export function* readGeoJsonInSteps(
   if (document === undefined) return rejectFile('unknown-format');
   if (!hasSupportedCrs(document)) return rejectFile('unsupported-projection');
 
-  for (const value of listFeatures(document)) {
-    const feature = featureSchema.parse(value);
-    convertFeature(readFeature(feature)).forEach((item) =>
-      builder.addItem(item)
-    );
-    builder.addWarning(
-      'polygon-hole',
-      feature.geometry.flatMap(listHoles).length
-    );
-    yield 1;
-  }
-  return ok();
+  const steps = visitInSteps(listFeatures(document), (value) =>
+    addFeature(featureSchema.parse(value), builder)
+  );
+  return yield* scaleProgress(steps, [DECODED_TEXT_FRACTION, 1]);
+}
+
+function addFeature(feature: GeoJsonFeature, builder: ContentBuilder): void {
+  for (const item of convertFeature(readFeature(feature)))
+    builder.addItem(item);
+  builder.addWarning(
+    'polygon-hole',
+    feature.geometry.flatMap(listHoles).length
+  );
 }
 
 function hasSupportedCrs({ crs }: GeoJsonDocument): boolean {
@@ -147,11 +158,12 @@ function readVertex(position: GeoJsonPosition, time = ''): SourceVertex {
   const [lon, lat, alt, timeMs] = position.map((value) =>
     typeof value === 'string' ? parseNumber(value) : value
   );
+  const hasTime = typeof timeMs === 'number' && timeMs >= MIN_POSITION_TIME_MS;
   return {
     lat: lat ?? NaN,
     lon: lon ?? NaN,
     alt,
-    t: parseTime(time) ?? convertEpochTime(timeMs ?? 0),
+    t: parseTime(time) ?? (hasTime ? convertEpochTime(timeMs) : null),
   };
 }
 

@@ -6,6 +6,7 @@ import type {
 } from '../content/source-item';
 import { parseColour, parseNumber, parseTime } from './parse-values';
 import {
+  type ElementConsumer,
   findChild,
   findChildren,
   findDescendants,
@@ -13,34 +14,58 @@ import {
   type XmlElement,
 } from './xml-tree';
 
-/** Adds the waypoints, routes and tracks of a GPX 1.0 or 1.1 document. */
-export function readGpx(root: XmlElement, builder: ContentBuilder): void {
-  for (const element of findDescendants(root, ['wpt', 'rte', 'trk'])) {
-    builder.addItem({ ...readProperties(element), ...readGeometry(element) });
+const ITEM_NAMES = ['wpt', 'rte', 'trk'];
 
-    if (element.name === 'rte') {
+type VertexIndex = WeakMap<XmlElement, SourceVertex[]>;
+
+/**
+ * Adds the waypoints, routes and tracks of GPX 1.0 or 1.1 while the document is
+ * parsed, so that the tree never holds the elements of a long track.
+ */
+export function createGpxConsumer(builder: ContentBuilder): ElementConsumer {
+  const verticesByParent: VertexIndex = new WeakMap();
+
+  function addVertex(parent: XmlElement, vertex: SourceVertex): void {
+    const vertices = verticesByParent.get(parent);
+    if (vertices === undefined) verticesByParent.set(parent, [vertex]);
+    else vertices.push(vertex);
+  }
+
+  return (element, parent) => {
+    if (element.name === 'trkpt') {
+      addVertex(parent, readVertex(element));
+    } else if (element.name === 'rtept') {
+      const { name, note } = readProperties(element);
+      addVertex(parent, { ...readVertex(element), name, note });
       // Garmin lists the road between two route points as `gpxx:rpt`.
       const shapingPoints = findDescendants(element, ['rpt']);
       builder.addWarning('route-shaping-point', shapingPoints.length);
+    } else if (ITEM_NAMES.includes(element.name)) {
+      builder.addItem({
+        ...readProperties(element),
+        ...readGeometry(element, verticesByParent),
+      });
+    } else {
+      return false;
     }
-  }
+    return true;
+  };
 }
 
 function readGeometry(
-  element: XmlElement
+  element: XmlElement,
+  verticesByParent: VertexIndex
 ): Pick<SourceItem, 'kind' | 'segments'> {
   if (element.name === 'wpt') {
     return { kind: 'point', segments: [[readVertex(element)]] };
   }
-  if (element.name === 'rte') {
-    const vertices = findChildren(element, 'rtept').map(readVertex);
-    return { kind: 'route', segments: [vertices] };
-  }
 
-  // Some loggers write their points directly under `trk`.
+  // A route has no segments, and some loggers write none for a track.
   const segments = [element, ...findChildren(element, 'trkseg')]
-    .map((segment) => findChildren(segment, 'trkpt').map(readVertex))
-    .filter((vertices) => vertices.length > 0);
+    .map((parent) => verticesByParent.get(parent))
+    .filter((vertices) => vertices !== undefined);
+  if (element.name === 'rte') return { kind: 'route', segments };
+
   const kind = getChildText(findChild(element, 'extensions'), 'kind');
   return (kind === 'line' || kind === 'area') && segments.length === 1
     ? { kind, segments }
@@ -78,6 +103,5 @@ function readVertex(element: XmlElement): SourceVertex {
     alt: parseNumber(getChildText(element, 'ele')),
     t: parseTime(getChildText(element, 'time')),
     acc: parseNumber(getChildText(extensions, 'hAcc')),
-    name: getChildText(element, 'name'),
   };
 }

@@ -1,5 +1,3 @@
-import { decodeHTMLStrict } from 'entities';
-
 import type { ContentBuilder } from '../content/content-builder';
 import type { ImportWarning } from '../content/exchange-content';
 import type { SourceVertex } from '../content/source-item';
@@ -8,7 +6,9 @@ import {
   type SourceFeature,
   type SourceGeometry,
 } from './convert-feature';
+import { convertHtmlToText } from './html-text';
 import { indexKmlStyles, type KmlStyleIndex, readKmlStyle } from './kml-styles';
+import { type ParseSteps, visitInSteps } from './parse-steps';
 import { parseNumber, parseTime } from './parse-values';
 import {
   findChild,
@@ -36,12 +36,22 @@ const UNUSABLE_ELEMENTS = new Map<string, ImportWarning['code']>([
 ]);
 
 /** Adds the placemarks of a KML document, from folders of any depth. */
-export function readKml(root: XmlElement, builder: ContentBuilder): void {
+export function readKmlInSteps(
+  root: XmlElement,
+  builder: ContentBuilder
+): ParseSteps<void> {
+  countUnusableElements(root, builder);
   const styles = indexKmlStyles(root);
-  findDescendants(root, ['Placemark'])
-    .flatMap((placemark) => convertFeature(readPlacemark(placemark, styles)))
-    .forEach((item) => builder.addItem(item));
+  return visitInSteps(findDescendants(root, ['Placemark']), (placemark) => {
+    const items = convertFeature(readPlacemark(placemark, styles));
+    for (const item of items) builder.addItem(item);
+  });
+}
 
+function countUnusableElements(
+  root: XmlElement,
+  builder: ContentBuilder
+): void {
   const unusable = findDescendants(root, [...UNUSABLE_ELEMENTS.keys()]);
   for (const [name, code] of UNUSABLE_ELEMENTS) {
     const matches = unusable.filter((element) => element.name === name);
@@ -117,13 +127,4 @@ function parseTuple([lon, lat, alt, ...excess]: string[]): SourceVertex {
     lon: parseNumber(lon) ?? NaN,
     alt: parseNumber(alt),
   };
-}
-
-/** A KML description is HTML, and a note is plain text. */
-function convertHtmlToText(html: string): string {
-  const text = html
-    .replace(/<(?:br|\/p|\/div|\/tr|\/li|\/h\d)\b[^<>]*>/gi, '\n')
-    .replace(/<\/t[dh]>/gi, ' ')
-    .replace(/<\/?[a-z][^<>]*>/gi, '');
-  return decodeHTMLStrict(text).trim();
 }

@@ -2,7 +2,8 @@ import { ok } from 'neverthrow';
 import { SaxesParser } from 'saxes';
 
 import { decodeTextInSteps } from './decode-text';
-import { type ParseSteps, rejectFile } from './exchange-file-error';
+import { rejectFile } from './exchange-file-error';
+import type { ParseSteps } from './parse-steps';
 
 /** Bounds the recursion of `findDescendants`. */
 const MAX_DEPTH = 200;
@@ -18,9 +19,18 @@ export interface XmlElement {
   text: string;
 }
 
+/** Receives each complete element. Returns `true` to keep it out of the tree. */
+export type ElementConsumer = (
+  element: XmlElement,
+  parent: XmlElement
+) => boolean;
+
 /** Parses `bytes` into the root element. Expands no DTD entity. */
-export function* parseXmlInSteps(bytes: Uint8Array): ParseSteps<XmlElement> {
-  const { parser, roots } = createTreeParser();
+export function* parseXmlInSteps(
+  bytes: Uint8Array,
+  consumeElement: ElementConsumer
+): ParseSteps<XmlElement> {
+  const { parser, roots } = createTreeParser(consumeElement);
   let hasStarted = false;
 
   try {
@@ -38,7 +48,10 @@ export function* parseXmlInSteps(bytes: Uint8Array): ParseSteps<XmlElement> {
   }
 }
 
-function createTreeParser(): { parser: SaxesParser; roots: XmlElement[] } {
+function createTreeParser(consumeElement: ElementConsumer): {
+  parser: SaxesParser;
+  roots: XmlElement[];
+} {
   const parser = new SaxesParser();
   const roots: XmlElement[] = [];
   const openElements: XmlElement[] = [];
@@ -48,19 +61,26 @@ function createTreeParser(): { parser: SaxesParser; roots: XmlElement[] } {
     if (element !== undefined) element.text += text;
   }
 
+  function closeElement(): void {
+    const element = openElements.pop();
+    const parent = openElements.at(-1);
+    if (element === undefined) return;
+
+    if (parent === undefined) roots.push(element);
+    else if (!consumeElement(element, parent)) parent.children.push(element);
+  }
+
   parser.on('opentag', ({ name, attributes }) => {
     if (openElements.length === MAX_DEPTH) parser.fail('nesting is too deep');
-    const element = {
+    openElements.push({
       name: name.slice(name.indexOf(':') + 1),
       attributes:
         Object.keys(attributes).length > 0 ? attributes : NO_ATTRIBUTES,
       children: [],
       text: '',
-    };
-    (openElements.at(-1)?.children ?? roots).push(element);
-    openElements.push(element);
+    });
   });
-  parser.on('closetag', () => openElements.pop());
+  parser.on('closetag', closeElement);
   parser.on('text', appendText);
   parser.on('cdata', appendText);
   return { parser, roots };
