@@ -4,6 +4,15 @@ import { clickButton, openPreview } from './preview-page';
 
 const EMAIL = 'noor@northing.test';
 
+/** Installing the demo map is the slowest step of a start. */
+function skipDemoMap(page) {
+  return page.addInitScript(() => {
+    localStorage.simulator ??= JSON.stringify({
+      state: { isDemoMapPending: false, gps: 'standing' },
+    });
+  });
+}
+
 async function createInviteCode({ app, controlPanel }) {
   await clickButton(controlPanel, 'Robin Hale');
   await clickButton(app, /^Live/);
@@ -37,8 +46,12 @@ async function acceptInvite(page, code) {
 }
 
 async function publishPoint(app) {
-  await app.click({ position: { x: 100, y: 250 }, delay: 1500 });
-  await app.getByRole('button', { name: 'Edit', exact: true }).first().click();
+  await clickButton(app, 'Menu');
+  await clickButton(app, /^Objects/);
+  await app.getByRole('button', { name: 'Add object' }).first().click();
+  await app
+    .getByLabel('Coordinate', { exact: true })
+    .fill('13T EK 94200 20960');
   await app.getByLabel('Name', { exact: true }).fill('Rally point');
   await app.getByRole('switch', { name: 'Publish to group' }).click();
   await clickButton(app, /^Save$/);
@@ -49,8 +62,9 @@ test('takes two phones from an invite to a shared picture', async ({
   browser,
 }) => {
   test.slow();
-  const leader = await openPreview(page);
   const memberPage = await browser.newPage();
+  await Promise.all([page, memberPage].map(skipDemoMap));
+  const leader = await openPreview(page);
   const memberApp = await acceptInvite(
     memberPage,
     await createInviteCode(leader)

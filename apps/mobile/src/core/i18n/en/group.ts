@@ -104,7 +104,7 @@ export const group = {
 
   'relay.title': 'Relay a position',
   'relay.from': 'Message from {name}',
-  'relay.summary': '{coordinate} · {age} ago',
+  'relay.summary': '{coordinate}\n{age} ago',
   'relay.pickMember': 'Whose position is this?',
   'relay.confirmTitle': 'Move {name} here?',
   'relay.confirmMessage':

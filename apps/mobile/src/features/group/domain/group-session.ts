@@ -81,7 +81,10 @@ export class GroupSession {
       onOpen: () => this.handleOpen(),
       onEvent: (event) => this.handleEvent(event),
       onStateChange: (state) => {
-        this.reportFailures(this.reports.saveChanges());
+        this.reportFailures(
+          this.reports.saveChanges(),
+          this.receiver.writeQueue()
+        );
         options.onStateChange(state);
       },
     });
@@ -100,6 +103,7 @@ export class GroupSession {
   private handleOpen(): void {
     this.clockSynchronizer.handleOpen();
     this.reports.handleOpen();
+    this.receiver.handleOpen();
     this.publisher.handleOpen();
     this.reportFailures(this.uploader.handleOpen());
   }
@@ -124,8 +128,7 @@ export class GroupSession {
         // A refused publish also gets a result, and a position is repeated.
         return;
     }
-    this.receiver.enqueueEvent(event);
-    this.reportFailures(this.receiver.writeQueue());
+    this.reportFailures(this.receiver.receiveEvent(event));
   }
 
   private handleHeartbeat(serverTime: string): void {

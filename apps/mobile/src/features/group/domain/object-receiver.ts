@@ -1,4 +1,4 @@
-import type { ServerEvent } from '@northing/protocol';
+import { isActiveEmergency, type ServerEvent } from '@northing/protocol';
 
 import type { Clock } from '@/core/clock/clock';
 import type { Transaction } from '@/core/database/database';
@@ -27,6 +27,9 @@ interface ReceiverDependencies extends ScopeDependencies {
  */
 export class ObjectReceiver {
   private queue: SyncEvent[] = [];
+  /** The number of events at the head of `queue` that must not wait. */
+  private dueCount = 0;
+  private isCatchingUp = true;
   private isWriting = false;
 
   constructor(
@@ -35,17 +38,31 @@ export class ObjectReceiver {
     public cursor: string | null
   ) {}
 
-  enqueueEvent(event: SyncEvent): void {
+  handleOpen(): void {
+    this.isCatchingUp = true;
+  }
+
+  /** A catch-up waits for full batches, because each commit redraws the map. */
+  async receiveEvent(event: SyncEvent): Promise<void> {
     this.queue.push(event);
+    if (event.type === 'synced') this.isCatchingUp = false;
+
+    const canWait =
+      this.isCatchingUp &&
+      event.type === 'object' &&
+      !isActiveEmergency(event.object) &&
+      this.queue.length - this.dueCount < MAX_BATCH_SIZE;
+    if (!canWait) await this.writeQueue();
   }
 
   /** After a failure the events stay queued, so the cursor skips none. */
   async writeQueue(): Promise<void> {
+    this.dueCount = this.queue.length;
     if (this.isWriting) return;
 
     this.isWriting = true;
     try {
-      while (this.queue.length > 0) {
+      while (this.dueCount > 0) {
         await this.dependencies.database.runTransaction((transaction) =>
           this.writeEvents(transaction, this.peekBatch())
         );
@@ -57,6 +74,7 @@ export class ObjectReceiver {
 
   discardQueue(): void {
     this.queue = [];
+    this.dueCount = 0;
   }
 
   /** A batch ends at `synced`, so that it holds at most one catch-up. */
@@ -95,6 +113,7 @@ export class ObjectReceiver {
     transaction.afterCommit(() => {
       this.cursor = cursor;
       this.queue.splice(0, events.length);
+      this.dueCount = Math.max(0, this.dueCount - events.length);
       for (const rejection of batch.rejections) this.showRejection(rejection);
     });
   }

@@ -82,5 +82,10 @@ function ReportFigures({ report, isSelf }: ReportCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    columnGap: spacing.xxl,
+  },
 });
