@@ -6,18 +6,21 @@ import {
 } from '../../apps/console/test/support/page-actions';
 import { clickButton, openPreview } from './preview-page';
 
-const LEADER_EMAIL = 'robin@northing.test';
+/** No other test signs in with it, which would replace the code. */
+const PLANNER_EMAIL = 'alex@northing.test';
 
 async function planRoute(page, name) {
   const serverUrl = process.env.SERVER_URL;
   await page.goto(serverUrl);
-  await submitField(page, 'E-mail', LEADER_EMAIL);
+  await submitField(page, 'E-mail', PLANNER_EMAIL);
   await page.getByLabel('Code').waitFor();
-  const response = await fetch(`${serverUrl}/dev/sign-in-code/${LEADER_EMAIL}`);
+  const response = await fetch(`${serverUrl}/dev/sign-in-code/${PLANNER_EMAIL}`);
   await submitField(page, 'Code', (await response.json()).code);
 
   await typeShape(page, 'Route', ['44.43, -103.81', '44.44, -103.80']);
   await submitField(page, 'Name', name);
+  await submitField(page, 'Name or coordinate', name);
+  await page.getByText('Edited by Alex Kim').waitFor();
 }
 
 test('guides a phone along a route that was planned in the console', async ({
@@ -29,18 +32,19 @@ test('guides a phone along a route that was planned in the console', async ({
     contrast: 'more',
   });
   await planRoute(consolePage, 'North ridge');
+  await consolePage.close();
   const { app, controlPanel } = await openPreview(page);
   await clickButton(controlPanel, 'standing');
   await clickButton(controlPanel, 'Kai Lund');
   await app.getByRole('button', { name: /Live/ }).waitFor();
-  await consolePage.close();
 
   await clickButton(app, 'Menu');
   await clickButton(app, 'Objects');
   await clickButton(app, /^North ridge/);
   await clickButton(app, 'Save as route');
-  await clickButton(app, /^Open$/);
-  await clickButton(app, /^Navigate( North ridge)?$/);
+  await clickButton(app, 'Menu');
+  await clickButton(app, 'Routes');
+  await clickButton(app, 'Navigate North ridge');
 
   await expect(app.getByText('1 of 2')).toBeVisible();
 });

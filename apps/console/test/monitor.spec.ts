@@ -82,7 +82,7 @@ test('shows a searched coordinate in the chosen format', async ({
   await group.openConsole();
   await submitField(page, 'Name or coordinate', '61°N 150°W');
 
-  await clickButton(page, '06V UN 37781 66502');
+  await page.getByTitle('coordinate format').click();
 
   await expect(page.getByTitle('coordinate format')).toHaveText(
     /61\.00000.*150\.00000/

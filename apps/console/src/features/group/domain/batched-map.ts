@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-const FLUSH_DELAY_MS = 100;
-
 /** A map whose subscribers get one snapshot for a burst of changes. */
 export class BatchedMap<T> {
   readonly store = createStore<ReadonlyMap<string, T>>(() => new Map());
   private readonly values = new Map<string, T>();
   private flushTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly getFlushDelayMs: () => number) {}
 
   get(id: string): T | undefined {
     return this.values.get(id);
@@ -16,7 +16,7 @@ export class BatchedMap<T> {
   set(id: string, value: T | undefined): void {
     if (value === undefined) this.values.delete(id);
     else this.values.set(id, value);
-    this.flushTimer ??= setTimeout(() => this.flush(), FLUSH_DELAY_MS);
+    this.flushTimer ??= setTimeout(() => this.flush(), this.getFlushDelayMs());
   }
 
   flush(): void {

@@ -21,6 +21,7 @@ beforeEach(() => {
   objects = new GroupObjects({
     sendObject: (object) => sentObjects.push(object) > 0,
     getServerNowMs: () => Date.now(),
+    getFlushDelayMs: () => 0,
     onEditsRefused,
   });
 });

@@ -17,13 +17,14 @@ interface GroupObjectsOptions {
   /** Returns `false` if no socket is open. */
   readonly sendObject: (object: MapObject) => boolean;
   readonly getServerNowMs: () => number;
+  readonly getFlushDelayMs: () => number;
   /** Receives the edits that were rejected or lost to a later edit. */
   readonly onEditsRefused: (objects: readonly MapObject[]) => void;
 }
 
 /** The group's objects: the server's versions, overlaid with unsent edits. */
 export class GroupObjects {
-  private readonly visible = new BatchedMap<GroupObject>();
+  private readonly visible = new BatchedMap<GroupObject>(() => this.options.getFlushDelayMs());
   /** The objects that are not deleted, by id. */
   readonly store = this.visible.store;
   readonly pendingCountStore = createStore(() => 0);

@@ -18,6 +18,10 @@ import { GroupObjects } from './group-objects';
 /** Bridges the minute between two loads of the stored history. */
 const RECENT_REPORT_COUNT = 30;
 const CLOCK_INTERVAL_MS = 1000;
+const FLUSH_DELAY_MS = 100;
+
+/** Drawing a catch-up of thousands of events in small steps would prolong it. */
+const CATCH_UP_FLUSH_DELAY_MS = 3000;
 
 export interface SessionStatus {
   readonly connection: ConnectionState;
@@ -58,13 +62,15 @@ export function createGroupSession({
   let cursor: string | null = null;
   let clockOffsetMs = 0;
   let isGroupOutdated = false;
+  let flushDelayMs = FLUSH_DELAY_MS;
 
   const getServerNowMs = (): number => Date.now() + clockOffsetMs;
-  const reports = new BatchedMap<readonly PositionReport[]>();
+  const reports = new BatchedMap<readonly PositionReport[]>(() => flushDelayMs);
   const objects = new GroupObjects({
     sendObject: (object) =>
       connection?.send({ type: 'publish', object }) ?? false,
     getServerNowMs,
+    getFlushDelayMs: () => flushDelayMs,
     onEditsRefused,
   });
   const statusStore = createStore<SessionStatus>(() => ({
@@ -105,6 +111,7 @@ export function createGroupSession({
         return;
       case 'synced':
         isGroupOutdated = true;
+        flushDelayMs = FLUSH_DELAY_MS;
         reports.flush();
         objects.flushChanges();
         return statusStore.setState({
@@ -126,7 +133,7 @@ export function createGroupSession({
       ...connectionOptions,
       token: null,
       getCursor: () => cursor,
-      onOpen: () => objects.handleSocketOpen(),
+      onOpen: () => { flushDelayMs = CATCH_UP_FLUSH_DELAY_MS; objects.handleSocketOpen(); },
       onEvent: handleEvent,
       onStateChange: (state) => {
         statusStore.setState({ connection: state });

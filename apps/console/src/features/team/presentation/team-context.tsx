@@ -3,6 +3,7 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
+  useCallback,
   useMemo,
   useState,
 } from 'react';
@@ -53,12 +54,12 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
     () => playback && selectReportsAt(histories, playback.timeMs),
     [histories, playback]
   );
+  const findReport = useCallback((id: string) => (pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1)), [pastReports, recentReports]);
 
   const view: TeamView = {
     entities,
     entitiesById,
-    findReport: (id) =>
-      pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1),
+    findReport,
     timeMs: playback?.timeMs ?? nowMs,
     selectedId,
     selectEntity,

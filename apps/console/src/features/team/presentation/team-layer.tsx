@@ -3,7 +3,7 @@ import type { Palette } from '@northing/design';
 import type { PositionReport } from '@northing/protocol';
 import type { Feature } from 'geojson';
 import type { CircleLayerSpecification } from 'maplibre-gl';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useMapView } from '../../../core/map/map-camera';
 import { LabeledMarker } from '../../../core/map/map-marker';
@@ -13,21 +13,19 @@ import type { LayerStyle } from '../../../core/map/use-map-layers';
 import { EntityBadge } from './entity-badge';
 import { useTeam } from './team-context';
 
+/** The clock ticks every second, which is too often to classify every report. */
+const DOT_REFRESH_INTERVAL_MS = 10_000;
+
 /** Draws members and trackers. An expired position shows only when selected. */
 export function TeamLayer(): ReactNode {
   const { entities, findReport, timeMs, selectedId, selectEntity } = useTeam();
   const view = useMapView();
 
-  const reports = {
-    fresh: new Map<string, PositionReport>(),
-    stale: new Map<string, PositionReport>(),
-  };
-  for (const { id } of entities) {
-    const report = findReport(id);
-    if (report === undefined) continue;
-    const freshness = getReportFreshness(report, timeMs);
-    if (freshness !== 'expired') reports[freshness].set(id, report);
-  }
+  const dotTimeMs = timeMs - (timeMs % DOT_REFRESH_INTERVAL_MS);
+  const reports = useMemo(
+    () => groupByFreshness(entities.map(({ id }) => findReport(id)), dotTimeMs),
+    [entities, findReport, dotTimeMs]
+  );
 
   const dotOptions = {
     slot: 'team',
@@ -43,9 +41,8 @@ export function TeamLayer(): ReactNode {
     buildLayers: buildFreshLayers,
   });
 
-  const markedReports = new Set(
-    selectMarkers([...reports.fresh.values(), ...reports.stale.values()], view)
-  );
+  const spacedReports = useMemo(() => selectMarkers([...reports.fresh.values(), ...reports.stale.values()], view), [reports, view]);
+  const markedReports = new Set(spacedReports);
   const selectedReport = findReport(selectedId ?? '');
   if (selectedReport) markedReports.add(selectedReport);
 
@@ -77,6 +74,16 @@ function EntityMarker({
       />
     </LabeledMarker>
   );
+}
+
+function groupByFreshness(reports: readonly (PositionReport | undefined)[], nowMs: number): Record<'fresh' | 'stale', Map<string, PositionReport>> {
+  const groups = { fresh: new Map<string, PositionReport>(), stale: new Map<string, PositionReport>() };
+  for (const report of reports) {
+    if (report === undefined) continue;
+    const freshness = getReportFreshness(report, nowMs);
+    if (freshness !== 'expired') groups[freshness].set(report.entityId, report);
+  }
+  return groups;
 }
 
 function convertReport({ lat, lon }: PositionReport): Feature {
