@@ -14,7 +14,9 @@ async function planRoute(page, name) {
   await page.goto(serverUrl);
   await submitField(page, 'E-mail', PLANNER_EMAIL);
   await page.getByLabel('Code').waitFor();
-  const response = await fetch(`${serverUrl}/dev/sign-in-code/${PLANNER_EMAIL}`);
+  const response = await fetch(
+    `${serverUrl}/dev/sign-in-code/${PLANNER_EMAIL}`
+  );
   await submitField(page, 'Code', (await response.json()).code);
 
   await typeShape(page, 'Route', ['44.43, -103.81', '44.44, -103.80']);

@@ -24,7 +24,9 @@ interface GroupObjectsOptions {
 
 /** The group's objects: the server's versions, overlaid with unsent edits. */
 export class GroupObjects {
-  private readonly visible = new BatchedMap<GroupObject>(() => this.options.getFlushDelayMs());
+  private readonly visible = new BatchedMap<GroupObject>(() =>
+    this.options.getFlushDelayMs()
+  );
   /** The objects that are not deleted, by id. */
   readonly store = this.visible.store;
   readonly pendingCountStore = createStore(() => 0);

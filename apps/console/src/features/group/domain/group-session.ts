@@ -133,7 +133,10 @@ export function createGroupSession({
       ...connectionOptions,
       token: null,
       getCursor: () => cursor,
-      onOpen: () => { flushDelayMs = CATCH_UP_FLUSH_DELAY_MS; objects.handleSocketOpen(); },
+      onOpen: () => {
+        flushDelayMs = CATCH_UP_FLUSH_DELAY_MS;
+        objects.handleSocketOpen();
+      },
       onEvent: handleEvent,
       onStateChange: (state) => {
         statusStore.setState({ connection: state });

@@ -17,7 +17,7 @@ beforeEach(() => {
   objects = new GroupObjects({
     sendObject: () => false,
     getServerNowMs: Date.now,
-getFlushDelayMs: () => 0,
+    getFlushDelayMs: () => 0,
   });
   editor = new ObjectEditor(new EditHistory(objects));
   editor.createObject('point', POSITION);

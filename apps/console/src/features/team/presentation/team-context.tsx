@@ -54,7 +54,11 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
     () => playback && selectReportsAt(histories, playback.timeMs),
     [histories, playback]
   );
-  const findReport = useCallback((id: string) => (pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1)), [pastReports, recentReports]);
+  const findReport = useCallback(
+    (id: string) =>
+      pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1),
+    [pastReports, recentReports]
+  );
 
   const view: TeamView = {
     entities,
