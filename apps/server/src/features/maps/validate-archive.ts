@@ -32,7 +32,7 @@ export async function validateArchive(
 ): Promise<Result<ValidatedArchive, MapArchiveError>> {
   const file = await open(zipPath);
   try {
-    return await validateEntries(file, await listZipEntries(zipPath));
+    return await validateEntries(file, await listZipEntries(file));
   } catch (error) {
     return err({ code: 'corrupt', message: describeError(error) });
   } finally {

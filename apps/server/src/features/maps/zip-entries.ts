@@ -5,6 +5,8 @@ import { inflateRaw } from 'node:zlib';
 import { MAX_MAP_ARCHIVE_ENTRY_COUNT } from '@northing/formats';
 import yauzl from 'yauzl';
 
+import { ReadAheadReader } from './read-ahead-reader';
+
 /** The largest entry that is read into memory. */
 const MAX_ENTRY_SIZE_BYTES = 16 * 1024 * 1024;
 
@@ -24,13 +26,13 @@ export interface ZipEntry extends EntryLocation {
 }
 
 /**
- * Lists the files in the zip at `zipPath`, stopping one beyond the entry limit.
+ * Lists the files in the zip `file`, stopping one beyond the entry limit.
  *
  * @throws {Error} If the file is no zip, is damaged or is encrypted.
  */
-export async function listZipEntries(zipPath: string): Promise<ZipEntry[]> {
+export async function listZipEntries(file: FileHandle): Promise<ZipEntry[]> {
   // With `decodeStrings`, yauzl would refuse unsafe paths without a reason code.
-  const zipFile = await yauzl.openPromise(zipPath, { decodeStrings: false });
+  const zipFile = await yauzl.fromRandomAccessReaderPromise(new ReadAheadReader(file), (await file.stat()).size, { decodeStrings: false });
   const entries: ZipEntry[] = [];
 
   for await (const entry of zipFile.eachEntry()) {
