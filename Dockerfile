@@ -1,7 +1,7 @@
 FROM node:24-slim AS build
 WORKDIR /app
 COPY . .
-RUN npm ci --workspace apps/server --workspace apps/console --include-workspace-root \
+RUN npm ci --workspace apps/server --workspace apps/console \
   && npm run build \
   && npm ci --workspace apps/server --omit dev
 
