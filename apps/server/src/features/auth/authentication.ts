@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 
 import type { ServerConfig } from '../../config';
 import type { Database } from '../../core/database/open-database';
@@ -19,6 +20,12 @@ declare module 'fastify' {
 
 const MAX_REQUESTS_PER_USER_MINUTE = 300;
 const MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE = 3000;
+
+/**
+ * A burst of requests waits here, so that admitted ones finish. In the pool's
+ * queue, each of their later queries could time out and waste the earlier ones.
+ */
+const MAX_CONCURRENT_LOOKUP_COUNT = 10;
 
 /** Returns the caller of a route under {@link requireAuthentication}. */
 export function getCaller(request: FastifyRequest): Caller {
@@ -42,13 +49,22 @@ export function requireAuthentication(
     MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE
   );
 
+  const runLimited = pLimit(MAX_CONCURRENT_LOOKUP_COUNT);
+
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
     const { authorization = '' } = request.headers;
     const token =
       /^Bearer +(\S+)$/i.exec(authorization)?.[1] ??
       sessionCookie.readToken(request);
-    const caller = token && (await findCaller(database, hashSecret(token)));
+    const caller =
+      token &&
+      (await runLimited(() => {
+        if (!request.socket.readable) {
+          throw new RequestError('invalid-request', 'the client disconnected');
+        }
+        return findCaller(database, hashSecret(token));
+      }));
     if (!caller) {
       throw new RequestError('unauthorized', 'token is missing or expired');
     }

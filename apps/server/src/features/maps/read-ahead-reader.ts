@@ -41,7 +41,10 @@ export class ReadAheadReader extends yauzl.RandomAccessReader {
           position >= candidate.position &&
           position + length <= candidate.position + candidate.bytes.length
       ) ?? (await this.readBlock(position, Math.max(length, BLOCK_SIZE_BYTES)));
-    this.blocks = [block, ...this.blocks.filter((other) => other !== block)].slice(0, CACHED_BLOCK_COUNT);
+    this.blocks = [
+      block,
+      ...this.blocks.filter((other) => other !== block),
+    ].slice(0, CACHED_BLOCK_COUNT);
 
     const start = position - block.position;
     return block.bytes.subarray(start, start + length);

@@ -32,7 +32,11 @@ export interface ZipEntry extends EntryLocation {
  */
 export async function listZipEntries(file: FileHandle): Promise<ZipEntry[]> {
   // With `decodeStrings`, yauzl would refuse unsafe paths without a reason code.
-  const zipFile = await yauzl.fromRandomAccessReaderPromise(new ReadAheadReader(file), (await file.stat()).size, { decodeStrings: false });
+  const zipFile = await yauzl.fromRandomAccessReaderPromise(
+    new ReadAheadReader(file),
+    (await file.stat()).size,
+    { decodeStrings: false }
+  );
   const entries: ZipEntry[] = [];
 
   for await (const entry of zipFile.eachEntry()) {
