@@ -1,32 +1,24 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-const EXPORT_TIMEOUT_MS = 20 * 60_000;
+import { EXPO_TIMEOUT_MS, runExpo } from './expo-project';
+
+const MAX_BUNDLE_BYTES = 8_000_000;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'northing-export-'));
 
 beforeAll(
   () =>
-    promisify(execFile)(
-      'npx',
-      ['expo', 'export', '--source-maps', '--output-dir', outputDirectory],
-      {
-        cwd: 'apps/mobile',
-        env: {
-          ...process.env,
-          NODE_ENV: 'production',
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
-          EXPO_UNSTABLE_HEADLESS: '1',
-        },
-      }
-    ),
-  EXPORT_TIMEOUT_MS
+    runExpo('apps/mobile', [
+      'export',
+      '--source-maps',
+      '--output-dir',
+      outputDirectory,
+    ]),
+  EXPO_TIMEOUT_MS
 );
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
@@ -46,6 +38,10 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
 
   it('is Hermes bytecode', () => {
     expect(readBundleFile('.hbc').toString('hex', 0, 4)).toBe('c61fbc03');
+  });
+
+  it('is at most 8 MB', () => {
+    expect(readBundleFile('.hbc').length).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
   });
 
   it('contains the device adapters', () => {
