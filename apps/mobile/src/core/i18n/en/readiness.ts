@@ -17,7 +17,7 @@ export const readiness = {
     'This phone is set up to work here without coverage. Remember a power bank.',
   'readiness.section.failed': 'To fix',
   'readiness.section.unknown': 'Not checked yet',
-  'readiness.section.passed': 'In order',
+  'readiness.section.passed': 'Ready',
 
   'readiness.location.title': 'Precise location',
   'readiness.location.granted': 'Allowed.',

@@ -8,6 +8,7 @@ const DEFAULT_MENU_ORDER = [
   'share',
   'import',
   'server',
+  'readiness',
   'settings',
   'buy-features',
 ];
