@@ -6,9 +6,11 @@ import {
   advanceTime,
   emitFix,
   pressControl,
+  renderApp,
   runAction,
 } from './support/render-app';
 import { buildObjectEvent, renderGroupApp } from './support/render-group-app';
+import { createSignedInDevice } from './support/render-live-app';
 
 const COORDS = [
   { lat: 59.9, lon: 10.7 },
@@ -215,4 +217,15 @@ describe('receiving an emergency', () => {
     expect(screen.queryByText('Alex needs help')).toBeNull();
     expect(app.device.emergencyNotifier.notifications).toEqual([]);
   });
+});
+
+it('opens the Emergency screen when a notification launches the app', async () => {
+  const device = await createSignedInDevice();
+  device.emergencyNotifier.subscribeToResponses = (listener) =>
+    listener({ emergencyId: 'e1', action: 'open' });
+  await runAction(() => screen.unmount());
+
+  await renderApp(device);
+
+  expect(screen).toHavePathname('/emergency');
 });
