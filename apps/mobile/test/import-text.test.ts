@@ -213,6 +213,17 @@ describe('on the free tier with eight objects', () => {
   });
 });
 
+it('keeps a position in the preview after its objects are accepted', async () => {
+  await openImport();
+  await previewText(`${POSITION_LINE}\n${CAMP_LINE}`);
+
+  await pressControl('Accept');
+
+  expect(
+    screen.getByRole('button', { name: 'Save as point' })
+  ).toBeOnTheScreen();
+});
+
 describe('a position message', () => {
   beforeEach(async () => {
     await openImport();
@@ -229,6 +240,15 @@ describe('a position message', () => {
         coords: [{ lat: 59.91273, lon: 10.74609 }],
       },
     ]);
+  });
+
+  it('is shown on the map before it is saved', async () => {
+    await pressControl('Show on map');
+
+    expect(getMapCenter()).toEqual({
+      lat: expect.closeTo(59.913),
+      lon: expect.closeTo(10.746),
+    });
   });
 
   it('cannot be saved twice', async () => {

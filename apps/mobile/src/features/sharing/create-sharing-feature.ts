@@ -17,7 +17,7 @@ import type { MessageComposer } from './domain/message-composer';
 import type { ImportTargets } from './domain/write-import';
 
 export interface SharingState {
-  /** The objects, routes and tracks that are ticked on the Share screen. */
+  /** The objects, routes and tracks that are selected on the Share screen. */
   readonly selectedIds: ReadonlySet<string>;
   /** The name in a position message. Empty until the user enters one. */
   readonly senderName: string;

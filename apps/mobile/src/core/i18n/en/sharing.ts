@@ -41,7 +41,7 @@ export const sharing = {
   'share.copied': 'Text copied',
   'share.otherApp': 'Other app',
 
-  'share.sms.singlePart': '1 part',
+  'share.sms.singlePart': 'Message in 1 part',
   'share.sms.part': 'Part {number} of {count}',
   'share.sms.previousPart': 'Previous part',
   'share.sms.nextPart': 'Next part',
@@ -118,6 +118,7 @@ export const sharing = {
 
   'import.position.age': '{time} · {age} ago',
   'import.position.save': 'Save as point',
+  'import.position.show': 'Show on map',
   'import.position.saved': 'Show saved point',
   'import.position.relay': 'Show to my group',
 

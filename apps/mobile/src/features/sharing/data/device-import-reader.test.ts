@@ -94,6 +94,26 @@ it('keeps a shared file until it has been read', () => {
   expect(Sharing.clearSharedPayloads).not.toHaveBeenCalled();
 });
 
+it('takes a file that follows a caption', () => {
+  Sharing.getSharedPayloads.mockReturnValueOnce([
+    { shareType: 'text', value: 'My trip' },
+    { shareType: 'file', value: 'file:///group/Trip.gpx' },
+  ]);
+
+  expect(reader.takeSharedItem()).toMatchObject({ name: 'Trip.gpx' });
+});
+
+it('joins a shared title and its link', () => {
+  Sharing.getSharedPayloads.mockReturnValueOnce([
+    { shareType: 'text', value: 'Hut' },
+    { shareType: 'url', value: 'https://maps.apple.com/?ll=59.9,10.7' },
+  ]);
+
+  expect(reader.takeSharedItem()).toBe(
+    'Hut\nhttps://maps.apple.com/?ll=59.9,10.7'
+  );
+});
+
 it('returns null when nothing was shared', () => {
   expect(reader.takeSharedItem()).toBeNull();
 });

@@ -52,18 +52,20 @@ export const deviceImportReader: ImportReader = {
   }),
 
   takeSharedItem() {
-    const [payload] = Sharing.getSharedPayloads();
-    if (payload === undefined) return null;
+    // iOS has a payload for each attachment, such as a caption and a file.
+    const values = Sharing.getSharedPayloads().map(({ value }) => value);
+    if (values.length === 0) return null;
 
     // Android reports a file with a `text/*` type as text that holds its URI.
-    if (/^(file|content):\/\//.test(payload.value)) {
+    const uri = values.find((value) => /^(file|content):\/\//.test(value));
+    if (uri !== undefined) {
       return {
-        ...describeFile(payload.value),
+        ...describeFile(uri),
         // Clearing also deletes the copy, so it follows the read.
         deleteCopy: async () => Sharing.clearSharedPayloads(),
       };
     }
     Sharing.clearSharedPayloads();
-    return payload.value;
+    return values.join('\n');
   },
 };

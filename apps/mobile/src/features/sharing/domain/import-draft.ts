@@ -29,6 +29,16 @@ export interface ImportDraft extends ImportedContent {
   readonly missingParts: readonly number[];
 }
 
+export const EMPTY_DRAFT: ImportDraft = {
+  objects: [],
+  routes: [],
+  tracks: [],
+  warnings: [],
+  positions: [],
+  skippedLines: [],
+  missingParts: [],
+};
+
 interface ReadOptions {
   readonly signal: AbortSignal;
   readonly onProgress: (fraction: number) => void;
@@ -84,14 +94,8 @@ async function parseFileDraft(
     step = steps.next();
   }
 
-  if (step.value.isOk()) {
-    return ok({
-      ...step.value.value,
-      positions: [],
-      skippedLines: [],
-      missingParts: [],
-    });
-  }
+  if (step.value.isOk()) return ok({ ...EMPTY_DRAFT, ...step.value.value });
+
   const { code, lineNumber = 0 } = step.value.error;
   const savedMessage =
     code === 'unknown-format' ? decodeSavedMessage(file) : null;

@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppError, AppResult } from '@/core/errors/app-error';
 
 import {
+  EMPTY_DRAFT,
   type ImportDraft,
   isDraftEmpty,
   parseTextDraft,
@@ -138,9 +139,13 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     // Another app may have opened a file during the write.
     if (signal.aborted) return result;
 
-    if (result.isErr()) setStep({ status: 'preview', preview });
-    else if (preview.fileName === null) store.setState(INITIAL_STATE);
-    else setStep(INPUT_STEP);
+    if (result.isOk() && preview.fileName === null)
+      store.setState(INITIAL_STATE);
+    setStep(
+      result.isOk()
+        ? buildAcceptedStep(preview)
+        : { status: 'preview', preview }
+    );
     return result;
   }
 
@@ -158,6 +163,14 @@ export function createImportStore(targets: ImportTargets): ImportStore {
       store.setState({ step: INPUT_STEP, incompleteMessage: null });
     },
   };
+}
+
+/** Accepting writes no position, so positions remain to be saved or relayed. */
+function buildAcceptedStep(preview: ImportPreview): ImportStep {
+  const draft = { ...EMPTY_DRAFT, positions: preview.draft.positions };
+  return isDraftEmpty(draft)
+    ? INPUT_STEP
+    : { status: 'preview', preview: { ...preview, draft } };
 }
 
 async function buildPreview(

@@ -44,13 +44,7 @@ export function ImportInput({
         )}
         {incompleteMessage && (
           <Card>
-            <MissingPartsNotice
-              missingParts={incompleteMessage.missingParts}
-              action={{
-                label: t('import.startOver'),
-                onPress: importer.rejectImport,
-              }}
-            />
+            <MissingPartsNotice missingParts={incompleteMessage.missingParts} />
           </Card>
         )}
         <Card>
@@ -68,28 +62,7 @@ export function ImportInput({
             onPress={importer.pickAndPreviewFile}
           />
         </Card>
-        <TextField
-          multiline
-          numberOfLines={FIELD_LINE_COUNT}
-          textAlignVertical="top"
-          autoCapitalize="none"
-          autoCorrect={false}
-          label={t('import.text')}
-          placeholder={t('import.text.placeholder')}
-          hint={t('import.text.hint')}
-          value={fieldText}
-          onChangeText={importer.setFieldText}
-          trailing={
-            fieldText !== '' && (
-              <IconButton
-                variant="plain"
-                icon={X}
-                label={t('import.text.clear')}
-                onPress={() => importer.setFieldText('')}
-              />
-            )
-          }
-        />
+        <ImportTextField />
       </ScrollBody>
       <ActionFooter>
         <Button
@@ -97,7 +70,44 @@ export function ImportInput({
           isDisabled={fieldText.trim() === ''}
           onPress={() => importer.previewText(fieldText)}
         />
+        {incompleteMessage && (
+          <Button
+            variant="secondary"
+            label={t('import.startOver')}
+            onPress={importer.rejectImport}
+          />
+        )}
       </ActionFooter>
     </>
+  );
+}
+
+function ImportTextField(): ReactNode {
+  const { setFieldText } = useSharingFeature().importer;
+  const fieldText = useImportState((state) => state.fieldText);
+
+  return (
+    <TextField
+      multiline
+      numberOfLines={FIELD_LINE_COUNT}
+      textAlignVertical="top"
+      autoCapitalize="none"
+      autoCorrect={false}
+      label={t('import.text')}
+      placeholder={t('import.text.placeholder')}
+      hint={t('import.text.hint')}
+      value={fieldText}
+      onChangeText={setFieldText}
+      trailing={
+        fieldText !== '' && (
+          <IconButton
+            variant="plain"
+            icon={X}
+            label={t('import.text.clear')}
+            onPress={() => setFieldText('')}
+          />
+        )
+      }
+    />
   );
 }

@@ -3,18 +3,15 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/core/components/notice';
 import { t } from '@/core/i18n/translate';
-import type { LabeledAction } from '@/core/toasts/toasts';
 
 const MAX_LISTED_PART_COUNT = 12;
 
 interface MissingPartsNoticeProps {
   readonly missingParts: readonly number[];
-  readonly action?: LabeledAction;
 }
 
 export function MissingPartsNotice({
   missingParts,
-  action,
 }: MissingPartsNoticeProps): ReactNode {
   const ellipsis = missingParts.length > MAX_LISTED_PART_COUNT ? '…' : '';
   const numbers =
@@ -27,7 +24,6 @@ export function MissingPartsNotice({
       icon={MessageSquareDashed}
       color="warning"
       message={t(textKey, { numbers })}
-      action={action}
     />
   );
 }

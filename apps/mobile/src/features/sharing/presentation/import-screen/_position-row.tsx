@@ -27,24 +27,15 @@ import {
   formatFixTime,
 } from '../../domain/position-point';
 
-export function PositionRow({
-  position,
-}: {
+interface PositionProps {
   readonly position: SharedPosition;
-}): ReactNode {
-  const { name, lat, lon, at } = position;
+}
+
+export function PositionRow({ position }: PositionProps): ReactNode {
   const coordFormat = useSetting('coordFormat');
-  const isInGroup = Boolean(useAccount()?.group);
-  const { addObject } = useObjectsFeature();
-  const savedPoint = useObjectsState(({ objectsById }) =>
-    findSavedPoint(position, objectsById.values())
-  );
-  const { submit: savePoint, isPending } = useResultMutation({
-    run: () => addObject(buildPositionPoint(position)),
-  });
   const timeText = useTimeSelector((nowMs) => {
     const time = formatFixTime(position);
-    const ageMs = nowMs - Date.parse(at);
+    const ageMs = nowMs - Date.parse(position.at);
     return ageMs < 0
       ? time
       : t('import.position.age', { time, age: formatAge(ageMs) });
@@ -53,43 +44,60 @@ export function PositionRow({
   return (
     <>
       <ListRow
-        title={name}
+        title={position.name}
         subtitle={`${formatCoordinate(position, coordFormat)}\n${timeText}`}
         leading={<IconBadge icon={Navigation} color="team" />}
       />
-      <View style={styles.actions}>
-        {savedPoint ? (
-          <Button
-            variant="secondary"
-            label={t('import.position.saved')}
-            onPress={() =>
-              showOnMap({
-                bounds: { n: lat, s: lat, e: lon, w: lon },
-                selection: { type: 'object', id: savedPoint.id },
-              })
-            }
-          />
-        ) : (
-          <Button
-            label={t('import.position.save')}
-            isPending={isPending}
-            onPress={savePoint}
-          />
-        )}
-        {isInGroup && (
-          <Button
-            variant="secondary"
-            label={t('import.position.relay')}
-            onPress={() =>
-              router.navigate({
-                pathname: '/relay-position',
-                params: { name, lat, lon, at },
-              })
-            }
-          />
-        )}
-      </View>
+      <PositionActions position={position} />
     </>
+  );
+}
+
+function PositionActions({ position }: PositionProps): ReactNode {
+  const { name, lat, lon, at } = position;
+  const isInGroup = Boolean(useAccount()?.group);
+  const { addObject } = useObjectsFeature();
+  const savedPoint = useObjectsState(({ objectsById }) =>
+    findSavedPoint(position, objectsById.values())
+  );
+  const { submit: savePoint, isPending } = useResultMutation({
+    run: () => addObject(buildPositionPoint(position)),
+  });
+
+  function showPosition(): void {
+    showOnMap({
+      bounds: { n: lat, s: lat, e: lon, w: lon },
+      selection: savedPoint && { type: 'object', id: savedPoint.id },
+    });
+  }
+
+  return (
+    <View style={styles.actions}>
+      {!savedPoint && (
+        <Button
+          label={t('import.position.save')}
+          isPending={isPending}
+          onPress={savePoint}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t(savedPoint ? 'import.position.saved' : 'import.position.show')}
+        onPress={showPosition}
+      />
+      {isInGroup && (
+        <Button
+          variant="secondary"
+          label={t('import.position.relay')}
+          onPress={() =>
+            router.navigate({
+              pathname: '/relay-position',
+              params: { name, lat, lon, at },
+            })
+          }
+        />
+      )}
+    </View>
   );
 }
 

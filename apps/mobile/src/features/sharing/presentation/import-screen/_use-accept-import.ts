@@ -17,8 +17,9 @@ export function useAcceptImport(): (preview: ImportPreview) => void {
   const { toasts } = useCore();
   const { openRoute } = useRoutesFeature().planner;
   const { showTrack } = useTracksFeature();
+  const { importer } = useSharingFeature();
   const { submit } = useResultMutation({
-    run: useSharingFeature().importer.acceptImport,
+    run: importer.acceptImport,
     onSuccess: ({
       accepted,
       omitted,
@@ -37,7 +38,9 @@ export function useAcceptImport(): (preview: ImportPreview) => void {
       if (route !== undefined) openRoute(route);
       if (track !== undefined) toasts.reportFailure(showTrack(track.id));
       const bounds = calculateContentBounds(accepted);
-      if (bounds !== null) showOnMap({ bounds });
+      const hasOpenPreview =
+        importer.store.getState().step.status === 'preview';
+      if (bounds !== null && !hasOpenPreview) showOnMap({ bounds });
     },
   });
   return submit;

@@ -1,18 +1,15 @@
-import { spacing } from '@northing/design';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { CardSegment } from '@/core/components/card';
 import { EmptyState } from '@/core/components/empty-state';
-import { Text } from '@/core/components/text';
 import { TextField } from '@/core/components/text-field';
 import { Touchable } from '@/core/components/touchable';
-import { formatCount, t } from '@/core/i18n/translate';
+import { t } from '@/core/i18n/translate';
 import { filterListEntries } from '@/features/objects/domain/list-entries';
 import { useListEntries } from '@/features/objects/presentation/use-list-entries';
 
@@ -20,14 +17,15 @@ import { ActionFooter, ScrollBody } from '../action-layout';
 import { ItemRow } from '../item-row';
 import { SelectionMark } from '../selection-mark';
 import { useSharingFeature } from '../sharing-context';
+import { SelectionBar } from './_selection-bar';
+import { useIdSelection } from './_use-id-selection';
 
 export function ItemPicker(): ReactNode {
   const { selectItems } = useSharingFeature();
   const entries = useListEntries();
   const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
-    new Set()
-  );
+  const selection = useIdSelection();
+  const { selectedIds, setSelected } = selection;
   const matches = useMemo(
     () =>
       filterListEntries(entries, { text: query, type: 'all' }).map(
@@ -35,17 +33,6 @@ export function ItemPicker(): ReactNode {
       ),
     [entries, query]
   );
-  const areAllSelected =
-    matches.length > 0 && matches.every(({ id }) => selectedIds.has(id));
-
-  function setSelected(ids: readonly string[], isSelected: boolean): void {
-    const nextIds = new Set(selectedIds);
-    for (const id of ids) {
-      if (isSelected) nextIds.add(id);
-      else nextIds.delete(id);
-    }
-    setSelectedIds(nextIds);
-  }
 
   if (entries.length === 0) return <NothingToShare />;
   return (
@@ -58,22 +45,10 @@ export function ItemPicker(): ReactNode {
         returnKeyType="search"
         onChangeText={setQuery}
       />
-      <View style={styles.selectionBar}>
-        <Text variant="secondary" color="secondaryText" isTabular>
-          {formatCount('share.selectedCount', selectedIds.size)}
-        </Text>
-        <Button
-          variant="plain"
-          label={t(areAllSelected ? 'share.selectNone' : 'share.selectAll')}
-          isDisabled={matches.length === 0}
-          onPress={() =>
-            setSelected(
-              matches.map(({ id }) => id),
-              !areAllSelected
-            )
-          }
-        />
-      </View>
+      <SelectionBar
+        selection={selection}
+        listedIds={matches.map(({ id }) => id)}
+      />
       <FlashList
         data={matches}
         extraData={selectedIds}
@@ -134,13 +109,3 @@ function NothingToShare(): ReactNode {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  selectionBar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: spacing.xs,
-  },
-});
