@@ -70,6 +70,15 @@ describe('adding a tracker', () => {
     );
   });
 
+  it('clears the error of a field that is edited', async () => {
+    await renderGroup();
+    await submitTracker('1234');
+
+    await enterText('IMEI', IMEI);
+
+    expect(screen.queryByText(/^An IMEI has 15 digits/)).toBeNull();
+  });
+
   it('then shows the host and the port', async () => {
     const { httpServer, setTrackers } = await renderGroup();
     httpServer.setResponse('POST /group/trackers', buildTracker());

@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
+import { SectionLabel } from '@/core/components/section-label';
 import { Text } from '@/core/components/text';
 import { TextField } from '@/core/components/text-field';
 import { useCore } from '@/core/core-context';
@@ -65,14 +66,23 @@ export function TrackerForm(): ReactNode {
           keyboardType="number-pad"
           value={imei}
           error={errors.imei}
-          onChangeText={setImei}
+          onChangeText={(text) => {
+            setImei(text);
+            setErrors({ name: errors.name });
+          }}
         />
         <TextField
           label={t('tracker.name')}
           maxLength={MAX_NAME_LENGTH}
           value={name}
           error={errors.name}
-          onChangeText={setName}
+          onChangeText={(text) => {
+            setName(text);
+            setErrors({ imei: errors.imei });
+          }}
+        />
+        <SectionLabel
+          text={`${t('tracker.icon')} · ${t(`tracker.icon.${icon}`)}`}
         />
         <IconPicker selectedIcon={icon} onChange={setIcon} />
       </Card>

@@ -50,28 +50,40 @@ export function SetupSection({ imei }: { readonly imei: string }): ReactNode {
           />
         </Card>
       )}
-      {data && (
-        <>
-          <Text variant="secondary" color="secondaryText">
-            {t(
-              data.listeners.length > 0
-                ? 'tracker.setup.instructions'
-                : 'tracker.setup.noListeners'
-            )}
-          </Text>
-          <View>
-            {listSettings(data, imei).map((setting, index, { length }) => (
-              <CardSegment
-                key={setting.subtitle}
-                index={index}
-                rowCount={length}
-              >
-                <SettingRow {...setting} />
-              </CardSegment>
-            ))}
-          </View>
-        </>
-      )}
+      {data && <SettingList endpoints={data} imei={imei} />}
+    </>
+  );
+}
+
+interface SettingListProps {
+  readonly endpoints: TrackerEndpoints;
+  readonly imei: string;
+}
+
+function SettingList({ endpoints, imei }: SettingListProps): ReactNode {
+  const settings = listSettings(endpoints, imei);
+  const hasListeners = endpoints.listeners.length > 0;
+
+  return (
+    <>
+      <Text variant="secondary" color="secondaryText">
+        {t(
+          hasListeners
+            ? 'tracker.setup.instructions'
+            : 'tracker.setup.noListeners'
+        )}
+      </Text>
+      <View>
+        {settings.map((setting, index) => (
+          <CardSegment
+            key={setting.subtitle}
+            index={index}
+            rowCount={settings.length}
+          >
+            <SettingRow {...setting} />
+          </CardSegment>
+        ))}
+      </View>
     </>
   );
 }
