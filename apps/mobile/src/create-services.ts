@@ -95,6 +95,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   });
   const rangeFinder = await createRangeFinderFeature({
     ...base,
+    settings,
     location,
     objects,
   });

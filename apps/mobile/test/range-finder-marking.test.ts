@@ -154,6 +154,17 @@ describe('refusal', () => {
     }
   );
 
+  it('states the accuracy limit in the selected units', async () => {
+    const { device, services, emitShot } = await renderPairedRangeFinder();
+    await runAction(() =>
+      services.settings.updateSettings({ units: 'imperial' })
+    );
+    await emitFix(device, { accuracyM: 51 });
+    await emitShot();
+
+    await expectRefusal(services, 'worse than 164 ft');
+  });
+
   it('names a shot that long precedes the first fix', async () => {
     const { device, services, emitShot } = await renderPairedRangeFinder();
     await emitShot();

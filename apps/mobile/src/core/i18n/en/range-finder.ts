@@ -72,7 +72,7 @@ export const rangeFinder = {
   'rangeFinder.typed.azimuthPlaceholder': '0 to 360°',
   'rangeFinder.typed.inclinationHint':
     'In degrees, negative downhill. Leave empty if level.',
-  'rangeFinder.typed.error.distance': 'Type a number above 0, up to 50 km.',
+  'rangeFinder.typed.error.distance': 'Type a number above 0, up to {limit}.',
   'rangeFinder.typed.error.ambiguousDistance':
     'This could be thousands or decimals. Type it like 1250 or 1.25.',
   'rangeFinder.typed.error.azimuth': 'Type degrees from 0 to 360.',
@@ -93,7 +93,7 @@ export const rangeFinder = {
     'The reading has no inclination. Measure again, or type the reading in.',
   'rangeFinder.error.noFix': 'No GPS fix. Move to open sky.',
   'rangeFinder.error.inaccurateFix':
-    'GPS accuracy is worse than 50 m. Move to open sky.',
+    'GPS accuracy is worse than {limit}. Move to open sky.',
   'rangeFinder.error.readingBeforeFix':
     'Your position was not known when you measured. Measure again.',
 };

@@ -1,8 +1,10 @@
 import {
   calculateDeclinationDeg,
   calculateDestination,
+  formatShortLength,
   type LatLon,
   toRadians,
+  type UnitSystem,
 } from '@northing/geo';
 import { err, ok, type Result } from 'neverthrow';
 
@@ -16,15 +18,17 @@ const MAX_ACCURACY_M = 50;
 /** For this long after a shot, the observer is assumed not to have moved. */
 const MAX_FIX_DELAY_MS = 30_000;
 
-interface CurrentLocation {
+interface ObserverState {
   readonly fix: Fix | null;
-  readonly nowMs: number;
+  readonly timeMs: number;
+  /** The units of a length in an error message. */
+  readonly units: UnitSystem;
 }
 
 /** Returns the position that `reading` points at, or why it is unknown. */
 export function locateTarget(
   reading: LrfReading,
-  location: CurrentLocation
+  observer: ObserverState
 ): Result<LatLon, AppError> {
   const { distanceM, azimuthDeg, inclinationDeg } = reading;
   if (distanceM === null)
@@ -35,7 +39,7 @@ export function locateTarget(
     return err({ textKey: 'rangeFinder.error.noInclination' });
   }
 
-  return selectStartFix(reading, location).map((start) => {
+  return selectStartFix(reading, observer).map((start) => {
     const declinationDeg =
       reading.northReference === 'magnetic'
         ? calculateDeclinationDeg({ position: start, timeMs: start.timeMs })
@@ -50,26 +54,38 @@ export function locateTarget(
 /** Prefers the fix at the time of the shot: the observer may have moved since. */
 function selectStartFix(
   reading: LrfReading,
-  { fix, nowMs }: CurrentLocation
+  observer: ObserverState
 ): Result<Fix, AppError> {
-  const currentFix = validateFix(fix, nowMs);
+  const currentFix = validateFix(observer);
   if (currentFix.isErr()) return currentFix;
 
   const readingTimeMs = Date.parse(reading.at);
-  const observerFix = validateFix(reading.observerFix, readingTimeMs);
+  const observerFix = validateFix({
+    ...observer,
+    fix: reading.observerFix,
+    timeMs: readingTimeMs,
+  });
   if (observerFix.isOk()) return observerFix;
 
-  return nowMs - readingTimeMs <= MAX_FIX_DELAY_MS
+  return observer.timeMs - readingTimeMs <= MAX_FIX_DELAY_MS
     ? currentFix
     : err({ textKey: 'rangeFinder.error.readingBeforeFix' });
 }
 
-function validateFix(fix: Fix | null, timeMs: number): Result<Fix, AppError> {
+function validateFix({
+  fix,
+  timeMs,
+  units,
+}: ObserverState): Result<Fix, AppError> {
   if (fix === null || !isFixFresh(fix, timeMs)) {
     return err({ textKey: 'rangeFinder.error.noFix' });
   }
   if (fix.accuracyM === null || fix.accuracyM > MAX_ACCURACY_M) {
-    return err({ textKey: 'rangeFinder.error.inaccurateFix' });
+    const limit = formatShortLength(MAX_ACCURACY_M, units);
+    return err({
+      textKey: 'rangeFinder.error.inaccurateFix',
+      values: { limit },
+    });
   }
   return ok(fix);
 }

@@ -9,6 +9,7 @@ import type { AppResult } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
+import type { SettingsFeature } from '@/features/settings/create-settings-feature';
 
 import { locateTarget } from './locate-target';
 import type { RangeFinderStore } from './range-finder-state';
@@ -33,11 +34,12 @@ export interface ReadingDependencies {
   readonly clock: Clock;
   readonly location: Pick<LocationFeature, 'store' | 'ensureAccess'>;
   readonly objects: Pick<ObjectsFeature, 'store' | 'addPoint'>;
+  readonly settings: Pick<SettingsFeature, 'store'>;
 }
 
 export function createReadingOperations(
   store: RangeFinderStore,
-  { clock, location, objects }: ReadingDependencies
+  { clock, location, objects, settings }: ReadingDependencies
 ): ReadingOperations {
   function buildReading(
     measurement: Measurement,
@@ -80,7 +82,8 @@ export function createReadingOperations(
       return err({ textKey: 'rangeFinder.error.noReading' });
 
     const { fix } = location.store.getState();
-    const target = locateTarget(reading, { fix, nowMs: clock.now() });
+    const { units } = settings.store.getState();
+    const target = locateTarget(reading, { fix, timeMs: clock.now(), units });
     if (target.isErr()) return err(target.error);
 
     const existingObjects = objects.store.getState().objectsById.values();

@@ -3,7 +3,7 @@ import type { NorthReference } from '@northing/geo';
 import type { Fix } from '@/features/location/domain/fix';
 
 /** Beyond the range of any hand-held instrument. */
-const MAX_DISTANCE_M = 50_000;
+export const MAX_DISTANCE_M = 50_000;
 
 export const UNIT_LENGTHS_M = { m: 1, yd: 0.9144, ft: 0.3048 };
 

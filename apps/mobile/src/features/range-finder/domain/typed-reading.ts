@@ -1,4 +1,4 @@
-import type { NorthReference } from '@northing/geo';
+import { formatInteger, type NorthReference } from '@northing/geo';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
@@ -7,6 +7,7 @@ import {
   isPossibleAzimuth,
   isPossibleDistance,
   isPossibleInclination,
+  MAX_DISTANCE_M,
   type Measurement,
   UNIT_LENGTHS_M,
 } from './reading';
@@ -50,14 +51,20 @@ function parseDistanceM({
   distance,
   distanceUnit,
 }: TypedReading): Result<number, AppError> {
-  const text = distance.replace(distanceUnit, '').trim();
+  const text = distance.trim().replace(new RegExp(` *${distanceUnit}$`), '');
   if (AMBIGUOUS_NUMBER_PATTERN.test(text)) {
     return err({ textKey: 'rangeFinder.typed.error.ambiguousDistance' });
   }
-  const distanceM = parseNumber(text) * UNIT_LENGTHS_M[distanceUnit];
-  return isPossibleDistance(distanceM)
-    ? ok(distanceM)
-    : err({ textKey: 'rangeFinder.typed.error.distance' });
+  const unitLengthM = UNIT_LENGTHS_M[distanceUnit];
+  const distanceM = parseNumber(text) * unitLengthM;
+  if (isPossibleDistance(distanceM)) return ok(distanceM);
+
+  const maxDistance = Math.floor(MAX_DISTANCE_M / unitLengthM);
+  const limit = `${formatInteger(maxDistance)} ${distanceUnit}`;
+  return err({
+    textKey: 'rangeFinder.typed.error.distance',
+    values: { limit },
+  });
 }
 
 function parseAzimuthDeg(text: string): Result<number, AppError> {

@@ -1,11 +1,8 @@
+import { createAcknowledgingDecoder } from './acknowledging-decoder';
 import {
-  createPacketAssembler,
-  createRetransmissionCheck,
-} from './packet-assembler';
-import {
+  type CharacteristicValue,
   createMeasurementEvent,
   type DecoderEvent,
-  type NotificationDecoder,
   type RangeFinderProtocol,
 } from './range-finder-protocol';
 
@@ -31,21 +28,14 @@ export const distoxBleProtocol: RangeFinderProtocol = {
   // Serial bridges have the same service, so only the name identifies it.
   serviceUuids: [],
   isDataCharacteristic: ({ uuid }) => uuid === NOTIFY_UUID,
-  createDecoder,
+  createDecoder: () =>
+    createAcknowledgingDecoder({
+      layout: PACKET_LAYOUT,
+      decodePacket: (packet) =>
+        packet.getUint8(0) === SHOT_TYPE ? [decodeShot(packet)] : [],
+      encodeAcknowledgement,
+    }),
 };
-
-function createDecoder(): NotificationDecoder {
-  const assemblePackets = createPacketAssembler(PACKET_LAYOUT);
-  const isRetransmission = createRetransmissionCheck();
-
-  return ({ bytes }) =>
-    assemblePackets(bytes).flatMap((packet) => {
-      const view = new DataView(packet.buffer);
-      return isRetransmission(packet) || packet[0] !== SHOT_TYPE
-        ? [encodeAcknowledgement(view)]
-        : [encodeAcknowledgement(view), decodeShot(view)];
-    });
-}
 
 function decodeShot(packet: DataView): DecoderEvent {
   const highBit = packet.getUint8(1) & DISTANCE_BIT_16_FLAG ? 0x1_0000 : 0;
@@ -59,7 +49,7 @@ function decodeShot(packet: DataView): DecoderEvent {
   });
 }
 
-function encodeAcknowledgement(packet: DataView): DecoderEvent {
+function encodeAcknowledgement(packet: DataView): CharacteristicValue {
   const payload = [ACKNOWLEDGEMENT_CODE | (packet.getUint8(1) & SEQUENCE_FLAG)];
   const bytes = Uint8Array.of(
     ...new TextEncoder().encode('data:'),
@@ -67,5 +57,5 @@ function encodeAcknowledgement(packet: DataView): DecoderEvent {
     ...payload,
     ...new TextEncoder().encode('\r\n')
   );
-  return { type: 'acknowledgement', value: { uuid: WRITE_UUID, bytes } };
+  return { uuid: WRITE_UUID, bytes };
 }

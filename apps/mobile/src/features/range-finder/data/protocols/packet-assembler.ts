@@ -1,4 +1,4 @@
-interface PacketLayout {
+export interface PacketLayout {
   readonly byteCount: number;
   /** The values that the first byte can have. The default is any. */
   readonly startBytes?: readonly number[];
@@ -24,16 +24,5 @@ export function createPacketAssembler({
       packets.push(Uint8Array.from(pendingBytes.splice(0, byteCount)));
     }
     return packets;
-  };
-}
-
-/** Returns a predicate that is `true` for a packet equal to the previous one. */
-export function createRetransmissionCheck(): (packet: Uint8Array) => boolean {
-  let previousPacket = '';
-
-  return (packet) => {
-    const isRetransmission = packet.join() === previousPacket;
-    previousPacket = packet.join();
-    return isRetransmission;
   };
 }

@@ -1,11 +1,8 @@
+import { createAcknowledgingDecoder } from './acknowledging-decoder';
 import {
-  createPacketAssembler,
-  createRetransmissionCheck,
-} from './packet-assembler';
-import {
+  type CharacteristicValue,
   createMeasurementEvent,
   type DecoderEvent,
-  type NotificationDecoder,
   type RangeFinderProtocol,
 } from './range-finder-protocol';
 
@@ -21,21 +18,13 @@ export const sap6Protocol: RangeFinderProtocol = {
   namePattern: /^(SAP6|DiscoX)/,
   serviceUuids: [SERVICE_UUID],
   isDataCharacteristic: ({ uuid }) => uuid === SHOT_UUID,
-  createDecoder,
+  createDecoder: () =>
+    createAcknowledgingDecoder({
+      layout: SHOT_LAYOUT,
+      decodePacket: (packet) => [decodeShot(packet)],
+      encodeAcknowledgement,
+    }),
 };
-
-function createDecoder(): NotificationDecoder {
-  const assemblePackets = createPacketAssembler(SHOT_LAYOUT);
-  const isRetransmission = createRetransmissionCheck();
-
-  return ({ bytes }) =>
-    assemblePackets(bytes).flatMap((packet) => {
-      const view = new DataView(packet.buffer);
-      return isRetransmission(packet)
-        ? [encodeAcknowledgement(view)]
-        : [encodeAcknowledgement(view), decodeShot(view)];
-    });
-}
 
 function decodeShot(packet: DataView): DecoderEvent {
   return createMeasurementEvent({
@@ -45,7 +34,7 @@ function decodeShot(packet: DataView): DecoderEvent {
   });
 }
 
-function encodeAcknowledgement(packet: DataView): DecoderEvent {
+function encodeAcknowledgement(packet: DataView): CharacteristicValue {
   const bytes = Uint8Array.of(ACKNOWLEDGEMENT_CODE + packet.getUint8(0));
-  return { type: 'acknowledgement', value: { uuid: COMMAND_UUID, bytes } };
+  return { uuid: COMMAND_UUID, bytes };
 }

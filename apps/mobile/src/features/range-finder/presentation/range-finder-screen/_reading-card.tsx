@@ -66,14 +66,15 @@ function TargetPreview({
   readonly reading: LrfReading;
 }): ReactNode {
   const coordFormat = useSetting('coordFormat');
+  const units = useSetting('units');
   const fix = useLocationState((state) => state.fix);
   const nowMs = useTimeSelector((timeMs) => timeMs);
-  const target = locateTarget(reading, { fix, nowMs });
+  const target = locateTarget(reading, { fix, timeMs: nowMs, units });
 
   if (target.isErr()) {
     return (
       <Text role="status" variant="secondary" color="warning">
-        {t(target.error.textKey)}
+        {t(target.error.textKey, target.error.values)}
       </Text>
     );
   }

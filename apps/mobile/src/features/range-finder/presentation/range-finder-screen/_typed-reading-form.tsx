@@ -65,8 +65,6 @@ export function TypedReadingForm(): ReactNode {
           getLabel={(unit) => t(`rangeFinder.typed.unit.${unit}`)}
           onChange={(distanceUnit) => updateTypedFields({ distanceUnit })}
         />
-      </Card>
-      <Card isPadded>
         <TextField
           keyboardType="decimal-pad"
           placeholder={t('rangeFinder.typed.azimuthPlaceholder')}
@@ -76,8 +74,6 @@ export function TypedReadingForm(): ReactNode {
           selectedValue={typedReading.northReference}
           onChange={(northReference) => updateTypedFields({ northReference })}
         />
-      </Card>
-      <Card isPadded>
         <TextField
           keyboardType={SIGNED_KEYBOARD_TYPE}
           hint={t('rangeFinder.typed.inclinationHint')}
