@@ -58,8 +58,6 @@ function createMap(container: HTMLElement): MapLibreMap {
     maxZoom: 20,
     maxPitch: 0,
     dragRotate: false,
-    // The map has no symbols to fade, and fading repaints after each update.
-    fadeDuration: 0,
     // MapLibre's control would render an archive's attribution as HTML.
     attributionControl: false,
   });

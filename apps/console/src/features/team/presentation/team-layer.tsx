@@ -3,13 +3,14 @@ import type { Palette } from '@northing/design';
 import type { PositionReport } from '@northing/protocol';
 import type { Feature } from 'geojson';
 import type { CircleLayerSpecification } from 'maplibre-gl';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import { useMapView } from '../../../core/map/map-camera';
 import { LabeledMarker } from '../../../core/map/map-marker';
 import { selectMarkers } from '../../../core/map/select-markers';
 import { useItemLayers } from '../../../core/map/use-feature-layers';
 import type { LayerStyle } from '../../../core/map/use-map-layers';
+import type { Entity } from '../domain/entity';
 import { EntityBadge } from './entity-badge';
 import { useTeam } from './team-context';
 
@@ -18,7 +19,14 @@ const DOT_REFRESH_INTERVAL_MS = 10_000;
 
 /** Draws members and trackers. An expired position shows only when selected. */
 export function TeamLayer(): ReactNode {
-  const { entities, findReport, timeMs, selectedId, selectEntity } = useTeam();
+  const {
+    entities,
+    entitiesById,
+    findReport,
+    timeMs,
+    selectedId,
+    selectEntity,
+  } = useTeam();
   const view = useMapView();
 
   const dotTimeMs = timeMs - (timeMs % DOT_REFRESH_INTERVAL_MS);
@@ -57,27 +65,45 @@ export function TeamLayer(): ReactNode {
   const selectedReport = findReport(selectedId ?? '');
   if (selectedReport) markedReports.add(selectedReport);
 
-  return Array.from(markedReports, (report) => (
-    <EntityMarker key={report.entityId} report={report} />
-  ));
+  return Array.from(markedReports, (report) => {
+    const entity = entitiesById.get(report.entityId);
+    return (
+      entity && (
+        <EntityMarker
+          key={entity.id}
+          entity={entity}
+          report={report}
+          timeMs={timeMs}
+          isSelected={entity.id === selectedId}
+          onSelect={selectEntity}
+        />
+      )
+    );
+  });
 }
 
-function EntityMarker({
-  report,
-}: {
+interface EntityMarkerProps {
+  readonly entity: Entity;
   readonly report: PositionReport;
-}): ReactNode {
-  const { entitiesById, timeMs, selectedId, selectEntity } = useTeam();
-  const entity = entitiesById.get(report.entityId);
-  if (entity === undefined) return null;
+  readonly timeMs: number;
+  readonly isSelected: boolean;
+  readonly onSelect: (entityId: string) => void;
+}
 
+const EntityMarker = memo(function EntityMarker({
+  entity,
+  report,
+  timeMs,
+  isSelected,
+  onSelect,
+}: EntityMarkerProps): ReactNode {
   return (
     <LabeledMarker
       position={report}
-      level={entity.id === selectedId ? 'selection' : 'team'}
+      level={isSelected ? 'selection' : 'team'}
       name={entity.name}
       detail={formatAge(timeMs - Date.parse(report.at))}
-      onClick={() => selectEntity(entity.id)}
+      onClick={() => onSelect(entity.id)}
     >
       <EntityBadge
         entity={entity}
@@ -85,7 +111,7 @@ function EntityMarker({
       />
     </LabeledMarker>
   );
-}
+});
 
 function groupByFreshness(
   reports: readonly (PositionReport | undefined)[],
