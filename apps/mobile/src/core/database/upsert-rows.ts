@@ -16,7 +16,10 @@ export async function upsertRows<Column extends string>(
   { table, columns, rows }: Upsert<Column>
 ): Promise<void> {
   const placeholders = `(${columns.map(() => '?').join()})`;
-  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  // Assigning `id` would make SQLite scan each row that references it.
+  const assignments = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
 
   for (let start = 0; start < rows.length; start += batchSize) {
