@@ -46,6 +46,8 @@ function calculateArcVertexLat(lat: number, spanDeg: number): number {
 
 export function isOverlappingBounds(first: Bounds, second: Bounds): boolean {
   if (first.s > second.n || first.n < second.s) return false;
+  const crossesAntimeridian = first.w > first.e || second.w > second.e;
+  if (!crossesAntimeridian) return first.w <= second.e && second.w <= first.e;
   return (
     normalizeAngleDeg(second.w - first.w) <= calculateLongitudeSpanDeg(first) ||
     normalizeAngleDeg(first.w - second.w) <= calculateLongitudeSpanDeg(second)

@@ -1,11 +1,11 @@
 import {
+  calculateWorldSizeDp,
   type LatLon,
   type MercatorPoint,
   unprojectFromMercator,
 } from '@northing/geo';
 import Supercluster from 'supercluster';
 
-const WORLD_SIZE_DP = 256;
 const CLUSTER_RADIUS_DP = 48;
 const INITIAL_CELL_SIZE_DP = 72;
 const CELL_GROWTH_FACTOR = 1.5;
@@ -46,7 +46,7 @@ export function clusterPoints<Point extends MercatorPoint>(
       : clusters;
   }
 
-  let columnCount = (WORLD_SIZE_DP * 2 ** zoom) / INITIAL_CELL_SIZE_DP;
+  let columnCount = calculateWorldSizeDp(zoom) / INITIAL_CELL_SIZE_DP;
   let cells = groupPointsByCell(points, Math.ceil(columnCount));
   while (cells.length > maxCount) {
     columnCount /= CELL_GROWTH_FACTOR;
@@ -115,7 +115,7 @@ function mergeOverlappingClusters<Point>(
   const supercluster = new Supercluster<Properties, Properties>({
     minZoom: zoom,
     maxZoom: zoom,
-    extent: WORLD_SIZE_DP,
+    extent: calculateWorldSizeDp(0),
     radius: CLUSTER_RADIUS_DP,
     reduce: (merged, { points }) => {
       merged.points = merged.points.concat(points);

@@ -22,10 +22,18 @@ interface IndexedShape {
   readonly sizeDeg: number;
 }
 
+/**
+ * A scan reads the typed arrays, which are parallel to `markers` and `shapes`.
+ * Following a reference for each object would cost a cache miss.
+ */
 export interface ObjectIndex {
   readonly markers: readonly IndexedObject[];
+  readonly markerLats: Float64Array;
+  readonly markerLons: Float64Array;
   /** The lines and areas, largest first. */
   readonly shapes: readonly IndexedShape[];
+  readonly shapeNorthLats: Float64Array;
+  readonly shapeSouthLats: Float64Array;
 }
 
 /** Returns an index builder that measures each version of an object once. */
@@ -43,7 +51,15 @@ export function createObjectIndexer(): (
       if (entry) markers.push(entry);
       if (entry?.shape) shapes.push(entry.shape);
     }
-    return { markers, shapes: shapes.sort((a, b) => b.sizeDeg - a.sizeDeg) };
+    shapes.sort((a, b) => b.sizeDeg - a.sizeDeg);
+    return {
+      markers,
+      markerLats: new Float64Array(markers.map(({ position }) => position.lat)),
+      markerLons: new Float64Array(markers.map(({ position }) => position.lon)),
+      shapes,
+      shapeNorthLats: new Float64Array(shapes.map(({ bounds }) => bounds.n)),
+      shapeSouthLats: new Float64Array(shapes.map(({ bounds }) => bounds.s)),
+    };
   };
 }
 

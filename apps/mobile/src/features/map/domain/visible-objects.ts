@@ -18,7 +18,7 @@ export interface VisibleObjects {
 
 export interface ObjectQuery extends Viewport {
   readonly maxMarkerCount: number;
-  readonly excludedId?: string;
+  readonly excludedObject?: MapObject;
 }
 
 export function findVisibleObjects(
@@ -52,28 +52,37 @@ export function quantizeBounds({ bounds, zoom }: Viewport): Bounds {
 }
 
 function findMarkers(
-  { markers }: ObjectIndex,
-  { bounds: { n, s, e, w }, excludedId }: ObjectQuery
+  { markers, markerLats, markerLons }: ObjectIndex,
+  { bounds: { n, s, e, w }, excludedObject }: ObjectQuery
 ): IndexedObject[] {
-  // `isInsideBounds` is inlined, because Hermes pays for each call.
-  return markers.filter(
-    ({ position: { lat, lon }, object }) =>
-      lat >= s &&
-      lat <= n &&
-      (w <= e ? lon >= w && lon <= e : lon >= w || lon <= e) &&
-      object.id !== excludedId
-  );
+  const matches: IndexedObject[] = [];
+  // `isInsideBounds` is inlined, because a call is slow without a JIT.
+  for (let index = 0; index < markers.length; index++) {
+    const lat = markerLats[index] ?? NaN;
+    if (lat < s || lat > n) continue;
+    const lon = markerLons[index] ?? NaN;
+    if (w <= e ? lon < w || lon > e : lon < w && lon > e) continue;
+
+    const marker = markers[index];
+    if (marker && marker.object !== excludedObject) matches.push(marker);
+  }
+  return matches;
 }
 
-function findShapes({ shapes }: ObjectIndex, query: ObjectQuery): MapObject[] {
-  const { n, s } = query.bounds;
-  const objects: MapObject[] = [];
-  for (const { object, bounds } of shapes) {
-    // Rejects most shapes without a call.
-    if (bounds.s > n || bounds.n < s) continue;
-    if (objects.length === MAX_SHAPE_COUNT) break;
-    if (object.id === query.excludedId) continue;
-    if (isOverlappingBounds(bounds, query.bounds)) objects.push(object);
+function findShapes(
+  { shapes, shapeNorthLats, shapeSouthLats }: ObjectIndex,
+  { bounds, excludedObject }: ObjectQuery
+): MapObject[] {
+  const { n, s } = bounds;
+  const matches: MapObject[] = [];
+  for (let index = 0; index < shapes.length; index++) {
+    if ((shapeSouthLats[index] ?? NaN) > n) continue;
+    if ((shapeNorthLats[index] ?? NaN) < s) continue;
+
+    const shape = shapes[index];
+    if (!shape || shape.object === excludedObject) continue;
+    if (isOverlappingBounds(shape.bounds, bounds)) matches.push(shape.object);
+    if (matches.length === MAX_SHAPE_COUNT) break;
   }
-  return objects;
+  return matches;
 }

@@ -27,13 +27,16 @@ export function ObjectLayer(): ReactNode {
   const onPick = useSheetPositionHandler();
   const isEditing = useEditorState(({ draft }) => draft !== null);
   const editedId = useEditorState(({ draft }) => draft?.original?.id);
+  const editedObject = useObjectsState(({ objectsById }) =>
+    editedId ? objectsById.get(editedId) : undefined
+  );
   const selectedId = useMapScreenState(({ selection }) => selection?.id);
   // The selected object is drawn separately, so that no cluster hides it.
   const selectedObject = useObjectsState(({ objectsById }) =>
     selectedId && !isEditing ? objectsById.get(selectedId) : undefined
   );
   const { clusters, shapes } = useVisibleObjects({
-    excludedId: editedId ?? selectedObject?.id,
+    excludedObject: editedObject ?? selectedObject,
     maxMarkerCount:
       MAX_OBJECT_MARKER_COUNT - (isEditing ? MAX_VERTEX_MARKER_COUNT : 1),
   });

@@ -13,8 +13,8 @@ import { useViewport } from './use-viewport';
 
 export function useVisibleObjects({
   maxMarkerCount,
-  excludedId,
-}: Pick<ObjectQuery, 'maxMarkerCount' | 'excludedId'>): VisibleObjects {
+  excludedObject,
+}: Pick<ObjectQuery, 'maxMarkerCount' | 'excludedObject'>): VisibleObjects {
   const objectsById = useObjectsState((state) => state.objectsById);
   const [buildIndex] = useState(createObjectIndexer);
   const index = useMemo(
@@ -31,8 +31,8 @@ export function useVisibleObjects({
         bounds: { n, s, e, w },
         zoom,
         maxMarkerCount,
-        excludedId,
+        excludedObject,
       }),
-    [index, n, s, e, w, zoom, maxMarkerCount, excludedId]
+    [index, n, s, e, w, zoom, maxMarkerCount, excludedObject]
   );
 }
