@@ -1,6 +1,7 @@
+import { sizes, spacing } from '@northing/design';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
@@ -8,13 +9,24 @@ import { t } from '@/core/i18n/translate';
 import { RangeFinderButton } from '@/features/range-finder/presentation/range-finder-button';
 import { RecordButton } from '@/features/tracks/presentation/record-button';
 
+import type { CameraState } from '../../domain/camera-controller';
 import { useCameraState, useMapFeature } from '../map-context';
 import { FollowButton } from './_follow-button';
 
-export function MapButtons(): ReactNode {
+interface MapButtonsProps {
+  /** The height between the top controls and the bottom bar. */
+  readonly availableHeight: number;
+}
+
+/** A column, or a row where a column would cover the top controls. */
+export function MapButtons({ availableHeight }: MapButtonsProps): ReactNode {
+  const isRotated = useCameraState((state) => selectHeadingDeg(state) !== 0);
+  const buttonCount = isRotated ? 4 : 3;
+  const columnHeight = buttonCount * sizes.mapButton + spacing.md + spacing.sm;
+
   return (
-    <Panel>
-      <NorthButton />
+    <Panel style={columnHeight > availableHeight && styles.row}>
+      {isRotated && <NorthButton />}
       <RangeFinderButton />
       <RecordButton />
       <FollowButton />
@@ -22,13 +34,13 @@ export function MapButtons(): ReactNode {
   );
 }
 
-/** Points north while the map is rotated. */
+function selectHeadingDeg({ camera }: CameraState): number {
+  return Math.round(camera.headingDeg) % 360;
+}
+
 function NorthButton(): ReactNode {
   const { resetHeading } = useMapFeature().cameraController;
-  const headingDeg = useCameraState(
-    ({ camera }) => Math.round(camera.headingDeg) % 360
-  );
-  if (headingDeg === 0) return null;
+  const headingDeg = useCameraState(selectHeadingDeg);
 
   return (
     <View style={{ transform: [{ rotate: `${-headingDeg}deg` }] }}>
@@ -42,3 +54,7 @@ function NorthButton(): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});

@@ -23,25 +23,33 @@ import { MapView } from './_map-view';
 import { ScaleBar } from './_scale-bar';
 import { TopBar } from './_top-bar';
 
-/** Leaves the camera some area under a sheet that fills the screen. */
+/** Leaves the camera some area beside a tall sheet or bottom bar. */
 const MAX_PADDING_FRACTION = 0.7;
+
+// In a lower area, these would cover the controls above or beside them.
+const MIN_BUTTON_AREA_HEIGHT = sizes.mapButton + spacing.lg;
+const MIN_SCALE_BAR_AREA_HEIGHT = 3 * sizes.mapButton + spacing.md + spacing.sm;
 
 export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { setViewportSize } = useMapFeature().cameraController;
   const viewportHeight = useCameraState((state) => state.viewportSize.height);
   const isPickingPositions = useSheetPositionHandler() !== null;
-  const [topControlsHeight, setTopControlsHeight] = useState(0);
+  const [mapArea, setMapArea] = useState({ y: 0, height: viewportHeight });
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
 
+  const maxPadding = viewportHeight * MAX_PADDING_FRACTION;
   // Equal padding keeps the camera centre fixed when the bottom bar grows.
-  const barPadding = insets.bottom + spacing.md + bottomBarHeight;
+  const barPadding = Math.min(
+    insets.bottom + spacing.md + bottomBarHeight,
+    maxPadding / 2
+  );
   const padding =
     sheetHeight > 0
       ? {
           top: insets.top + sizes.mapButton,
-          bottom: Math.min(sheetHeight, viewportHeight * MAX_PADDING_FRACTION),
+          bottom: Math.min(sheetHeight, maxPadding),
         }
       : { top: barPadding, bottom: barPadding };
 
@@ -50,7 +58,7 @@ export function MapScreen(): ReactNode {
       style={styles.screen}
       onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
     >
-      <MapView padding={padding} topControlsHeight={topControlsHeight} />
+      <MapView padding={padding} topControlsHeight={mapArea.y} />
       {sheetHeight === 0 && <Crosshair />}
       <SafeAreaView style={styles.controls}>
         <EmergencyBanner />
@@ -58,13 +66,13 @@ export function MapScreen(): ReactNode {
         <TopBar />
         <View
           style={styles.mapArea}
-          onLayout={({ nativeEvent }) =>
-            setTopControlsHeight(nativeEvent.layout.y)
-          }
+          onLayout={({ nativeEvent }) => setMapArea(nativeEvent.layout)}
         >
           <EmergencyButton />
-          <ScaleBar />
-          {sheetHeight === 0 && <MapButtons />}
+          {mapArea.height >= MIN_SCALE_BAR_AREA_HEIGHT && <ScaleBar />}
+          {mapArea.height >= MIN_BUTTON_AREA_HEIGHT && sheetHeight === 0 && (
+            <MapButtons availableHeight={mapArea.height} />
+          )}
         </View>
         <View
           style={styles.bottomBar}
@@ -94,7 +102,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',

@@ -4,13 +4,14 @@ import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
+import { useIsShortWindow } from '@/core/use-window-size';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import {
@@ -22,9 +23,6 @@ import { formatRouteSummary } from '../route-text';
 import { useRoutesFeature } from '../routes-context';
 import { PlannerActions } from './_planner-actions';
 import { WaypointList } from './_waypoint-list';
-
-/** In a lower window, the open list would leave too little of the map. */
-const MIN_LIST_WINDOW_HEIGHT = 700;
 
 interface RouteOverviewProps {
   readonly draft: RouteDraft;
@@ -38,11 +36,9 @@ export function RouteOverview({
 }: RouteOverviewProps): ReactNode {
   const { updateDraft, showDetails } = useRoutesFeature().planner;
   const units = useSetting('units');
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { waypoints } = draft;
-  const [isListOpen, setIsListOpen] = useState(
-    height >= MIN_LIST_WINDOW_HEIGHT
-  );
+  const [isListOpen, setIsListOpen] = useState(!isShortWindow);
 
   return (
     <View

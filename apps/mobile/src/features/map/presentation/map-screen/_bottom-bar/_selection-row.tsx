@@ -8,6 +8,7 @@ import { Divider } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
+import { useIsShortWindow } from '@/core/use-window-size';
 import { EntityBadge } from '@/features/group/presentation/entity-badge';
 import {
   useAgeLabel,
@@ -47,17 +48,22 @@ interface ObjectSummaryProps {
 function ObjectSummary({ object, position }: ObjectSummaryProps): ReactNode {
   const { openObject } = useObjectsFeature().editor;
   const summary = useObjectSummary(object);
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <ListRow
-        leading={<ObjectBadge object={object} />}
+        leading={!isShortWindow && <ObjectBadge object={object} />}
         title={object.name}
         subtitle={summary}
         trailing={<LegReadout target={position} />}
         onPress={() => openObject(object)}
       />
       {object.note !== '' && (
-        <Text variant="secondary" numberOfLines={2} style={styles.note}>
+        <Text
+          variant="secondary"
+          numberOfLines={isShortWindow ? 1 : 2}
+          style={styles.note}
+        >
           {object.note}
         </Text>
       )}

@@ -10,6 +10,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
+import { useIsShortWindow } from '@/core/use-window-size';
 import { openTrackScreen } from '@/features/tracks/presentation/open-track-screen';
 import { RecordingRow } from '@/features/tracks/presentation/recording-row';
 import {
@@ -19,12 +20,14 @@ import {
   useTracksState,
 } from '@/features/tracks/presentation/tracks-context';
 
-import { useMapScreenState } from '../../map-context';
+import { useSelectedItem } from '../../use-selected-item';
 
 export function TrackRows(): ReactNode {
   const hasRecording = useRecorderState((state) => state.recording !== null);
-  // The selection's row takes the shown track's space on a small phone.
-  const hasSelection = useMapScreenState((state) => state.selection !== null);
+  const hasSelection = useSelectedItem() !== null;
+  const isShortWindow = useIsShortWindow();
+  // The stop button still shows that a track is being recorded.
+  if (hasSelection && isShortWindow) return null;
 
   return (
     <>
