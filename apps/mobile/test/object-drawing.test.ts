@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { getMapProps } from './support/map-actions';
+import { pressMap } from './support/map-actions';
 import { listObjects, OSLO } from './support/object-actions';
 import {
   emitFix,
@@ -26,10 +26,6 @@ beforeEach(async () => {
 
 function buildMapEvent({ lat, lon }) {
   return { nativeEvent: { coordinate: { latitude: lat, longitude: lon } } };
-}
-
-function pressMap(position) {
-  return runAction(() => getMapProps().onPress(buildMapEvent(position)));
 }
 
 function dragMarker(label, position) {

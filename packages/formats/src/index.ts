@@ -15,7 +15,11 @@ export {
   splitSegments,
 } from './content/line-objects';
 export * from './content/separate-duplicates';
-export { normalizeText, truncateText } from './content/text-fields';
+export {
+  convertToSingleLine,
+  normalizeText,
+  truncateText,
+} from './content/text-fields';
 export {
   type ExchangeFileError,
   MAX_EXCHANGE_FILE_SIZE_BYTES,

@@ -7,7 +7,7 @@ export const routes = {
   'routes.empty.title': 'No routes yet',
   'routes.empty.message':
     'Tap waypoints on the map, and Northing guides you from one to the next. It needs no network.',
-  'routes.defaultName': 'Route {number}',
+  'routes.defaultNamePrefix': 'Route',
   'routes.defaultWaypointName': 'Waypoint {number}',
   'routes.waypointCount.one': '{count} waypoint',
   'routes.waypointCount.other': '{count} waypoints',

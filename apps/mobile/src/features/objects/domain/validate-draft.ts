@@ -1,3 +1,4 @@
+import { convertToSingleLine } from '@northing/formats';
 import {
   type EditableFields,
   MAX_NAME_LENGTH,
@@ -25,8 +26,7 @@ export function validateDraft(
   const appliedDraft = applyCoordinateText(draft);
   const fields: EditableFields = {
     kind: draft.kind,
-    // Pasted text can hold tabs and line breaks.
-    name: draft.name.replace(/[\u0000-\u001F\u007F]+/g, ' ').trim(),
+    name: convertToSingleLine(draft.name),
     symbol: draft.symbol,
     colour: draft.colour,
     note: draft.note.trim(),

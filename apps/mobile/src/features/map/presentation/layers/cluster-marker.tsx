@@ -8,6 +8,7 @@ import { usePalette } from '@/core/theme/theme-context';
 
 import type { PointCluster } from '../../domain/cluster-points';
 import { useMapFeature } from '../map-context';
+import { CenteredMarker } from './centered-marker';
 
 interface ClusterMarkerProps {
   readonly cluster: PointCluster<{ readonly position: LatLon }>;
@@ -22,7 +23,7 @@ export const ClusterMarker = memo(function ClusterMarker({
   color,
   zIndex,
 }: ClusterMarkerProps): ReactNode {
-  const { engine, cameraController } = useMapFeature();
+  const { cameraController } = useMapFeature();
   const palette = usePalette();
 
   function zoomToCluster(): void {
@@ -36,12 +37,9 @@ export const ClusterMarker = memo(function ClusterMarker({
   }
 
   return (
-    <engine.Marker
+    <CenteredMarker
       position={position}
       label={label}
-      width={sizes.touchTarget}
-      height={sizes.touchTarget}
-      anchorY={sizes.touchTarget / 2}
       zIndex={zIndex}
       onPress={zoomToCluster}
     >
@@ -55,7 +53,7 @@ export const ClusterMarker = memo(function ClusterMarker({
           {abbreviateCount(points.length)}
         </Text>
       </View>
-    </engine.Marker>
+    </CenteredMarker>
   );
 });
 
@@ -69,7 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.badge,
     height: sizes.badge,
-    margin: (sizes.touchTarget - sizes.badge) / 2,
     borderWidth: sizes.outline,
     borderRadius: radius.round,
   },

@@ -16,7 +16,8 @@ import {
   useObjectsFeature,
 } from '@/features/objects/presentation/objects-context';
 
-import { useCameraState, useMapFeature } from '../map-context';
+import { useCameraState } from '../map-context';
+import { CenteredMarker } from './centered-marker';
 import { LabeledMarker } from './labeled-marker';
 import { MARKER_Z_INDEX } from './marker-order';
 import { ObjectShape } from './object-shape';
@@ -108,44 +109,32 @@ const VertexMarker = memo(function VertexMarker({
   position,
   isSelected,
 }: VertexMarkerProps): ReactNode {
-  const { Marker } = useMapFeature().engine;
   const { updateDraft } = useObjectsFeature().editor;
   const { card, primary } = usePalette();
 
   return (
-    <Marker
+    <CenteredMarker
       position={position}
       label={t('objects.vertex.marker', { number: index + 1 })}
-      width={sizes.touchTarget}
-      height={sizes.touchTarget}
-      anchorY={sizes.touchTarget / 2}
       zIndex={MARKER_Z_INDEX.draft}
       onPress={() => updateDraft((draft) => selectVertex(draft, index))}
       onDragEnd={(to) =>
         updateDraft((draft) => moveVertex(selectVertex(draft, index), to))
       }
     >
-      <View style={styles.touchTarget}>
-        <View
-          style={[
-            styles.dot,
-            isSelected
-              ? [styles.large, { backgroundColor: primary, borderColor: card }]
-              : { backgroundColor: card, borderColor: primary },
-          ]}
-        />
-      </View>
-    </Marker>
+      <View
+        style={[
+          styles.dot,
+          isSelected
+            ? [styles.large, { backgroundColor: primary, borderColor: card }]
+            : { backgroundColor: card, borderColor: primary },
+        ]}
+      />
+    </CenteredMarker>
   );
 });
 
 const styles = StyleSheet.create({
-  touchTarget: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-  },
   dot: {
     width: sizes.smallIcon,
     height: sizes.smallIcon,

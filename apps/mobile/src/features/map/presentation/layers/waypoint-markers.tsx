@@ -1,7 +1,5 @@
-import { sizes } from '@northing/design';
 import type { LatLon } from '@northing/geo';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { NumberedWaypoint } from '@/features/routes/domain/guidance';
 import { selectMarkerIndexes } from '@/features/routes/domain/select-marker-indexes';
@@ -9,7 +7,7 @@ import { formatWaypointName } from '@/features/routes/presentation/route-text';
 import { WaypointBadge } from '@/features/routes/presentation/waypoint-badge';
 
 import type { MarkerProps } from '../../map-engine';
-import { useMapFeature } from '../map-context';
+import { CenteredMarker } from './centered-marker';
 import { MARKER_Z_INDEX } from './marker-order';
 import { useViewport } from './use-viewport';
 
@@ -63,38 +61,21 @@ function WaypointMarker({
   isHighlighted,
   ...handlers
 }: WaypointMarkerProps): ReactNode {
-  const { Marker } = useMapFeature().engine;
   const { name, number } = waypoint;
   // A new element would redraw the native marker.
   const badge = useMemo(
-    () => (
-      <View style={styles.touchTarget}>
-        <WaypointBadge number={number} isHighlighted={isHighlighted} />
-      </View>
-    ),
+    () => <WaypointBadge number={number} isHighlighted={isHighlighted} />,
     [number, isHighlighted]
   );
 
   return (
-    <Marker
+    <CenteredMarker
       {...handlers}
       position={waypoint}
       label={formatWaypointName(name, number)}
-      width={sizes.touchTarget}
-      height={sizes.touchTarget}
-      anchorY={sizes.touchTarget / 2}
       zIndex={MARKER_Z_INDEX[handlers.onDragEnd ? 'draft' : 'waypoint']}
     >
       {badge}
-    </Marker>
+    </CenteredMarker>
   );
 }
-
-const styles = StyleSheet.create({
-  touchTarget: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-  },
-});

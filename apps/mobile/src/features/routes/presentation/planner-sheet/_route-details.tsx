@@ -1,13 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { spacing } from '@northing/design';
 import { MAX_NAME_LENGTH, MIN_WAYPOINT_COUNT } from '@northing/protocol';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
-import { IconButton } from '@/core/components/icon-button';
 import { TextField } from '@/core/components/text-field';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
@@ -16,6 +12,7 @@ import { PublishButton } from '@/features/account/presentation/publish-button';
 import { reverseWaypoints, type RouteDraft } from '../../domain/route-draft';
 import { useRoutesFeature, useRoutesState } from '../routes-context';
 import { useDeleteRoute } from '../use-delete-route';
+import { PageActions } from './_page-actions';
 
 /** The route's name, and the actions on the route as a whole. */
 export function RouteDetails({
@@ -63,27 +60,14 @@ export function RouteDetails({
       {draft.waypoints.length >= MIN_WAYPOINT_COUNT && (
         <PublishButton id={draft.original.id} saveChanges={saveAndClose} />
       )}
-      <View style={styles.actions}>
-        {storedRoute && (
-          <IconButton
-            variant="square"
-            icon={Trash}
-            color="danger"
-            label={t('routes.planner.deleteRoute')}
-            onPress={() => deleteRoute(storedRoute)}
-          />
-        )}
-        <Button
-          label={t('routes.planner.done')}
-          style={styles.done}
-          onPress={showOverview}
-        />
-      </View>
+      <PageActions
+        deleteAction={
+          storedRoute && {
+            label: t('routes.planner.deleteRoute'),
+            onPress: () => deleteRoute(storedRoute),
+          }
+        }
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  done: { flex: 1 },
-});

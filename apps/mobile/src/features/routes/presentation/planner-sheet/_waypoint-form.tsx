@@ -1,13 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { spacing } from '@northing/design';
 import { formatCoordinate } from '@northing/geo';
 import { MAX_NAME_LENGTH } from '@northing/protocol';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/core/components/button';
-import { IconButton } from '@/core/components/icon-button';
 import { TextField } from '@/core/components/text-field';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
@@ -18,6 +13,7 @@ import {
   renameWaypoint,
 } from '../../domain/route-draft';
 import { useRoutesFeature } from '../routes-context';
+import { PageActions } from './_page-actions';
 
 export function WaypointForm({
   waypoint,
@@ -43,28 +39,15 @@ export function WaypointForm({
         }
         onSubmitEditing={showOverview}
       />
-      <View style={styles.actions}>
-        <IconButton
-          variant="square"
-          icon={Trash}
-          color="danger"
-          label={t('routes.planner.removeWaypoint')}
-          onPress={() => {
+      <PageActions
+        deleteAction={{
+          label: t('routes.planner.removeWaypoint'),
+          onPress: () => {
             showOverview();
             updateDraft((draft) => removeWaypoint(draft, key));
-          }}
-        />
-        <Button
-          label={t('routes.planner.done')}
-          style={styles.done}
-          onPress={showOverview}
-        />
-      </View>
+          },
+        }}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  done: { flex: 1 },
-});
