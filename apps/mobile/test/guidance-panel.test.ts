@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { screen } from 'expo-router/testing-library';
 
+import { storeObjects } from './support/object-actions';
 import {
   advanceTime,
   emitFix,
@@ -38,6 +39,15 @@ it('refuses guidance without location access, and offers the settings', async ()
   expect(
     services.routes.guidanceController.store.getState().guidance
   ).toBeNull();
+});
+
+it('clears the selection when guidance starts', async () => {
+  const [{ id }] = await storeObjects(services, [{}]);
+  await runAction(() => services.map.setSelection({ type: 'object', id }));
+
+  await pressControl('Navigate Ridge');
+
+  expect(services.map.screenStore.getState().selection).toBeNull();
 });
 
 it('lets the screen sleep without guidance', () => {

@@ -33,10 +33,11 @@ export function describeGeometry(
     return t('objects.lineSize', { length });
   }
   const areaM2 = calculateAreaM2(coords);
-  const perimeter = formatDistance(calculatePerimeterM(coords), units);
-  return areaM2 === null
-    ? t('objects.selfIntersection', { perimeter })
-    : t('objects.areaSize', { area: formatArea(areaM2, units), perimeter });
+  if (areaM2 === null) return t('objects.selfIntersection');
+  return t('objects.areaSize', {
+    area: formatArea(areaM2, units),
+    perimeter: formatDistance(calculatePerimeterM(coords), units),
+  });
 }
 
 /** Returns a name such as `Point 3`, with the lowest number not in use. */

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
-const MIN_WIDE_WINDOW_WIDTH = 370;
+const MIN_WIDE_WINDOW_WIDTH = 375;
 
 /** In a short window, panels omit details so that the map stays in view. */
 export function useIsShortWindow(): boolean {

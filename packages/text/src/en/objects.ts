@@ -9,7 +9,7 @@ export const objects = {
   'objects.vertexCount.other': '{count} points',
   'objects.lineSize': '{length} long',
   'objects.areaSize': '{area} · {perimeter} around',
-  'objects.selfIntersection': 'Outline crosses itself · {perimeter} around',
+  'objects.selfIntersection': 'No area: the outline crosses itself',
   'objects.positionUnknown': 'Position unknown',
   'objects.deleted': '{name} deleted',
   'objects.action.deleteNamed': 'Delete {name}',

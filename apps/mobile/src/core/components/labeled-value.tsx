@@ -6,15 +6,24 @@ import { Text } from './text';
 interface LabeledValueProps {
   readonly label: string;
   readonly value: string;
+  readonly isCompact?: boolean;
 }
 
-export function LabeledValue({ label, value }: LabeledValueProps): ReactNode {
+export function LabeledValue({
+  label,
+  value,
+  isCompact = false,
+}: LabeledValueProps): ReactNode {
   return (
     <View accessible style={styles.container}>
-      <Text variant="label" color="secondaryText" style={styles.label}>
+      <Text
+        variant="label"
+        color="secondaryText"
+        style={!isCompact && styles.label}
+      >
         {label}
       </Text>
-      <Text variant="heading" isTabular>
+      <Text variant={isCompact ? 'secondaryStrong' : 'heading'} isTabular>
         {value}
       </Text>
     </View>

@@ -68,7 +68,11 @@ export async function createMapFeature({
   routes.guidanceController.store.subscribe(({ guidance }, previous) => {
     const hasStarted =
       guidance !== null && guidance.sourceId !== previous.guidance?.sourceId;
-    if (hasStarted) cameraController.followPosition();
+    if (!hasStarted) return;
+
+    // The selection's bearing could be mistaken for the one to steer.
+    screenStore.setState({ selection: null });
+    cameraController.followPosition();
   });
 
   return {

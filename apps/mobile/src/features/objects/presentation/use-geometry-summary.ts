@@ -13,7 +13,15 @@ export function useGeometrySummary({
   const coordFormat = useSetting('coordFormat');
 
   return useMemo(
-    () => describeGeometry({ kind, coords }, { units, coordFormat }),
+    () =>
+      preventAngleWrapping(
+        describeGeometry({ kind, coords }, { units, coordFormat })
+      ),
     [kind, coords, units, coordFormat]
   );
+}
+
+/** Joins `N 44° 26.340'` with no-break spaces. */
+function preventAngleWrapping(text: string): string {
+  return text.replace(/ (\d+°) /g, '\u00A0$1\u00A0');
 }

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LabeledValue } from '@/core/components/labeled-value';
 import { t } from '@/core/i18n/translate';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 import type { Fix } from '@/features/location/domain/fix';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
@@ -33,6 +34,7 @@ export function GuidanceFigures({
   const units = useSetting('units');
   const northReference = useSetting('northReference');
   const averageSpeed = useGuidanceState((state) => state.averageSpeed);
+  const isCompact = useIsNarrowWindow();
   if (fix === null) return null;
 
   const crossTrackM = calculateCrossTrackM(guidance, fix);
@@ -43,18 +45,22 @@ export function GuidanceFigures({
   return (
     <View style={styles.figures}>
       <LabeledValue
+        isCompact={isCompact}
         label={t('guidance.speed')}
         value={formatGroundSpeed(fix, units)}
       />
       <LabeledValue
+        isCompact={isCompact}
         label={t('guidance.course')}
         value={formatCourse(fix, northReference)}
       />
       <LabeledValue
+        isCompact={isCompact}
         label={t('guidance.crossTrack')}
         value={formatCrossTrack(crossTrackM, units)}
       />
       <LabeledValue
+        isCompact={isCompact}
         label={t('guidance.arrival')}
         value={formatArrival(arrivalTimeMs, fix.timeMs)}
       />

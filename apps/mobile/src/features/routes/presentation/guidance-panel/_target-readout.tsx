@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 import { canReceiveFixes } from '@/features/location/domain/location-provider';
 import {
   useFreshFix,
@@ -27,6 +28,8 @@ export function TargetReadout({
   );
   const formatLeg = useLegFormatter();
   const detail = useTimeSelector((nowMs) => formatDetail(guidance, nowMs));
+  const isNarrowWindow = useIsNarrowWindow();
+  const valueVariant = isNarrowWindow ? 'heading' : 'readout';
   const leg = fix && formatLeg(fix, getTarget(guidance));
 
   return (
@@ -38,7 +41,9 @@ export function TargetReadout({
           numberOfLines={1}
           style={styles.name}
         >
-          {formatCaption(guidance)}
+          {isNarrowWindow
+            ? formatTargetName(guidance)
+            : formatCaption(guidance)}
         </Text>
         {detail !== null && (
           <Text
@@ -57,10 +62,10 @@ export function TargetReadout({
         </Text>
       ) : (
         <View style={styles.values}>
-          <Text variant="readout" isTabular>
+          <Text variant={valueVariant} isTabular>
             {leg.distance}
           </Text>
-          <Text variant="readout" isTabular>
+          <Text variant={valueVariant} isTabular>
             {leg.bearing}
           </Text>
         </View>
@@ -69,14 +74,20 @@ export function TargetReadout({
   );
 }
 
+function formatTargetName(guidance: Guidance): string {
+  return formatWaypointName(getTarget(guidance).name, guidance.targetIndex + 1);
+}
+
 function formatCaption(guidance: Guidance): string {
   if (!hasRoute(guidance)) {
     return t('guidance.goingTo', { name: guidance.name });
   }
-  const { targetIndex, direction } = guidance;
-  return t(direction === 1 ? 'guidance.next' : 'guidance.nextReversed', {
-    name: formatWaypointName(getTarget(guidance).name, targetIndex + 1),
-  });
+  return t(
+    guidance.direction === 1 ? 'guidance.next' : 'guidance.nextReversed',
+    {
+      name: formatTargetName(guidance),
+    }
+  );
 }
 
 function formatDetail(guidance: Guidance, nowMs: number): string | null {
@@ -94,5 +105,5 @@ const styles = StyleSheet.create({
   caption: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
   detail: { flexShrink: 0 },
-  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -8,20 +8,18 @@ import {
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useCameraState } from '../../map-context';
 import { useDisplayedFix } from '../_use-displayed-fix';
-
-/** In a narrower window, a large coordinate wraps beside the send button. */
-const MIN_LARGE_READOUT_WIDTH = 375;
 
 export function CoordinateRow(): ReactNode {
   const fix = useDisplayedFix();
@@ -81,9 +79,7 @@ function CoordinateReadout({
   isOld,
 }: CoordinateReadoutProps): ReactNode {
   const coordFormat = useSetting('coordFormat');
-  const { width } = useWindowDimensions();
-  const isCompact =
-    coordFormat === 'degrees-minutes' || width < MIN_LARGE_READOUT_WIDTH;
+  const isCompact = useIsNarrowWindow() || coordFormat === 'degrees-minutes';
 
   return (
     <View accessible style={styles.readout}>
