@@ -38,6 +38,17 @@ async function saveObject() {
   return listObjects(services)[0];
 }
 
+it('shows no area for an outline that crosses itself', async () => {
+  await pressControl('Area', 'radio');
+
+  await pressMap(SOUTH_WEST);
+  await pressMap(NORTH_EAST);
+  await pressMap(SOUTH_EAST);
+  await pressMap({ lat: 0.01, lon: 0 });
+
+  expect(screen.getByText(/^No area/)).toBeOnTheScreen();
+});
+
 describe('a new point', () => {
   it('needs a position', async () => {
     await pressControl('Save');

@@ -1,4 +1,5 @@
 import { durationsMs, sizes, spacing } from '@northing/design';
+import { usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
@@ -17,6 +18,9 @@ export function ToastHost(): ReactNode {
   const { store, dismissToast } = useCore().toasts;
   const toast = useStore(store, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  // The map's second row holds the SOS button or the guidance figures.
+  const controlRowCount = usePathname() === '/' ? 2 : 1;
+  const top = insets.top + controlRowCount * (sizes.mapButton + spacing.md);
 
   useEffect(() => {
     if (toast === null) return;
@@ -31,7 +35,7 @@ export function ToastHost(): ReactNode {
   if (toast === null) return null;
   const { text, tone, action } = toast;
   return (
-    <View style={[styles.container, { top: insets.top + sizes.mapButton }]}>
+    <View style={[styles.container, { top }]}>
       <Panel isOpaque style={styles.toast}>
         <Notice
           icon={tone === 'error' ? CircleAlert : Info}
@@ -62,12 +66,12 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Starts below the top row, so that the menu and back buttons stay usable.
+  // Starts below the controls, so that the menu and back buttons stay usable.
   container: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    marginTop: spacing.xl,
+    marginTop: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

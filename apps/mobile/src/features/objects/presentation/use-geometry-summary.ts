@@ -2,6 +2,7 @@ import type { MapObject } from '@northing/protocol';
 import { describeGeometry } from '@northing/text';
 import { useMemo } from 'react';
 
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 /** Returns the coordinate of a point, or the size of a line or an area. */
@@ -19,9 +20,4 @@ export function useGeometrySummary({
       ),
     [kind, coords, units, coordFormat]
   );
-}
-
-/** Joins `N 44° 26.340'` with no-break spaces. */
-function preventAngleWrapping(text: string): string {
-  return text.replace(/ (\d+°) /g, '\u00A0$1\u00A0');
 }

@@ -1,4 +1,4 @@
-import { type ColorName, radius, sizes } from '@northing/design';
+import { type ColorName, sizes, spacing } from '@northing/design';
 import { calculateBounds, type LatLon } from '@northing/geo';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +45,7 @@ export const ClusterMarker = memo(function ClusterMarker({
     >
       <View
         style={[
-          styles.circle,
+          styles.badge,
           { backgroundColor: palette.card, borderColor: palette[color] },
         ]}
       >
@@ -62,12 +62,13 @@ function abbreviateCount(count: number): string {
 }
 
 const styles = StyleSheet.create({
-  circle: {
+  // A number in a circle is a waypoint.
+  badge: {
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.badge,
-    height: sizes.badge,
+    height: sizes.marker,
     borderWidth: sizes.outline,
-    borderRadius: radius.round,
+    borderRadius: spacing.sm,
   },
 });

@@ -74,14 +74,18 @@ export function MapScreen(): ReactNode {
             <MapButtons availableHeight={mapArea.height} />
           )}
         </View>
-        <View
-          style={styles.bottomBar}
-          onLayout={({ nativeEvent }) =>
-            setBottomBarHeight(nativeEvent.layout.height)
-          }
-        >
-          <BottomBar />
-        </View>
+        {sheetHeight > 0 ? (
+          <View style={{ height: sheetHeight - insets.bottom - spacing.md }} />
+        ) : (
+          <View
+            style={styles.bottomBar}
+            onLayout={({ nativeEvent }) =>
+              setBottomBarHeight(nativeEvent.layout.height)
+            }
+          >
+            <BottomBar />
+          </View>
+        )}
       </SafeAreaView>
       <SheetHeightContext value={setSheetHeight}>
         <MapOverlays />

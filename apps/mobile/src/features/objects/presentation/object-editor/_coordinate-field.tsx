@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/core/components/icon-button';
 import { TextField } from '@/core/components/text-field';
 import { t } from '@/core/i18n/translate';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import type { ObjectDraft } from '../../domain/object-draft';
@@ -30,6 +31,7 @@ export function CoordinateField({
   const { setFields, commitCoordinateText } = useObjectsFeature().editor;
   const error = useEditorState((state) => state.errors.coordinate);
   const format = useSetting('coordFormat');
+  const isNarrowWindow = useIsNarrowWindow();
   const { coordinateText } = draft;
   const vertex = draft.coords[draft.vertexIndex];
 
@@ -43,7 +45,9 @@ export function CoordinateField({
       error={error}
       autoCapitalize="characters"
       autoCorrect={false}
+      multiline={isNarrowWindow && format === 'degrees-minutes'}
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
       onChangeText={(text) => setFields({ coordinateText: text })}
       onBlur={() => {
         if (coordinateText !== null && commitCoordinateText()) onEntered();

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { useIsNarrowWindow } from '@/core/use-window-size';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
@@ -95,7 +96,7 @@ function CoordinateReadout({
         color={isOld ? 'secondaryText' : 'text'}
         isTabular
       >
-        {formatCoordinate(position, coordFormat)}
+        {preventAngleWrapping(formatCoordinate(position, coordFormat))}
       </Text>
     </View>
   );

@@ -58,12 +58,8 @@ function ObjectSummary({ object, position }: ObjectSummaryProps): ReactNode {
         trailing={<LegReadout target={position} />}
         onPress={() => openObject(object)}
       />
-      {object.note !== '' && (
-        <Text
-          variant="secondary"
-          numberOfLines={isShortWindow ? 1 : 2}
-          style={styles.note}
-        >
+      {object.note !== '' && !isShortWindow && (
+        <Text variant="secondary" numberOfLines={2} style={styles.note}>
           {object.note}
         </Text>
       )}
