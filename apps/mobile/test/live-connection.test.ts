@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { Badge } from '@/core/components/badge';
 
 import { buildPositionEvent } from './support/builders';
-import { advanceTime, runAction } from './support/render-app';
+import { advanceTime, emitFix, runAction } from './support/render-app';
 import { createSignedInDevice, renderLiveApp } from './support/render-live-app';
 
 const MINUTE_MS = 60_000;
@@ -13,6 +13,36 @@ function buildAgedPositionEvent(ageMs, overrides) {
   const at = new Date(Date.now() - ageMs).toISOString();
   return buildPositionEvent({ at, ...overrides });
 }
+
+// test/integration/live-positions.test.ts joins both halves on the real server.
+describe('acceptance check 9: a member moves', () => {
+  it('sends the move after one interval', async () => {
+    const device = await createSignedInDevice();
+    const { services, socket } = await renderLiveApp(device);
+    await runAction(() => services.group.setSharing(true));
+    await emitFix(device, { lat: 59.91 });
+
+    await advanceTime(15_000);
+    await emitFix(device, { lat: 59.9102 });
+
+    expect(socket.sentEvents.at(-1).lat).toBe(59.9102);
+  });
+
+  it("moves the icon on a teammate's map within a second", async () => {
+    const { socket } = await renderLiveApp(await createSignedInDevice());
+    await runAction(() => socket.emitEvent(buildPositionEvent({ lat: 59.91 })));
+    await advanceTime(15_000);
+
+    await runAction(() =>
+      socket.emitEvent(buildPositionEvent({ lat: 59.9102 }))
+    );
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText(/^Alex/).props.coordinate.latitude).toBe(
+      59.9102
+    );
+  });
+});
 
 describe('acceptance check 10: the server stops sending', () => {
   it('shows stale after 60 s', async () => {
