@@ -122,7 +122,7 @@ it('shows the sensor error of a BRIC', async () => {
 });
 
 it.each([
-  ['denied', 'Northing may not use Bluetooth'],
+  ['denied', 'Bluetooth access is denied'],
   ['off', 'Bluetooth is off'],
   ['unsupported', 'No Bluetooth on this phone'],
 ])('explains the Bluetooth status %s', async (status, expected) => {

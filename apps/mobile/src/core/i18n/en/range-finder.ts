@@ -10,7 +10,7 @@ export const rangeFinder = {
   'rangeFinder.empty.message':
     'Measure something you can see and put it on the map. Works with TruPulse, SAP6, BRIC and DistoXBLE. For any other, type the reading in.',
 
-  'rangeFinder.bluetooth.denied.title': 'Northing may not use Bluetooth',
+  'rangeFinder.bluetooth.denied.title': 'Bluetooth access is denied',
   'rangeFinder.bluetooth.denied.message':
     'It needs Bluetooth to find your range finder and receive its readings. Allow Bluetooth or “Nearby devices” for Northing.',
   'rangeFinder.bluetooth.off.title': 'Bluetooth is off',
