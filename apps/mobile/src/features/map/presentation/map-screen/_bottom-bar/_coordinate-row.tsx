@@ -102,11 +102,6 @@ function CoordinateReadout({
   );
 }
 
-/** Leaves the space between latitude and longitude as the only line break. */
-function preventWrapWithinAngles(coordinateText: string): string {
-  return coordinateText.replace(/ (\d+°) /g, '\u00A0$1\u00A0');
-}
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
