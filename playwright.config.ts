@@ -8,7 +8,8 @@ export default defineConfig({
     './test/e2e/start-dev-stack.ts',
   ],
   reporter: 'list',
-  workers: 2,
+  // The specs share the demo group, and a sign-in replaces its user's code.
+  workers: 1,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
