@@ -51,6 +51,10 @@ export function createSessionManager({
   createApiClient,
 }: SessionDependencies): SessionManager {
   const enqueue = createTaskQueue();
+  // Account updates are numbered by their start, so that a late response cannot
+  // undo a join or a removal.
+  let startedUpdateNumber = 0;
+  let savedUpdateNumber = 0;
 
   function getSession(): Session | null {
     const { session } = store.getState();
@@ -86,20 +90,23 @@ export function createSessionManager({
     return result.mapErr(convertApiError);
   }
 
-  function saveAccount(session: Session): AppResult {
+  function saveAccount(session: Session, updateNumber: number): AppResult {
+    savedUpdateNumber = updateNumber;
     setSession(session);
     return runWrite(() => repository.writeAccount(session));
   }
 
   async function updateAccount(call: ServerCall<Account>): AppResult<Account> {
+    const updateNumber = ++startedUpdateNumber;
     const result = await callServer(call);
     const session = getSession();
     if (result.isErr() || session === null) return result;
+    if (updateNumber < savedUpdateNumber) return ok(session.account);
 
-    const writeResult = await saveAccount({
-      ...session,
-      account: result.value,
-    });
+    const writeResult = await saveAccount(
+      { ...session, account: result.value },
+      updateNumber
+    );
     return writeResult.andThen(() => result);
   }
 
@@ -130,7 +137,9 @@ export function createSessionManager({
     refreshAccount: () => updateAccount((api) => api.getAccount()),
     clearGroup: async () => {
       const session = getSession();
-      return session === null ? ok() : saveAccount(omitGroup(session));
+      return session === null
+        ? ok()
+        : saveAccount(omitGroup(session), ++startedUpdateNumber);
     },
     renameAccount: async (text) => {
       const name = nameSchema.safeParse(text);
