@@ -22,8 +22,8 @@ beforeEach(async () => {
   phone = await startPhone(server, member);
 });
 
-async function readHistoryLatitudes() {
-  const { body } = await server.sendRequest('GET /group/positions', leader);
+async function readHistoryLatitudes(reader = leader) {
+  const { body } = await server.sendRequest('GET /group/positions', reader);
   return body.positions.map(({ lat }) => lat);
 }
 
@@ -36,6 +36,18 @@ async function reportPosition(user) {
 
 function removeMember({ userId }) {
   return server.sendRequest(`DELETE /group/members/${userId}`, leader);
+}
+
+async function moveToGroup({ userId, token }, newLeader) {
+  await removeMember({ userId });
+  const { body } = await server.sendRequest('POST /group/invites', newLeader);
+  await server.sendRequest('POST /group/join', { token, body });
+}
+
+async function signIn({ email }) {
+  const request = { baseUrl: server.baseUrl, email };
+  await phone.account.verifyCode(request, await server.requestCode(email));
+  await phone.waitUntilLive();
 }
 
 it('keeps the icon at the newer report, and both in the history', async () => {
@@ -74,6 +86,82 @@ describe('positions recorded without coverage', () => {
     expect(
       await phone.core.database.getAllAsync('SELECT * FROM positionLog', [])
     ).toEqual([]);
+  });
+
+  it('are discarded after signing out', async () => {
+    await phone.account.signOut();
+    phone.restoreNetwork();
+
+    await signIn(member);
+
+    expect(
+      await phone.core.database.getAllAsync('SELECT * FROM positionLog', [])
+    ).toEqual([]);
+  });
+
+  it('do not reach a group that was joined on another device', async () => {
+    const otherLeader = await server.signInLeader();
+    await moveToGroup(member, otherLeader);
+
+    phone.restoreNetwork();
+    await waitUntil(
+      () => phone.group.store.getState().roster?.id === otherLeader.groupId
+    );
+
+    expect(await readHistoryLatitudes(otherLeader)).toEqual([]);
+  });
+});
+
+it('does not pass the consent of a revoked session to the next user', async () => {
+  await phone.group.setSharing(true);
+  await phone.account.discardRevokedSession();
+
+  await signIn(leader);
+
+  expect(phone.group.store.getState().sharingConsent).toBeNull();
+});
+
+it('ignores an account response from before the user left the group', async () => {
+  const refresh = phone.account.refreshAccount();
+
+  await phone.account.clearGroup();
+  await refresh;
+
+  expect(phone.account.store.getState().session.account.group).toBeNull();
+});
+
+describe('an emergency without a position', () => {
+  beforeEach(() =>
+    phone.group.raiseEmergency(phone.account.store.getState().session.account)
+  );
+
+  async function emitFreshFix() {
+    await phone.group.setSharing(true);
+    await phone.location.setForeground(false);
+    await phone.device.locationProvider.emitBackgroundFixes([
+      buildFix({ lat: 7, timeMs: Date.now() }),
+    ]);
+  }
+
+  it('gets the first fix after a restart', async () => {
+    await phone.restart();
+
+    await emitFreshFix();
+
+    await expect
+      .poll(phone.listObjects)
+      .toMatchObject([{ coords: [{ lat: 7 }], note: '' }]);
+  });
+
+  it('keeps a written note when the first fix arrives', async () => {
+    const [emergency] = phone.listObjects();
+    await phone.objects.updateObject(emergency, { note: 'Broken leg' });
+
+    await emitFreshFix();
+
+    await expect
+      .poll(phone.listObjects)
+      .toMatchObject([{ coords: [{ lat: 7 }], note: 'Broken leg' }]);
   });
 });
 

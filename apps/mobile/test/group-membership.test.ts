@@ -142,7 +142,7 @@ describe('the Group screen', () => {
 
     await runAction(() => app.socket.emitClose(4404));
 
-    expect(app.services.group.store.getState().sharingGroupId).toBeNull();
+    expect(app.services.group.store.getState().sharingConsent).toBeNull();
     expect(app.device.locationProvider.hasBackgroundUpdates).toBe(false);
   });
 });

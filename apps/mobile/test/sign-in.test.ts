@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildAccount } from './support/builders';
+import { buildAccount, GROUP } from './support/builders';
 import {
   advanceTime,
   enterText,
@@ -60,7 +60,7 @@ it('opens the socket on the own server that issued the token', async () => {
   await signIn();
 
   expect(device.socketServer.latestSocket.request).toMatchObject({
-    url: 'wss://team.example.org/ws',
+    url: `wss://team.example.org/ws?groupId=${GROUP.id}`,
     token: 'token-1',
   });
 });

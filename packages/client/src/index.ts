@@ -1,4 +1,5 @@
 export * from './api-client';
+export * from './clock-synchronizer';
 export type { DisconnectReason } from './disconnect-reason';
 export * from './group-map-url';
 export * from './http-request';

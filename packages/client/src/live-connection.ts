@@ -22,6 +22,11 @@ export type ConnectionState =
   | { readonly status: 'disconnected'; readonly reason: DisconnectReason };
 
 interface LiveConnectionOptions extends ServerEndpoint {
+  /**
+   * The group whose data the client holds. If the user has moved to another
+   * group on another device, no socket opens and the reason is `no-group`.
+   */
+  readonly groupId?: string;
   readonly openSocket: OpenSocket;
   /** Calls `GET /me`, because a refused upgrade does not expose its status. */
   readonly getAccount: () => ApiResult<Account>;
@@ -87,10 +92,8 @@ export class LiveConnection {
 
   private startAttempt(): void {
     this.cancelAttempt();
-    const cursor = this.options.getCursor?.();
-    const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
     const socket = this.options.openSocket({
-      url: `${this.options.baseUrl.replace(/^http/, 'ws')}/ws${query}`,
+      url: this.buildSocketUrl(),
       token: this.options.token,
       onMessage: (text) => this.handleMessage(socket, text),
       onClose: (closeCode) => this.handleClose(socket, closeCode),
@@ -100,6 +103,16 @@ export class LiveConnection {
       REQUEST_TIMEOUT_MS,
       () => void this.diagnoseFailedAttempt()
     );
+  }
+
+  private buildSocketUrl(): string {
+    const { baseUrl, groupId, getCursor } = this.options;
+    const cursor = getCursor?.();
+    const query = new URLSearchParams({
+      ...(groupId && { groupId }),
+      ...(cursor && { cursor }),
+    }).toString();
+    return `${baseUrl.replace(/^http/, 'ws')}/ws${query && `?${query}`}`;
   }
 
   private handleMessage(socket: Socket, text: string): void {

@@ -1,5 +1,8 @@
 import type { MapObject, PublishResult } from '@northing/protocol';
 
+/** Eight frames of the maximum size fit the server's buffer for a socket. */
+export const MAX_UNANSWERED_PUBLISH_COUNT = 8;
+
 type Version = Pick<MapObject, 'updatedAt'>;
 
 /**

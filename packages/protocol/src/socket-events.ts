@@ -12,7 +12,11 @@ export const SOCKET_CLOSE_CODES = {
   removedFromGroup: 4404,
 } as const;
 
-export const socketQuerySchema = z.object({ cursor: z.string().optional() });
+export const socketQuerySchema = z.object({
+  cursor: z.string().optional(),
+  /** The group that the client expects. The socket closes for any other. */
+  groupId: z.string().optional(),
+});
 
 export const clientEventSchema = z.discriminatedUnion('type', [
   ownPositionSchema.extend({

@@ -1,13 +1,8 @@
 import type { OpenSocket } from '@northing/client';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CoreServices } from '@/core/create-core';
-import {
-  createStoredValue,
-  type KeyValueStorage,
-  type StoredValue,
-} from '@/core/storage/stored-value';
+import type { KeyValueStorage } from '@/core/storage/stored-value';
 import type { AccountFeature } from '@/features/account/create-account-feature';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
@@ -15,6 +10,7 @@ import type { RoutesFeature } from '@/features/routes/create-routes-feature';
 import type { SettingsFeature } from '@/features/settings/create-settings-feature';
 import type { TracksFeature } from '@/features/tracks/create-tracks-feature';
 
+import { createStoredGroupValues } from './data/create-stored-group-values';
 import { SqliteGroupRepository } from './data/sqlite-group-repository';
 import { SqlitePositionLog } from './data/sqlite-position-log';
 import {
@@ -66,15 +62,14 @@ interface GroupDependencies extends CoreServices {
 export async function createGroupFeature(
   dependencies: GroupDependencies
 ): Promise<GroupFeature> {
-  const { database, keyValueStorage: storage, routes } = dependencies;
-  const storedSharingGroupId = createStoredId(storage, 'sharingGroupId.v1');
-  const storedOwnEmergencyId = createStoredId(storage, 'ownEmergencyId.v1');
-  const sharingGroupId = await storedSharingGroupId.read();
+  const { database, keyValueStorage, routes } = dependencies;
+  const storedValues = createStoredGroupValues(keyValueStorage);
+  const sharingConsent = await storedValues.storedSharingConsent.read();
   const store = createStore<GroupState>(() => ({
     connection: { status: 'disconnected', reason: 'signed-out' },
     roster: null,
     reportsByEntityId: new Map(),
-    sharingGroupId,
+    sharingConsent,
   }));
 
   const repository = new SqliteGroupRepository(database);
@@ -83,12 +78,12 @@ export async function createGroupFeature(
     emergencyNotifier: dependencies.emergencyNotifier,
     emergencyStore: startEmergencyAlerts(
       dependencies,
-      await storedOwnEmergencyId.read()
+      await storedValues.storedOwnEmergencyId.read()
     ),
     positionHistory: new PositionHistory(dependencies),
     rosterLoader: new RosterLoader({ ...dependencies, store, repository }),
   };
-  const base = { ...dependencies, ...services, repository };
+  const base = { ...dependencies, ...services, ...storedValues, repository };
 
   const connection = new GroupConnection({
     ...base,
@@ -108,19 +103,7 @@ export async function createGroupFeature(
     ...createMembership(base),
     connection,
     publishLines: createPublishLines(base),
-    raiseEmergency: createRaiseEmergency({ ...base, storedOwnEmergencyId }),
-    setSharing: startSharingConsent({
-      ...base,
-      connection,
-      storedSharingGroupId,
-    }),
+    raiseEmergency: await createRaiseEmergency(base),
+    setSharing: startSharingConsent({ ...base, connection }),
   };
-}
-
-function createStoredId(
-  storage: KeyValueStorage,
-  key: string
-): StoredValue<string | null> {
-  const schema = z.string().nullable();
-  return createStoredValue(storage, { key, schema, defaultValue: null });
 }

@@ -1,4 +1,4 @@
-import { socketQuerySchema } from '@northing/protocol';
+import { SOCKET_CLOSE_CODES, socketQuerySchema } from '@northing/protocol';
 
 import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
@@ -22,9 +22,16 @@ export function registerSocketRoute(
       },
     },
     async (webSocket, request) => {
+      const caller = getCaller(request);
+      const { cursor = '', groupId } = request.query;
+      if (groupId && groupId !== requireSubscription(caller).id) {
+        webSocket.close(SOCKET_CLOSE_CODES.removedFromGroup);
+        return;
+      }
+
       const connection = new MemberConnection(
         { webSocket, tcpSocket: request.socket },
-        getCaller(request)
+        caller
       );
       const handler = new ClientEventHandler({ connection, database, hub });
       webSocket.on('close', () => hub.removeConnection(connection));
@@ -37,7 +44,7 @@ export function registerSocketRoute(
           handler.handleFrame(data.toString())
         );
       });
-      await hub.addConnection(connection, request.query.cursor ?? '');
+      await hub.addConnection(connection, cursor);
     }
   );
 }

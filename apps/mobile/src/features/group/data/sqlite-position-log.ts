@@ -45,6 +45,10 @@ export class SqlitePositionLog implements PositionLog {
     return rows.map((row) => ({ ...row, position: JSON.parse(row.position) }));
   }
 
+  async deleteAll(): Promise<void> {
+    await this.database.runAsync(`DELETE ${SCOPE_ROWS}`, [...this.scopeValues]);
+  }
+
   async deleteThroughId(id: number): Promise<void> {
     await this.database.runAsync(`DELETE ${SCOPE_ROWS} AND id <= ?`, [
       ...this.scopeValues,

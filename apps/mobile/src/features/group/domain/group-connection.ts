@@ -6,6 +6,7 @@ import { t } from '@/core/i18n/translate';
 import { selectAccount, type Session } from '@/features/account/domain/session';
 
 import { GroupSession, type GroupSessionDependencies } from './group-session';
+import { hasSharingConsent } from './group-state';
 import { getGroupScope, reconcileScopes } from './reconcile-scopes';
 
 /** Keeps one {@link GroupSession} for as long as the user is in one group. */
@@ -84,6 +85,10 @@ export class GroupConnection {
     await reconcileScopes(session, dependencies);
     if (scope === null) return;
 
+    // Signing out ends the consent after the session with its log has closed.
+    if (!hasSharingConsent(dependencies.store.getState(), session.account)) {
+      await dependencies.openPositionLog(scope).deleteAll();
+    }
     const snapshot = await dependencies.repository.readSnapshot(scope.groupId);
     if (generation !== this.generation) return;
 
@@ -115,6 +120,8 @@ export class GroupConnection {
     } else if (detail === 'no-group' && user?.group) {
       toasts.showMessage(t('group.left', { name: user.group.name }));
       toasts.reportFailure(account.clearGroup());
+      // The user may have joined another group on another device.
+      void account.refreshAccount();
     } else if (isSubscriptionOutdated) {
       void account.refreshAccount();
     }

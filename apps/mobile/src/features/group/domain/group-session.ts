@@ -1,4 +1,5 @@
 import {
+  ClockSynchronizer,
   type ConnectionState,
   LiveConnection,
   type OpenSocket,
@@ -15,7 +16,6 @@ import type { ServerClock } from '@/core/clock/server-clock';
 import type { Toasts } from '@/core/toasts/toasts';
 import type { AccountFeature } from '@/features/account/create-account-feature';
 
-import { ClockSynchronizer } from './clock-synchronizer';
 import type { GroupScope, GroupSnapshot } from './group-repository';
 import type { GroupState } from './group-state';
 import { LatestReports } from './latest-reports';
@@ -75,6 +75,7 @@ export class GroupSession {
     const endpoint = { baseUrl: options.baseUrl, token: options.token };
     this.connection = new LiveConnection({
       ...endpoint,
+      groupId: options.groupId,
       openSocket: options.openSocket,
       getAccount: () => account.createApiClient(endpoint).getAccount(),
       getCursor: () => this.receiver.cursor,

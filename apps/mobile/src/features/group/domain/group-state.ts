@@ -1,5 +1,11 @@
 import type { ConnectionState } from '@northing/client';
-import type { Group, PositionReport } from '@northing/protocol';
+import type { Account, Group, PositionReport } from '@northing/protocol';
+
+/** The agreement of one user to share the own position with one group. */
+export interface SharingConsent {
+  readonly userId: string;
+  readonly groupId: string;
+}
 
 export interface GroupState {
   readonly connection: ConnectionState;
@@ -11,6 +17,16 @@ export interface GroupState {
    * select an entry, not the map.
    */
   readonly reportsByEntityId: ReadonlyMap<string, PositionReport>;
-  /** The group that the user agreed to share the own position with. */
-  readonly sharingGroupId: string | null;
+  readonly sharingConsent: SharingConsent | null;
+}
+
+export function hasSharingConsent(
+  { sharingConsent }: GroupState,
+  account: Account | null
+): boolean {
+  return (
+    sharingConsent !== null &&
+    sharingConsent.userId === account?.userId &&
+    sharingConsent.groupId === account.group?.id
+  );
 }

@@ -1,3 +1,4 @@
+import { MAX_UNANSWERED_PUBLISH_COUNT } from '@northing/client';
 import {
   type ClientEvent,
   isActiveEmergency,
@@ -7,8 +8,6 @@ import {
 import type { Clock } from '@/core/clock/clock';
 import type { ObjectsStore } from '@/features/objects/domain/objects-store';
 
-/** Keeps the largest objects within the server's limit for one socket. */
-const MAX_UNANSWERED_COUNT = 8;
 const FIRST_RESULT_TIMEOUT_MS = 15_000;
 
 interface PublishAttempt {
@@ -54,7 +53,7 @@ export class ObjectPublisher {
   private isDue(object: MapObject): boolean {
     const attempt = this.attemptsById.get(object.id);
     if (attempt === undefined) {
-      const hasCapacity = this.attemptsById.size < MAX_UNANSWERED_COUNT;
+      const hasCapacity = this.attemptsById.size < MAX_UNANSWERED_PUBLISH_COUNT;
       return hasCapacity || isActiveEmergency(object);
     }
     // The difference is negative after the phone's clock is set back.

@@ -13,6 +13,7 @@ export interface PositionLog {
   appendPosition(position: OwnPosition): Promise<void>;
   findNewest(): Promise<OwnPosition | null>;
   listOldest(maxCount: number): Promise<LoggedPosition[]>;
+  deleteAll(): Promise<void>;
   deleteThroughId(id: number): Promise<void>;
   deleteBeforeTime(timeMs: number): Promise<void>;
 }

@@ -66,7 +66,7 @@ export function startPositionSender(dependencies: SenderDependencies): void {
   location.fixStream.subscribe(handleFix);
 
   store.subscribe((state, previous) => {
-    if (state.sharingGroupId === previous.sharingGroupId) return;
+    if (state.sharingConsent === previous.sharingConsent) return;
 
     lastReportedTimeMs = 0;
     consentTimeMs = clock.now();

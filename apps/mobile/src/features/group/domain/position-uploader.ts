@@ -56,9 +56,7 @@ export class PositionUploader {
   }
 
   discardLog(): Promise<void> {
-    return this.dependencies.positionLog.deleteThroughId(
-      Number.MAX_SAFE_INTEGER
-    );
+    return this.dependencies.positionLog.deleteAll();
   }
 
   close(): void {

@@ -1,6 +1,7 @@
 import {
   type Account,
   buildEmergency,
+  type MapObject,
   type OwnPosition,
 } from '@northing/protocol';
 import { err } from 'neverthrow';
@@ -12,6 +13,7 @@ import { createId } from '@/core/create-id';
 import type { Database } from '@/core/database/database';
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import type { StoredValue } from '@/core/storage/stored-value';
+import type { Toasts } from '@/core/toasts/toasts';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
@@ -23,24 +25,29 @@ import { convertToOwnPosition } from './position-sender';
 /** Queues an emergency of `user` like any other group object. */
 export type RaiseEmergency = (user: Account) => AppResult;
 
+/** An emergency that was raised without a fresh fix, as its `note` states. */
+export type UnlocatedEmergency = Pick<MapObject, 'id' | 'note'>;
+
 interface EmergencyDependencies {
   readonly store: StoreApi<GroupState>;
   readonly emergencyStore: StoreApi<EmergencyState>;
   readonly storedOwnEmergencyId: StoredValue<string | null>;
+  readonly storedUnlocatedEmergency: StoredValue<UnlocatedEmergency | null>;
   readonly database: Database;
   readonly objects: ObjectsFeature;
   readonly location: LocationFeature;
   readonly clock: Clock;
   readonly serverClock: ServerClock;
+  readonly toasts: Toasts;
 }
 
-export function createRaiseEmergency(
+export async function createRaiseEmergency(
   dependencies: EmergencyDependencies
-): RaiseEmergency {
+): Promise<RaiseEmergency> {
   const { emergencyStore, objects, location, clock, serverClock } =
     dependencies;
-  /** An emergency that was raised without a fresh fix. */
-  let unlocatedId: string | null = null;
+  const { storedOwnEmergencyId, storedUnlocatedEmergency } = dependencies;
+  let unlocated = await storedUnlocatedEmergency.read();
 
   function findLastKnownPosition(userId: string): OwnPosition | null {
     const { fix } = location.store.getState();
@@ -50,12 +57,21 @@ export function createRaiseEmergency(
 
   async function locateEmergency(fix: Fix): Promise<void> {
     const { emergencies } = emergencyStore.getState();
-    const emergency = emergencies.find(({ id }) => id === unlocatedId);
+    const emergency = emergencies.find(({ id }) => id === unlocated?.id);
     if (!emergency || !isFixFresh(fix, clock.now())) return;
 
     const coords = [{ lat: fix.lat, lon: fix.lon }];
-    const result = await objects.updateObject(emergency, { coords, note: '' });
-    if (result.isOk()) unlocatedId = null;
+    // A note that a person has written since the alert stays.
+    const note = emergency.note === unlocated?.note ? '' : emergency.note;
+    const result = await objects.updateObject(emergency, { coords, note });
+    if (result.isErr()) return;
+
+    unlocated = null;
+    dependencies.toasts.reportFailure(
+      catchAsError('error.saveFailed', () =>
+        storedUnlocatedEmergency.write(null)
+      )
+    );
   }
 
   location.fixStream.subscribe(locateEmergency);
@@ -72,14 +88,16 @@ export function createRaiseEmergency(
       nowMs: serverClock.now(),
     });
     const { fix } = location.store.getState();
-    unlocatedId = fix && isFixFresh(fix, clock.now()) ? null : id;
+    unlocated =
+      fix && isFixFresh(fix, clock.now()) ? null : { id, note: emergency.note };
     emergencyStore.setState({ ownEmergencyId: id });
 
     return catchAsError('error.saveFailed', async () => {
       await dependencies.database.runTransaction((transaction) =>
         objects.writeObjects(transaction, [emergency])
       );
-      await dependencies.storedOwnEmergencyId.write(id);
+      await storedOwnEmergencyId.write(id);
+      await storedUnlocatedEmergency.write(unlocated);
     });
   };
 }

@@ -8,7 +8,11 @@ import { selectAccount } from '@/features/account/domain/session';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 
 import type { GroupConnection } from './group-connection';
-import type { GroupState } from './group-state';
+import {
+  type GroupState,
+  hasSharingConsent,
+  type SharingConsent,
+} from './group-state';
 
 /**
  * The choice holds until the user leaves the group or signs out. After turning
@@ -18,7 +22,7 @@ export type SetSharing = (isSharing: boolean) => AppResult;
 
 interface ConsentDependencies {
   readonly store: StoreApi<GroupState>;
-  readonly storedSharingGroupId: StoredValue<string | null>;
+  readonly storedSharingConsent: StoredValue<SharingConsent | null>;
   readonly connection: GroupConnection;
   readonly account: AccountFeature;
   readonly location: LocationFeature;
@@ -29,8 +33,10 @@ export function isSharingActive({
   store,
   account,
 }: Pick<ConsentDependencies, 'store' | 'account'>): boolean {
-  const groupId = selectAccount(account.store.getState())?.group?.id;
-  return groupId === store.getState().sharingGroupId;
+  return hasSharingConsent(
+    store.getState(),
+    selectAccount(account.store.getState())
+  );
 }
 
 /** Holds background location updates for as long as sharing is active. */
@@ -46,13 +52,16 @@ export function startSharingConsent(
   }
 
   async function setSharing(isSharing: boolean): AppResult {
-    const group = selectAccount(account.store.getState())?.group;
-    const sharingGroupId = isSharing && group ? group.id : null;
+    const user = selectAccount(account.store.getState());
+    const sharingConsent =
+      isSharing && user?.group
+        ? { userId: user.userId, groupId: user.group.id }
+        : null;
     // Sharing stops at once, even if the write fails.
-    store.setState({ sharingGroupId });
+    store.setState({ sharingConsent });
 
     const writeResult = await catchAsError('error.saveFailed', async () => {
-      await dependencies.storedSharingGroupId.write(sharingGroupId);
+      await dependencies.storedSharingConsent.write(sharingConsent);
       if (!isSharing) await dependencies.connection.discardUnsentPositions();
     });
     const holdResult = await updateBackgroundHold();
@@ -64,7 +73,7 @@ export function startSharingConsent(
 
     const isInterrupted = session.status === 'signed-out' && session.wasRevoked;
     const hasConsentEnded =
-      store.getState().sharingGroupId !== null &&
+      store.getState().sharingConsent !== null &&
       !isSharingActive(dependencies) &&
       !isInterrupted;
     toasts.reportFailure(

@@ -6,7 +6,7 @@ import { useAccount } from '@/features/account/presentation/account-context';
 
 import type { GroupFeature } from '../create-group-feature';
 import type { EmergencyState } from '../domain/emergency-alerts';
-import type { GroupState } from '../domain/group-state';
+import { type GroupState, hasSharingConsent } from '../domain/group-state';
 
 export const GroupContext = createContext<GroupFeature | null>(null);
 
@@ -23,6 +23,6 @@ export function useEmergencyState(): EmergencyState {
 }
 
 export function useIsSharing(): boolean {
-  const groupId = useAccount()?.group?.id;
-  return useGroupState((state) => state.sharingGroupId === groupId);
+  const account = useAccount();
+  return useGroupState((state) => hasSharingConsent(state, account));
 }

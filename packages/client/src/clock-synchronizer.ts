@@ -1,20 +1,23 @@
-import type { Clock } from '@/core/clock/clock';
-import type { ServerClock } from '@/core/clock/server-clock';
-
 /** A smaller difference between two offsets is network jitter. */
 const OFFSET_TOLERANCE_MS = 1000;
 
+/** Holds the server's clock minus the local one. */
+interface ClockOffset {
+  readonly getOffsetMs: () => number;
+  readonly setOffsetMs: (offsetMs: number) => Promise<void> | void;
+}
+
 /**
  * Derives the clock offset from heartbeats. A heartbeat that waited in a
- * buffer, as while iOS suspends the app, would make old positions look fresh.
+ * buffer, as in a suspended app or tab, would make old positions look fresh.
  * So after a socket's first heartbeat, a change needs two that agree.
  */
 export class ClockSynchronizer {
   private previousSampleMs: number | null = null;
 
   constructor(
-    private readonly clock: Clock,
-    private readonly serverClock: ServerClock
+    private readonly clock: { readonly now: () => number },
+    private readonly offset: ClockOffset
   ) {}
 
   handleOpen(): void {
@@ -26,8 +29,8 @@ export class ClockSynchronizer {
     const isConfirmed = isNear(sampleMs, this.previousSampleMs ?? sampleMs);
     this.previousSampleMs = sampleMs;
 
-    if (isConfirmed && !isNear(sampleMs, this.serverClock.getOffsetMs())) {
-      await this.serverClock.setOffsetMs(sampleMs);
+    if (isConfirmed && !isNear(sampleMs, this.offset.getOffsetMs())) {
+      await this.offset.setOffsetMs(sampleMs);
     }
   }
 }
