@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/core/components/badge';
 import { ListRow } from '@/core/components/list-row';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { formatCount, t } from '@/core/i18n/translate';
 import { ObjectBadge } from '@/features/objects/presentation/object-badge';
 import { useSetting } from '@/features/settings/presentation/settings-context';
@@ -50,7 +51,7 @@ function ObjectRow({
   const coordFormat = useSetting('coordFormat');
   const { kind, name, symbol, colour, coords } = item;
   const position = coords[0]
-    ? formatCoordinate(coords[0], coordFormat)
+    ? preventAngleWrapping(formatCoordinate(coords[0], coordFormat))
     : t('sharing.positionUnknown');
   const shape = `${t(`objects.kind.${kind}`)} · ${formatCount('sharing.pointCount', coords.length)}`;
 
