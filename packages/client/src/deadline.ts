@@ -2,7 +2,6 @@ interface ScheduledCall {
   readonly startTimeMs: number;
   readonly delayMs: number;
   readonly callback: () => void;
-  readonly timer: ReturnType<typeof setTimeout>;
 }
 
 /**
@@ -11,25 +10,36 @@ interface ScheduledCall {
  */
 export class Deadline {
   private call: ScheduledCall | null = null;
+  private timer?: ReturnType<typeof setTimeout>;
 
   /** Replaces the scheduled callback, if there is one. */
   schedule(delayMs: number, callback: () => void): void {
-    this.cancel();
-    const timer = setTimeout(() => this.runCallback(), delayMs);
-    this.call = { startTimeMs: Date.now(), delayMs, callback, timer };
+    // Every message postpones a deadline, which must not cost a new timer.
+    const isPostponement = this.call?.delayMs === delayMs;
+    this.call = { startTimeMs: Date.now(), delayMs, callback };
+    if (!isPostponement) this.startTimer(this.call, delayMs);
   }
 
   cancel(): void {
-    clearTimeout(this.call?.timer);
+    if (this.call === null) return;
+    clearTimeout(this.timer);
     this.call = null;
   }
 
   runIfDue(): void {
-    if (this.call === null) return;
+    if (this.call && calculateRemainingMs(this.call) === 0) this.runCallback();
+  }
 
-    // The difference is negative after the clock is set back.
-    const elapsedMs = Math.abs(Date.now() - this.call.startTimeMs);
-    if (elapsedMs >= this.call.delayMs) this.runCallback();
+  private startTimer(timedCall: ScheduledCall, delayMs: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => {
+      const { call } = this;
+      if (call && call !== timedCall && calculateRemainingMs(call) > 0) {
+        this.startTimer(call, calculateRemainingMs(call));
+      } else {
+        this.runCallback();
+      }
+    }, delayMs);
   }
 
   private runCallback(): void {
@@ -37,4 +47,9 @@ export class Deadline {
     this.cancel();
     callback?.();
   }
+}
+
+function calculateRemainingMs({ startTimeMs, delayMs }: ScheduledCall): number {
+  // The difference is negative after the clock is set back.
+  return Math.max(0, delayMs - Math.abs(Date.now() - startTimeMs));
 }
