@@ -52,16 +52,10 @@ export function useItemLayers<T>(
     const drawn = drawnRef.current;
     const drawnItems =
       drawn && drawn.source === source ? drawn.items : new Map<string, T>();
-    const remove = listChangedIds(drawnItems, items);
-    const add: Feature[] = [];
-    items.forEach((item, id) => {
-      if (drawnItems.get(id) === item) return;
+    const { remove, changedItems } = diffItems(drawnItems, items);
+    const add = Array.from(changedItems, ([id, item]): Feature => {
       const { geometry, properties } = convertItem(item);
-      add.push({
-        type: 'Feature',
-        geometry,
-        properties: { ...properties, id },
-      });
+      return { type: 'Feature', geometry, properties: { ...properties, id } };
     });
     if (remove.length + add.length > 0)
       void source?.updateData({ remove, add });
@@ -74,11 +68,24 @@ export function useItemLayers<T>(
   });
 }
 
-function listChangedIds<T>(
+/** `remove` holds the ids of replaced items as well as of deleted ones. */
+function diffItems<T>(
   previous: ReadonlyMap<string, T>,
   next: ReadonlyMap<string, T>
-): string[] {
-  return [...previous.keys()].filter((id) => previous.get(id) !== next.get(id));
+): { remove: string[]; changedItems: Map<string, T> } {
+  const changedItems = new Map<string, T>();
+  next.forEach((item, id) => {
+    if (previous.get(id) !== item) changedItems.set(id, item);
+  });
+  const replacedIds = [...changedItems.keys()].filter((id) => previous.has(id));
+
+  // Most updates delete nothing, which the sizes show without a second pass.
+  const keptCount = next.size - changedItems.size + replacedIds.length;
+  const deletedIds =
+    keptCount < previous.size
+      ? [...previous.keys()].filter((id) => !next.has(id))
+      : [];
+  return { remove: [...replacedIds, ...deletedIds], changedItems };
 }
 
 /** Returns the topmost item of any source. A marker handles its own clicks. */

@@ -65,9 +65,12 @@ interface ObjectAnchor extends LatLon {
 const anchorCache = new WeakMap<MapObject, ObjectAnchor | null>();
 
 function listAnchors(objects: ReadonlyMap<string, MapObject>): ObjectAnchor[] {
-  return Array.from(objects.values(), findAnchor).filter(
-    (anchor) => anchor !== null
-  );
+  const anchors: ObjectAnchor[] = [];
+  for (const object of objects.values()) {
+    const anchor = findAnchor(object);
+    if (anchor !== null) anchors.push(anchor);
+  }
+  return anchors;
 }
 
 function findAnchor(object: MapObject): ObjectAnchor | null {
