@@ -1,9 +1,9 @@
 import type { FastifyRequest } from 'fastify';
-import pLimit from 'p-limit';
 
 import type { ServerConfig } from '../../config';
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
+import { createAdmissionQueue } from '../../core/http/admission-queue';
 import type { HttpServer } from '../../core/http/http-server';
 import { createRateLimiter } from '../../core/http/rate-limiter';
 import type { Caller } from './caller';
@@ -20,12 +20,6 @@ declare module 'fastify' {
 
 const MAX_REQUESTS_PER_USER_MINUTE = 300;
 const MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE = 3000;
-
-/**
- * A burst of requests waits here, so that admitted ones finish. In the pool's
- * queue, each of their later queries could time out and waste the earlier ones.
- */
-const MAX_CONCURRENT_LOOKUP_COUNT = 10;
 
 /** Returns the caller of a route under {@link requireAuthentication}. */
 export function getCaller(request: FastifyRequest): Caller {
@@ -49,7 +43,7 @@ export function requireAuthentication(
     MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE
   );
 
-  const runLimited = pLimit(MAX_CONCURRENT_LOOKUP_COUNT);
+  const runAdmitted = createAdmissionQueue();
 
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
@@ -59,12 +53,9 @@ export function requireAuthentication(
       sessionCookie.readToken(request);
     const caller =
       token &&
-      (await runLimited(() => {
-        if (!request.socket.readable) {
-          throw new RequestError('invalid-request', 'the client disconnected');
-        }
-        return findCaller(database, hashSecret(token));
-      }));
+      (await runAdmitted(request, () =>
+        findCaller(database, hashSecret(token))
+      ));
     if (!caller) {
       throw new RequestError('unauthorized', 'token is missing or expired');
     }
