@@ -1,9 +1,10 @@
 FROM node:24-slim AS build
 WORKDIR /app
 COPY . .
-RUN npm ci --workspace apps/server --workspace apps/console \
+# Without --legacy-peer-deps, an optional peer of drizzle-orm installs all of Expo.
+RUN npm ci --legacy-peer-deps --workspace apps/server --workspace apps/console \
   && npm run build \
-  && npm ci --workspace apps/server --omit dev
+  && npm ci --legacy-peer-deps --workspace apps/server --omit dev
 
 FROM node:24-slim
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 MAP_DIRECTORY=/data/maps
