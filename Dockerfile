@@ -18,5 +18,4 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --start-period=60s \
   CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-# Not `npm start`, whose shell would not pass SIGTERM on.
 CMD ["node", "apps/server/dist/main.js"]
