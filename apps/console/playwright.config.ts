@@ -9,6 +9,7 @@ export default defineConfig({
   outputDir: '../../test-results/console',
   globalSetup: './test/support/build-console.ts',
   fullyParallel: true,
+  workers: 2,
   timeout: 90_000,
   use: {
     ...rootConfig.use,
