@@ -13,6 +13,7 @@ export const common = {
   'fatalError.title': 'Northing had to stop',
 
   'member.relayedBy': 'Sent by SMS, relayed by {name}',
+  'member.relayedName': 'SMS · {name}',
   'member.lastPosition': 'Last known position',
   'member.accuracy': 'Accuracy',
   'member.batteryLabel': 'Battery',

@@ -5,6 +5,7 @@ import type { Feature } from 'geojson';
 import type { CircleLayerSpecification } from 'maplibre-gl';
 import { memo, type ReactNode, useMemo } from 'react';
 
+import { t } from '../../../core/i18n/translate';
 import { useMapView } from '../../../core/map/map-camera';
 import { LabeledMarker } from '../../../core/map/map-marker';
 import { selectMarkers } from '../../../core/map/select-markers';
@@ -101,7 +102,11 @@ const EntityMarker = memo(function EntityMarker({
     <LabeledMarker
       position={report}
       level={isSelected ? 'selection' : 'team'}
-      name={entity.name}
+      name={
+        report.relayedBy
+          ? t('member.relayedName', { name: entity.name })
+          : entity.name
+      }
       detail={formatAge(timeMs - Date.parse(report.at))}
       onClick={() => onSelect(entity.id)}
     >

@@ -49,7 +49,6 @@ export const group = {
   'member.battery': '{percent}%',
   'member.lastBattery': 'Battery was at {percent}%',
   'member.role': 'Role: {role}',
-  'member.relayedName': 'SMS · {name}',
   'member.relayed': 'By SMS',
   'member.position': 'Position',
   'member.age': 'Age',
