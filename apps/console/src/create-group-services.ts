@@ -39,15 +39,19 @@ export function createGroupServiceCache(
   return ({ userId, group }) => {
     const key = `${userId} ${group.id}`;
     if (cache?.key !== key)
-      cache = { key, services: createGroupServices(core) };
+      cache = { key, services: createGroupServices(core, group.id) };
     return cache.services;
   };
 }
 
-function createGroupServices(core: CoreServices): GroupServices {
+function createGroupServices(
+  core: CoreServices,
+  groupId: string
+): GroupServices {
   const { api, queryClient, toasts } = core;
   const session = createGroupSession({
     baseUrl: location.origin,
+    groupId,
     openSocket: (request) => bindWebSocket(new WebSocket(request.url), request),
     getAccount: () => api.getAccount(),
     onGroupChange: () => void invalidateMembership(queryClient),

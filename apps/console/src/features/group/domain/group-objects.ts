@@ -1,11 +1,13 @@
-import { resolvePublishResult, stampEdit } from '@northing/client';
+import {
+  MAX_UNANSWERED_PUBLISH_COUNT,
+  resolvePublishResult,
+  stampEdit,
+} from '@northing/client';
 import type { MapObject, ObjectEvent, PublishResult } from '@northing/protocol';
 import { createStore } from 'zustand/vanilla';
 
 import { BatchedMap } from './batched-map';
 
-/** Eight frames of the maximum size fit the server's buffer for a socket. */
-const MAX_UNANSWERED_COUNT = 8;
 const RETRY_DELAY_MS = 2000;
 
 export interface GroupObject extends MapObject {
@@ -119,7 +121,7 @@ export class GroupObjects {
   private sendPendingEdits(): void {
     this.pendingCountStore.setState(this.pending.size);
     for (const { updatedBy: _updatedBy, ...object } of this.pending.values()) {
-      if (this.unansweredIds.size >= MAX_UNANSWERED_COUNT) return;
+      if (this.unansweredIds.size >= MAX_UNANSWERED_PUBLISH_COUNT) return;
       if (this.unansweredIds.has(object.id)) continue;
       if (!this.options.sendObject(object)) return;
       this.unansweredIds.add(object.id);

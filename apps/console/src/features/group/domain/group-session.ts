@@ -1,5 +1,6 @@
 import {
   type ApiResult,
+  ClockSynchronizer,
   type ConnectionState,
   LiveConnection,
   type OpenSocket,
@@ -46,6 +47,7 @@ export interface GroupSession {
 
 interface GroupSessionOptions {
   readonly baseUrl: string;
+  readonly groupId: string;
   readonly openSocket: OpenSocket;
   readonly getAccount: () => ApiResult<Account>;
   /** The responses of `GET /me` and `GET /group` may have changed. */
@@ -65,6 +67,15 @@ export function createGroupSession({
   let flushDelayMs = FLUSH_DELAY_MS;
 
   const getServerNowMs = (): number => Date.now() + clockOffsetMs;
+  const clockSynchronizer = new ClockSynchronizer(
+    { now: () => Date.now() },
+    {
+      getOffsetMs: () => clockOffsetMs,
+      setOffsetMs: (offsetMs) => {
+        clockOffsetMs = offsetMs;
+      },
+    }
+  );
   const reports = new BatchedMap<readonly PositionReport[]>(() => flushDelayMs);
   const objects = new GroupObjects({
     sendObject: (object) =>
@@ -101,7 +112,7 @@ export function createGroupSession({
       case 'cursor-reset':
         return objects.handleCursorReset();
       case 'heartbeat':
-        clockOffsetMs = Date.parse(event.serverTime) - Date.now();
+        void clockSynchronizer.handleHeartbeat(event.serverTime);
         return;
       case 'member-removed':
         isGroupOutdated = true;
@@ -135,6 +146,7 @@ export function createGroupSession({
       getCursor: () => cursor,
       onOpen: () => {
         flushDelayMs = CATCH_UP_FLUSH_DELAY_MS;
+        clockSynchronizer.handleOpen();
         objects.handleSocketOpen();
       },
       onEvent: handleEvent,
