@@ -154,12 +154,6 @@ it('republishes an object that a restored backup lacks', async () => {
 });
 
 describe('the end of a membership or session', () => {
-  async function signIn(phone, { email }) {
-    const request = { baseUrl: server.baseUrl, email };
-    await phone.account.verifyCode(request, await server.requestCode(email));
-    await phone.waitUntilLive();
-  }
-
   async function signOutWithPendingPoint() {
     phoneB.network.disconnect();
     await publishPoint(phoneB);
@@ -191,7 +185,7 @@ describe('the end of a membership or session', () => {
   it('sends a pending publish after the next sign-in', async () => {
     await signOutWithPendingPoint();
 
-    await signIn(phoneB, member);
+    await phoneB.signIn(server, member);
 
     await expect.poll(() => listNames(phoneA)).toEqual(['Camp']);
   });
@@ -200,7 +194,7 @@ describe('the end of a membership or session', () => {
     const outsider = await server.signInLeader();
     await signOutWithPendingPoint();
 
-    await signIn(phoneB, outsider);
+    await phoneB.signIn(server, outsider);
     await phoneB.objects.addPoint(
       { lat: 1, lon: 2 },
       { name: 'Own', groupId: outsider.groupId }

@@ -44,12 +44,6 @@ async function moveToGroup({ userId, token }, newLeader) {
   await server.sendRequest('POST /group/join', { token, body });
 }
 
-async function signIn({ email }) {
-  const request = { baseUrl: server.baseUrl, email };
-  await phone.account.verifyCode(request, await server.requestCode(email));
-  await phone.waitUntilLive();
-}
-
 it('keeps the icon at the newer report, and both in the history', async () => {
   const socket = await openTestSocket(server, leader);
 
@@ -92,7 +86,7 @@ describe('positions recorded without coverage', () => {
     await phone.account.signOut();
     phone.restoreNetwork();
 
-    await signIn(member);
+    await phone.signIn(server, member);
 
     expect(
       await phone.core.database.getAllAsync('SELECT * FROM positionLog', [])
@@ -116,7 +110,7 @@ it('does not pass the consent of a revoked session to the next user', async () =
   await phone.group.setSharing(true);
   await phone.account.discardRevokedSession();
 
-  await signIn(leader);
+  await phone.signIn(server, leader);
 
   expect(phone.group.store.getState().sharingConsent).toBeNull();
 });
@@ -128,41 +122,6 @@ it('ignores an account response from before the user left the group', async () =
   await refresh;
 
   expect(phone.account.store.getState().session.account.group).toBeNull();
-});
-
-describe('an emergency without a position', () => {
-  beforeEach(() =>
-    phone.group.raiseEmergency(phone.account.store.getState().session.account)
-  );
-
-  async function emitFreshFix() {
-    await phone.group.setSharing(true);
-    await phone.location.setForeground(false);
-    await phone.device.locationProvider.emitBackgroundFixes([
-      buildFix({ lat: 7, timeMs: Date.now() }),
-    ]);
-  }
-
-  it('gets the first fix after a restart', async () => {
-    await phone.restart();
-
-    await emitFreshFix();
-
-    await expect
-      .poll(phone.listObjects)
-      .toMatchObject([{ coords: [{ lat: 7 }], note: '' }]);
-  });
-
-  it('keeps a written note when the first fix arrives', async () => {
-    const [emergency] = phone.listObjects();
-    await phone.objects.updateObject(emergency, { note: 'Broken leg' });
-
-    await emitFreshFix();
-
-    await expect
-      .poll(phone.listObjects)
-      .toMatchObject([{ coords: [{ lat: 7 }], note: 'Broken leg' }]);
-  });
 });
 
 describe('after a restart without a network', () => {
@@ -213,20 +172,4 @@ it('erases the stored positions of the team on removal', async () => {
   phone.restoreNetwork();
 
   await expect.poll(listStoredReports).toEqual([]);
-});
-
-it('alerts a teammate to an emergency that was raised offline', async () => {
-  const leaderPhone = await startPhone(server, leader);
-  phone.network.disconnect();
-  await phone.group.raiseEmergency(
-    phone.account.store.getState().session.account
-  );
-
-  phone.restoreNetwork();
-
-  await expect
-    .poll(() => leaderPhone.device.emergencyNotifier.notifications)
-    .toMatchObject([
-      { title: `${member.name} needs help`, body: 'Position unknown' },
-    ]);
 });

@@ -10,15 +10,9 @@ export function waitUntil(predicate) {
 }
 
 /** Runs the phone's services against `server`, signed in as `user` and live. */
-export async function startPhone({ baseUrl, inbox }, { email, clockErrorMs }) {
+export async function startPhone(server, { email, clockErrorMs }) {
   const phone = await createPhone(clockErrorMs);
-
-  await phone.account.requestCode({ baseUrl, email });
-  await phone.account.verifyCode(
-    { baseUrl, email },
-    inbox.getSignInCode(email)
-  );
-  await phone.waitUntilLive();
+  await phone.signIn(server, { email });
   return phone;
 }
 
@@ -43,6 +37,14 @@ export async function createPhone(clockErrorMs = 0) {
       waitUntil(
         () => phone.group.store.getState().connection.status === 'live'
       ),
+    signIn: async ({ baseUrl, inbox }, { email }) => {
+      await phone.account.requestCode({ baseUrl, email });
+      await phone.account.verifyCode(
+        { baseUrl, email },
+        inbox.getSignInCode(email)
+      );
+      await phone.waitUntilLive();
+    },
     restoreNetwork: () => {
       network.restore();
       phone.group.connection.reconnect();

@@ -17,6 +17,7 @@ import {
   type EmergencyState,
   startEmergencyAlerts,
 } from './domain/emergency-alerts';
+import { startEmergencyCompletion } from './domain/emergency-completion';
 import type { EmergencyNotifier } from './domain/emergency-notifier';
 import { GroupConnection } from './domain/group-connection';
 import type { GroupState } from './domain/group-state';
@@ -78,7 +79,7 @@ export async function createGroupFeature(
     emergencyNotifier: dependencies.emergencyNotifier,
     emergencyStore: startEmergencyAlerts(
       dependencies,
-      await storedValues.storedOwnEmergencyId.read()
+      await storedValues.storedOwnEmergency.read()
     ),
     positionHistory: new PositionHistory(dependencies),
     rosterLoader: new RosterLoader({ ...dependencies, store, repository }),
@@ -97,13 +98,14 @@ export async function createGroupFeature(
   });
   await connection.start();
   startPositionSender({ ...base, connection });
+  startEmergencyCompletion(base);
 
   return {
     ...services,
     ...createMembership(base),
     connection,
     publishLines: createPublishLines(base),
-    raiseEmergency: await createRaiseEmergency(base),
+    raiseEmergency: createRaiseEmergency(base),
     setSharing: startSharingConsent({ ...base, connection }),
   };
 }

@@ -6,13 +6,12 @@ import {
   type StoredValue,
 } from '@/core/storage/stored-value';
 
+import type { OwnEmergency } from '../domain/emergency-alerts';
 import type { SharingConsent } from '../domain/group-state';
-import type { UnlocatedEmergency } from '../domain/raise-emergency';
 
 interface StoredGroupValues {
   readonly storedSharingConsent: StoredValue<SharingConsent | null>;
-  readonly storedOwnEmergencyId: StoredValue<string | null>;
-  readonly storedUnlocatedEmergency: StoredValue<UnlocatedEmergency | null>;
+  readonly storedOwnEmergency: StoredValue<OwnEmergency | null>;
 }
 
 export function createStoredGroupValues(
@@ -24,14 +23,15 @@ export function createStoredGroupValues(
       schema: z.object({ userId: z.string(), groupId: z.string() }).nullable(),
       defaultValue: null,
     }),
-    storedOwnEmergencyId: createStoredValue(storage, {
-      key: 'ownEmergencyId.v1',
-      schema: z.string().nullable(),
-      defaultValue: null,
-    }),
-    storedUnlocatedEmergency: createStoredValue(storage, {
-      key: 'unlocatedEmergency.v1',
-      schema: z.object({ id: z.string(), note: z.string() }).nullable(),
+    storedOwnEmergency: createStoredValue(storage, {
+      key: 'ownEmergency.v1',
+      schema: z
+        .object({
+          id: z.string(),
+          isAwaitingFix: z.boolean(),
+          generatedNote: z.string(),
+        })
+        .nullable(),
       defaultValue: null,
     }),
   };

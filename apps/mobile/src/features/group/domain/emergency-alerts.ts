@@ -14,11 +14,19 @@ import type {
   EmergencyNotifier,
 } from './emergency-notifier';
 
+export interface OwnEmergency {
+  readonly id: string;
+  /** Whether the emergency still lacks a fresh fix. */
+  readonly isAwaitingFix: boolean;
+  /** The note about the position's age, as opposed to one that a user wrote. */
+  readonly generatedNote: string;
+}
+
 export interface EmergencyState {
   /** The active emergencies of the current group, newest first. */
   readonly emergencies: readonly MapObject[];
   /** The latest emergency that was raised on this phone. */
-  readonly ownEmergencyId: string | null;
+  readonly ownEmergency: OwnEmergency | null;
 }
 
 interface AlertDependencies {
@@ -31,11 +39,11 @@ interface AlertDependencies {
 /** Derives the emergencies from the objects, and announces each new one. */
 export function startEmergencyAlerts(
   { objects, account, emergencyNotifier, toasts }: AlertDependencies,
-  ownEmergencyId: string | null
+  ownEmergency: OwnEmergency | null
 ): StoreApi<EmergencyState> {
   const store = createStore<EmergencyState>(() => ({
     emergencies: listEmergencies(),
-    ownEmergencyId,
+    ownEmergency,
   }));
 
   function listEmergencies(): MapObject[] {
@@ -60,7 +68,7 @@ export function startEmergencyAlerts(
         emergencyNotifier.dismissNotification(id)
       ),
       ...subtractById(emergencies, previous.emergencies)
-        .filter(({ id }) => id !== previous.ownEmergencyId)
+        .filter(({ id }) => id !== previous.ownEmergency?.id)
         .map((object) =>
           emergencyNotifier.showNotification(buildNotification(object))
         ),

@@ -27,7 +27,7 @@ export function getEmergencyTarget({
 
 export function useEmergencySummary(emergency: MapObject): EmergencySummary {
   const { id, name, coords, createdAt } = emergency;
-  const isOwn = useEmergencyState().ownEmergencyId === id;
+  const isOwn = useEmergencyState().ownEmergency?.id === id;
   const status = useObjectsState(({ pendingById }) =>
     pendingById.has(id) ? 'waiting' : 'sent'
   );

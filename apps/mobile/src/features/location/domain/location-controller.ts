@@ -10,7 +10,8 @@ import { createForegroundWatcher } from './foreground-watcher';
 import { canReceiveFixes, type LocationProvider } from './location-provider';
 import type { LocationState } from './location-state';
 
-type BackgroundSubscriber = 'recording' | 'guidance' | 'position-sharing';
+type BackgroundSubscriber =
+  'recording' | 'guidance' | 'position-sharing' | 'emergency';
 
 export interface LocationController {
   /** Watches the GPS and the compass while `isForeground` and access allow. */

@@ -11,20 +11,20 @@ import { RaiseCard } from './_raise-card';
 
 export function EmergencyScreen(): ReactNode {
   const account = useAccount();
-  const { emergencies, ownEmergencyId } = useEmergencyState();
+  const { emergencies, ownEmergency } = useEmergencyState();
   if (!account?.group)
     return <GroupRequiredState title={t('emergency.title')} />;
 
-  const ownEmergency = emergencies.find(({ id }) => id === ownEmergencyId);
+  const ownObject = emergencies.find(({ id }) => id === ownEmergency?.id);
   return (
     <ScrollScreen title={t('emergency.title')}>
       {emergencies
-        .filter((emergency) => emergency !== ownEmergency)
+        .filter((emergency) => emergency !== ownObject)
         .map((emergency) => (
           <EmergencyCard key={emergency.id} emergency={emergency} />
         ))}
-      {ownEmergency ? (
-        <EmergencyCard emergency={ownEmergency} />
+      {ownObject ? (
+        <EmergencyCard emergency={ownObject} />
       ) : (
         <RaiseCard account={account} groupName={account.group.name} />
       )}
