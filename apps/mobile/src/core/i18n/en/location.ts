@@ -19,7 +19,7 @@ export const location = {
     'Northing only gets your approximate position. Turn on precise location in the settings, then try again.',
 
   'location.service.title': 'Northing is using your location',
-  'location.service.body': 'Recording, guidance or position sharing is on.',
+  'location.service.body': 'Recording, guidance, sharing or an SOS is on.',
 
   'location.error.unavailable':
     'Could not start the GPS. Check that location is switched on.',
