@@ -3,8 +3,11 @@ import { describeError } from './core/errors/describe-error';
 import { closeOnSignal } from './core/http/close-on-signal';
 import { createServer } from './create-server';
 
-/** After a restart, every client reconnects in the same second. */
-const LISTEN_BACKLOG = 4096;
+/**
+ * After a restart, every client reconnects in the same second. In a longer
+ * backlog, connections would time out before a busy process accepts them.
+ */
+const LISTEN_BACKLOG = 1024;
 
 try {
   const config = parseConfig(serverConfigSchema, process.env);
