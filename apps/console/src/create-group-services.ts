@@ -57,6 +57,11 @@ function createGroupServices(
     onGroupChange: () => void invalidateMembership(queryClient),
     onEditsRefused: (objects) => reportRefusedEdits(toasts, objects),
   });
+  // Unsent edits also exist while the sign-in screen is shown.
+  window.addEventListener('beforeunload', (event) => {
+    if (session.objects.pendingCountStore.getState() > 0)
+      event.preventDefault();
+  });
   return {
     session,
     editor: new ObjectEditor(new EditHistory(session.objects)),

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { Button } from '../../../core/components/button';
 import { formatCount, t } from '../../../core/i18n/translate';
-import { useUnloadWarning } from '../../../core/use-unload-warning';
 import { useAccount } from '../../account/presentation/account-context';
 import styles from './connection-status.module.css';
 import { useGroupSession, useSessionStatus } from './group-context';
@@ -25,7 +24,6 @@ export function ConnectionNotice(): ReactNode {
   const { status } = useSessionStatus('connection');
   const pendingCount = useStore(objects.pendingCountStore);
   const navigate = useNavigate();
-  useUnloadWarning(pendingCount > 0);
 
   const pendingText = pendingCount > 0 && (
     <strong>{formatCount('connection.unsentCount', pendingCount)}</strong>
