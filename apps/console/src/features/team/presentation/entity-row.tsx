@@ -13,7 +13,7 @@ import styles from './team.module.css';
 import { useTeam } from './team-context';
 
 /** Returns a function that selects an entity and moves the map to it. */
-export function useShowEntity(): (entity: Entity) => void {
+function useShowEntity(): (entity: Entity) => void {
   const map = useMap();
   const { findReport, selectEntity } = useTeam();
 
