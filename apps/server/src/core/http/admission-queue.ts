@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 
 import { RequestError } from '../errors/request-error';
+import type { HttpServer } from './http-server';
 
 /** The size of the database pool. */
 const MAX_CONCURRENT_QUERY_COUNT = 10;
@@ -13,21 +14,33 @@ const MAX_CONCURRENT_QUERY_COUNT = 10;
  * capacity, and skips it if the client has timed out by then. When thousands of
  * clients reconnect, admitted ones so finish instead of timing out in the pool.
  */
-export function createAdmissionQueue(): <T>(
+export function createAdmissionQueue({
+  server,
+}: HttpServer): <T>(
   request: FastifyRequest,
   runQuery: () => Promise<T>
 ) => Promise<T> {
   const runLimited = pLimit(MAX_CONCURRENT_QUERY_COUNT);
   const runSerially = pLimit(1);
+  let hasNewConnection = false;
+  server.on('connection', () => {
+    hasNewConnection = true;
+  });
+
+  // Node accepts one connection per event loop iteration, so many requests per
+  // iteration would leave a burst of connections to time out in the kernel.
+  async function yieldToNewConnections(): Promise<void> {
+    if (!hasNewConnection) return;
+    hasNewConnection = false;
+    await waitForNextIteration();
+  }
 
   return (request, runQuery) =>
     runLimited(async () => {
       if (!request.socket.readable) {
         throw new RequestError('invalid-request', 'the client disconnected');
       }
-      // Node accepts one connection per event loop iteration, so more than one
-      // request per iteration would leave new connections waiting in the kernel.
-      await runSerially(() => waitForNextIteration());
+      await runSerially(yieldToNewConnections);
       return runQuery();
     });
 }

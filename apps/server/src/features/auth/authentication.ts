@@ -43,7 +43,7 @@ export function requireAuthentication(
     MAX_HIGH_VOLUME_REQUESTS_PER_USER_MINUTE
   );
 
-  const runAdmitted = createAdmissionQueue();
+  const runAdmitted = createAdmissionQueue(scope);
 
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
