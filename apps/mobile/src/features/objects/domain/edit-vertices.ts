@@ -90,6 +90,6 @@ export function applyCoordinateText(
     .mapErr(({ code }) => ({ textKey: `objects.coordinateError.${code}` }));
 }
 
-export function applyValidCoordinateText(draft: ObjectDraft): ObjectDraft {
+function applyValidCoordinateText(draft: ObjectDraft): ObjectDraft {
   return applyCoordinateText(draft).unwrapOr(draft);
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/core/components/text';
 import { usePalette } from '@/core/theme/theme-context';
 
-export const WAYPOINT_BADGE_SIZE = sizes.largeIcon;
+const WAYPOINT_BADGE_SIZE = sizes.largeIcon;
 
 interface WaypointBadgeProps {
   readonly number: number;
