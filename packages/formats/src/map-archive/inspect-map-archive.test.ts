@@ -113,6 +113,10 @@ describe('inspectMapArchive', () => {
       },
     ],
     ['invalid-metadata', { '1/0/0.png': TILE, 'metadata.json': strToU8('{') }],
+    [
+      'invalid-metadata',
+      { '1/0/0.png': TILE, 'metadata.json': strToU8('{"scheme":"zyx"}') },
+    ],
     ['invalid-tile', { '1/0/0.png': strToU8('404 Not Found') }],
   ])('rejects an archive as %s', async (code, files) => {
     const result = await inspectFiles(files);

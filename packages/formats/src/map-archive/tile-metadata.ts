@@ -17,7 +17,10 @@ const optionalTextSchema = z.string().trim().min(1).optional().catch(undefined);
 const metadataJsonSchema = z.object({
   name: optionalTextSchema,
   attribution: optionalTextSchema,
-  scheme: optionalTextSchema,
+  // Guessing at an unknown scheme could draw the map in the wrong hemisphere.
+  scheme: optionalTextSchema
+    .transform((scheme) => scheme?.toLowerCase())
+    .pipe(z.enum(['xyz', 'tms']).optional()),
   profile: optionalTextSchema,
 });
 
@@ -34,7 +37,8 @@ export function parseMetadataJson(
     () => metadataJsonSchema.parse(JSON.parse(strFromU8(bytes))),
     (): MapArchiveError => ({
       code: 'invalid-metadata',
-      message: 'metadata.json must be a JSON object in UTF-8',
+      message:
+        'metadata.json must be a JSON object in UTF-8, with scheme xyz or tms',
     })
   );
 
@@ -43,8 +47,7 @@ export function parseMetadataJson(
       ? ok({
           name,
           attribution: attribution && stripHtml(attribution),
-          rowOrder: z.enum(['xyz', 'tms']).safeParse(scheme?.toLowerCase())
-            .data,
+          rowOrder: scheme,
         })
       : err(PROJECTION_ERROR)
   );

@@ -23,7 +23,7 @@ export const maps = {
   'offlineMaps.error.invalid-tile':
     'This is not a valid map archive. Its tiles are not square PNG or JPEG images.',
   'offlineMaps.error.invalid-metadata':
-    'This is not a valid map archive. Its metadata.json is not JSON saved as UTF-8.',
+    'This is not a valid map archive. Its metadata.json is not JSON saved as UTF-8, or has a scheme other than xyz or tms.',
   'offlineMaps.error.multiple-tile-sets':
     'This archive holds several maps. Zip each one on its own.',
   'offlineMaps.error.unsupported-projection':
