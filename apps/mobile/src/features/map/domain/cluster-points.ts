@@ -77,14 +77,17 @@ function groupPointsByCell<Point extends MercatorPoint>(
 ): GridCell<Point>[] {
   const cellsByKey = new Map<number, GridCell<Point>>();
   for (const point of points) {
-    const key = getCellKey(point, columnCount);
+    const { x, y } = point;
+    // `getCellKey` and `Math.floor` are inlined: a call is slow without a JIT.
+    const key =
+      ((y * columnCount) | 0) * (columnCount + 1) + ((x * columnCount) | 0);
     const cell = cellsByKey.get(key);
     if (cell) {
-      cell.sumX += point.x;
-      cell.sumY += point.y;
+      cell.sumX += x;
+      cell.sumY += y;
       cell.points.push(point);
     } else {
-      cellsByKey.set(key, { sumX: point.x, sumY: point.y, points: [point] });
+      cellsByKey.set(key, { sumX: x, sumY: y, points: [point] });
     }
   }
   return [...cellsByKey.values()];
