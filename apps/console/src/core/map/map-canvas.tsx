@@ -58,6 +58,8 @@ function createMap(container: HTMLElement): MapLibreMap {
     maxZoom: 20,
     maxPitch: 0,
     dragRotate: false,
+    // A fade would redraw the map for 300 ms after every position update.
+    fadeDuration: 0,
     // MapLibre's control would render an archive's attribution as HTML.
     attributionControl: false,
   });

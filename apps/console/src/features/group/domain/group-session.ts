@@ -5,16 +5,12 @@ import {
   LiveConnection,
   type OpenSocket,
 } from '@northing/client';
-import type {
-  Account,
-  MapObject,
-  PositionReport,
-  ServerEvent,
-} from '@northing/protocol';
+import type { Account, MapObject, ServerEvent } from '@northing/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BatchedMap } from './batched-map';
 import { GroupObjects } from './group-objects';
+import { convertToTimedReport, type TimedReport } from './timed-report';
 
 /** Bridges the minute between two loads of the stored history. */
 const RECENT_REPORT_COUNT = 30;
@@ -35,9 +31,7 @@ export interface SessionStatus {
 export interface GroupSession {
   readonly statusStore: StoreApi<SessionStatus>;
   /** The latest reports of each entity, oldest first. */
-  readonly reportsStore: StoreApi<
-    ReadonlyMap<string, readonly PositionReport[]>
-  >;
+  readonly reportsStore: StoreApi<ReadonlyMap<string, readonly TimedReport[]>>;
   readonly objects: GroupObjects;
   readonly getServerNowMs: () => number;
   /** Connects, and returns a function that disconnects. */
@@ -76,7 +70,7 @@ export function createGroupSession({
       },
     }
   );
-  const reports = new BatchedMap<readonly PositionReport[]>(() => flushDelayMs);
+  const reports = new BatchedMap<readonly TimedReport[]>(() => flushDelayMs);
   const objects = new GroupObjects({
     sendObject: (object) =>
       connection?.send({ type: 'publish', object }) ?? false,
@@ -90,10 +84,10 @@ export function createGroupSession({
     nowMs: getServerNowMs(),
   }));
 
-  function appendReport(report: PositionReport): void {
+  function appendReport(report: TimedReport): void {
     const recentReports = reports.get(report.entityId) ?? [];
     const latest = recentReports.at(-1);
-    if (latest && Date.parse(latest.at) >= Date.parse(report.at)) return;
+    if (latest && latest.timeMs >= report.timeMs) return;
     reports.set(report.entityId, [
       ...recentReports.slice(1 - RECENT_REPORT_COUNT),
       report,
@@ -104,7 +98,7 @@ export function createGroupSession({
     if ('cursor' in event) cursor = event.cursor;
     switch (event.type) {
       case 'position':
-        return appendReport(event);
+        return appendReport(convertToTimedReport(event));
       case 'object':
         return objects.handleObjectEvent(event);
       case 'publish-result':

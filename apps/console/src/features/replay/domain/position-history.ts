@@ -7,15 +7,16 @@ import type { ExchangeTrack } from '@northing/formats';
 import type { PositionReport } from '@northing/protocol';
 import { err, ok } from 'neverthrow';
 
+import {
+  convertToTimedReport,
+  type TimedReport,
+} from '../../group/domain/timed-report';
+
 /** As long as a report stays on the map. */
 export const HISTORY_WINDOW_MS = 30 * 60_000;
 
-export interface StoredReport extends PositionReport {
-  readonly timeMs: number;
-}
-
 /** The reports of each entity, oldest first. */
-export type PositionHistories = ReadonlyMap<string, readonly StoredReport[]>;
+export type PositionHistories = ReadonlyMap<string, readonly TimedReport[]>;
 
 interface HistoryRequest {
   readonly fromMs: number;
@@ -29,10 +30,10 @@ interface HistoryRequest {
 export async function loadPositionHistory(
   api: ApiClient,
   { fromMs, toMs, entityId, signal }: HistoryRequest
-): ApiResult<StoredReport[]> {
+): ApiResult<TimedReport[]> {
   const from = new Date(fromMs).toISOString();
   const to = new Date(toMs - 1).toISOString();
-  const reports: StoredReport[] = [];
+  const reports: TimedReport[] = [];
   let cursor: string | null = '';
 
   while (cursor !== null) {
@@ -40,7 +41,7 @@ export async function loadPositionHistory(
     const page = await api.getPositionHistory({ from, to, entityId, cursor });
     if (page.isErr()) return err(page.error);
     for (const report of page.value.positions) {
-      reports.push({ ...report, timeMs: Date.parse(report.at) });
+      reports.push(convertToTimedReport(report));
     }
     cursor = page.value.nextCursor;
   }
@@ -51,8 +52,8 @@ export async function loadPositionHistory(
 export function selectReportsAt(
   histories: PositionHistories,
   timeMs: number
-): Map<string, PositionReport> {
-  const reports = new Map<string, PositionReport>();
+): Map<string, TimedReport> {
+  const reports = new Map<string, TimedReport>();
   for (const [entityId, history] of histories) {
     const report = history.findLast((stored) => stored.timeMs <= timeMs);
     if (report) reports.set(entityId, report);

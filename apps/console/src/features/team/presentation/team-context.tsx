@@ -1,4 +1,3 @@
-import type { PositionReport } from '@northing/protocol';
 import {
   createContext,
   type PropsWithChildren,
@@ -10,6 +9,7 @@ import {
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '../../../core/use-required-context';
+import type { TimedReport } from '../../group/domain/timed-report';
 import {
   useGroupQuery,
   useGroupSession,
@@ -25,7 +25,7 @@ interface TeamView {
   readonly entities: readonly Entity[];
   readonly entitiesById: ReadonlyMap<string, Entity>;
   /** The latest report of each entity at `timeMs`. */
-  readonly findReport: (entityId: string) => PositionReport | undefined;
+  readonly findReport: (entityId: string) => TimedReport | undefined;
   readonly timeMs: number;
   readonly selectedId: string | null;
   readonly selectEntity: (entityId: string | null) => void;
