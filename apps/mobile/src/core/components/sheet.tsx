@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { radius, sizes, spacing } from '@northing/design';
 import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../navigation/use-back-button';
 import { usePalette } from '../theme/theme-context';
 import { OverlayHeader } from './overlay-header';
+
+const HANDLE_AREA_HEIGHT = spacing.xl;
 
 /** Receives the height of the open sheet, and 0 when it closes. */
 export const SheetHeightContext = createContext<
@@ -32,14 +37,16 @@ export function Sheet({
   hasNestedScroll = false,
   children,
 }: SheetProps): ReactNode {
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const reportHeight = useContext(SheetHeightContext);
   useBackButton(onClose);
   useEffect(() => () => reportHeight?.(0), [reportHeight]);
 
   return (
-    <View style={[styles.column, { left: insets.left }]}>
+    <View
+      style={[styles.column, { left: insets.left }]}
+      onAccessibilityEscape={onClose}
+    >
       <BottomSheet
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
@@ -48,16 +55,14 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         onClose={onClose}
         topInset={insets.top + spacing.md}
-        backgroundStyle={[styles.background, { backgroundColor: palette.card }]}
-        handleIndicatorStyle={[
-          styles.handle,
-          { backgroundColor: palette.divider },
-        ]}
+        // The library's own two are announced as sliders that do nothing.
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             onLayout={({ nativeEvent }) =>
-              reportHeight?.(nativeEvent.layout.height + spacing.xl)
+              reportHeight?.(nativeEvent.layout.height + HANDLE_AREA_HEIGHT)
             }
             style={[
               styles.content,
@@ -73,6 +78,20 @@ export function Sheet({
   );
 }
 
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { card } = usePalette();
+  return <View style={[style, styles.background, { backgroundColor: card }]} />;
+}
+
+function Handle(): ReactNode {
+  const { divider } = usePalette();
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: divider }]} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   column: {
     position: 'absolute',
@@ -83,10 +102,19 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  handle: { width: sizes.badge },
+  handleArea: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: HANDLE_AREA_HEIGHT,
+  },
+  handle: {
+    width: sizes.badge,
+    height: spacing.xs,
+    borderRadius: radius.round,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,12 +1,22 @@
-import { radius, sizes, spacing } from '@northing/design';
-import { type ComponentType, type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { applyAlpha, radius, sizes, spacing } from '@northing/design';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import type { AppError } from '../errors/app-error';
 import { t } from '../i18n/translate';
 import { getTextStyle } from '../theme/fonts';
 import { usePalette, useThemeName } from '../theme/theme-context';
 import { Text } from './text';
+
+// iOS makes the selection translucent itself, and draws the cursor in its colour.
+const SELECTION_ALPHA = Platform.OS === 'ios' ? 1 : 0.3;
 
 export interface TextFieldProps extends TextInputProps {
   readonly label: string;
@@ -30,7 +40,12 @@ export function TextField({
   const keyboardAppearance = useThemeName() === 'light' ? 'light' : 'dark';
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getTextStyle('body');
-  const footnote = error ? t(error.textKey, error.values) : hint;
+  const errorText = error ? t(error.textKey, error.values) : undefined;
+  const footnote = errorText ?? hint;
+
+  useEffect(() => {
+    if (errorText) AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText]);
 
   return (
     <View style={styles.container}>
@@ -56,6 +71,8 @@ export function TextField({
             keyboardAppearance={keyboardAppearance}
             placeholderTextColor={palette.secondaryText}
             cursorColor={palette.primary}
+            selectionHandleColor={palette.primary}
+            selectionColor={applyAlpha(palette.primary, SELECTION_ALPHA)}
             style={[
               styles.input,
               { fontFamily, fontSize, color: palette.text },
