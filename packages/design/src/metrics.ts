@@ -46,6 +46,23 @@ export const typeScale = {
   fine: { fontSize: 10, lineHeight: 14, fontWeight: 400 },
 } as const;
 
+/** How far the phone's text size setting enlarges each style. */
+export const maxFontScales = {
+  title: 1.3,
+  readout: 1.3,
+  heading: 1.6,
+  /** Above the largest setting of either platform. */
+  body: 4,
+  secondary: 2,
+  secondaryStrong: 2,
+  label: 2,
+  caption: 2,
+  fine: 1,
+} as const satisfies Record<keyof typeof typeScale, number>;
+
+/** The limit for any text that floats over the map, which must stay in view. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;
+
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 
 export const durationsMs = {

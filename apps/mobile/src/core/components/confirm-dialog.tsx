@@ -1,8 +1,9 @@
 import { radius, sizes, spacing } from '@northing/design';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { t } from '../i18n/translate';
+import { MaxFontScaleContext } from '../theme/font-scale';
 import { Button } from './button';
 import { Card } from './card';
 import { Scrim } from './scrim';
@@ -34,32 +35,40 @@ export function ConfirmDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS presents no other dialog or composer while this one fades out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <View style={styles.container}>
-        <Scrim onPress={onClose} />
-        <Card style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="readout">
-              {title}
-            </Text>
-            <Text color="secondaryText" style={styles.message}>
-              {message}
-            </Text>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              onPress={() => {
-                onClose();
-                onConfirm();
-              }}
-            />
-            <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-          </ScrollView>
-        </Card>
-      </View>
+      {/* A control on a panel can open the dialog. */}
+      <MaxFontScaleContext value={Infinity}>
+        <View style={styles.container} onAccessibilityEscape={onClose}>
+          <Scrim onPress={onClose} />
+          <Card style={styles.dialog}>
+            <ScrollView contentContainerStyle={styles.content}>
+              <Text role="heading" variant="readout">
+                {title}
+              </Text>
+              <Text color="secondaryText" style={styles.message}>
+                {message}
+              </Text>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                onPress={() => {
+                  onClose();
+                  onConfirm();
+                }}
+              />
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={onClose}
+              />
+            </ScrollView>
+          </Card>
+        </View>
+      </MaxFontScaleContext>
     </Modal>
   );
 }
@@ -69,7 +78,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    padding: spacing.lg,
   },
   dialog: {
     width: '100%',

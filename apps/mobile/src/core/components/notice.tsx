@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LabeledAction } from '../toasts/toasts';
+import { useIsStackedLayout } from '../use-window-size';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -24,6 +25,7 @@ export function Notice({
   action,
   children,
 }: NoticeProps): ReactNode {
+  const styles = useIsStackedLayout() ? stackedStyles : rowStyles;
   return (
     <View style={styles.notice}>
       <Icon icon={icon} color={color} />
@@ -36,7 +38,7 @@ export function Notice({
   );
 }
 
-const styles = StyleSheet.create({
+const rowStyles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,5 +47,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   message: { flex: 1, margin: spacing.md, marginRight: spacing.xs },
-  action: { maxWidth: '45%' },
+  action: { maxWidth: '40%' },
+});
+
+const stackedStyles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', padding: spacing.lg },
+  message: { marginTop: spacing.sm },
+  action: { marginHorizontal: -spacing.sm },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../i18n/translate';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { Title } from './title';
 
 interface OverlayHeaderProps {
   readonly title: string;
@@ -19,9 +19,7 @@ export function OverlayHeader({
 }: OverlayHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" style={styles.title}>
-        {title}
-      </Text>
+      <Title text={title} />
       <IconButton icon={X} label={t('common.close')} onPress={onClose} />
     </View>
   );
@@ -29,5 +27,4 @@ export function OverlayHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
 });

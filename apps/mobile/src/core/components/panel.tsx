@@ -1,8 +1,9 @@
-import { radius, spacing } from '@northing/design';
+import { MAX_OVERLAY_FONT_SCALE, radius, spacing } from '@northing/design';
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
+import { MaxFontScaleContext } from '../theme/font-scale';
 import { usePalette, useThemeName } from '../theme/theme-context';
 
 interface PanelProps extends ViewProps {
@@ -42,7 +43,9 @@ export function Panel({
           <View style={[styles.blur, { backgroundColor: palette.panel }]} />
         </BlurView>
       )}
-      {children}
+      <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+        {children}
+      </MaxFontScaleContext>
     </View>
   );
 }

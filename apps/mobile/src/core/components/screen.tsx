@@ -12,7 +12,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/translate';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { Title } from './title';
 
 interface ScreenProps {
   readonly title: string;
@@ -37,14 +37,7 @@ export function Screen({
               label={t('common.back')}
               onPress={router.back}
             />
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              style={styles.fill}
-            >
-              {title}
-            </Text>
+            <Title text={title} />
             {headerAction}
           </View>
           {children}

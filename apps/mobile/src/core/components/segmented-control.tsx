@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../theme/theme-context';
+import { useIsStackedLayout } from '../use-window-size';
 import { ListRow } from './list-row';
 import { Touchable } from './touchable';
 
@@ -19,11 +20,13 @@ interface SwitchRowProps {
  * native ones keep white parts in the night theme.
  */
 export function SwitchRow({
+  leading,
   isOn,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactNode {
   const { primary, onAccent, secondaryText } = usePalette();
+  const isStacked = useIsStackedLayout();
   const trackStyle = isOn
     ? [styles.trackOn, { backgroundColor: primary, borderColor: primary }]
     : { borderColor: secondaryText };
@@ -37,6 +40,7 @@ export function SwitchRow({
     >
       <ListRow
         {...rowProps}
+        leading={!isStacked && leading}
         trailing={
           <View style={[styles.track, trackStyle]}>
             <View style={[styles.thumb, { backgroundColor: thumbColor }]} />

@@ -1,11 +1,13 @@
-import type { ColorName } from '@northing/design';
-import type { ReactNode } from 'react';
+import { type ColorName, maxFontScales } from '@northing/design';
+import { type ReactNode, useContext } from 'react';
 import {
+  PixelRatio,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import { MaxFontScaleContext } from '../theme/font-scale';
 import { getTextStyle, type TextVariant } from '../theme/fonts';
 import { usePalette } from '../theme/theme-context';
 
@@ -24,10 +26,22 @@ export function Text({
   ...nativeProps
 }: TextProps): ReactNode {
   const palette = usePalette();
+  const { lineHeight, ...font } = getTextStyle(variant);
+  const maxFontScale = Math.min(
+    maxFontScales[variant],
+    useContext(MaxFontScaleContext)
+  );
+  const isScaleLimited =
+    nativeProps.allowFontScaling !== false &&
+    PixelRatio.getFontScale() > maxFontScale;
+
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       style={[
-        getTextStyle(variant),
+        font,
+        // Android would scale `lineHeight` beyond `maxFontSizeMultiplier`.
+        isScaleLimited ? styles.naturalLineHeight : { lineHeight },
         { color: palette[color] },
         isTabular && styles.tabular,
         style,
@@ -39,4 +53,5 @@ export function Text({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  naturalLineHeight: { includeFontPadding: false },
 });

@@ -1,8 +1,8 @@
-import { palettes } from '@northing/design';
+import { palettes, spacing } from '@northing/design';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../components/empty-state';
 import { t } from '../i18n/translate';
@@ -14,22 +14,23 @@ export function FatalErrorScreen({
 }: FallbackProps): ReactNode {
   return (
     <ThemeContext value="dark">
-      <View style={styles.screen}>
+      <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
         <EmptyState
           icon={TriangleAlert}
           title={t('fatalError.title')}
           message={t('fatalError.message')}
           action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
         />
-      </View>
+      </ScrollView>
     </ThemeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
+  screen: { backgroundColor: palettes.dark.background },
+  content: {
+    flexGrow: 1,
     justifyContent: 'center',
-    backgroundColor: palettes.dark.background,
+    paddingVertical: spacing.xxl,
   },
 });
