@@ -3,7 +3,7 @@ import boundaries from 'eslint-plugin-boundaries';
 /** A phone feature imports only features of an earlier row. */
 const FEATURE_ROWS = [
   ['location', 'licence', 'settings'],
-  ['account'],
+  ['account', 'notifications'],
   ['routes', 'tracks', 'offline-maps'],
   ['objects'],
   ['sharing', 'range-finder'],

@@ -8,6 +8,7 @@ import { deviceGuidanceHaptics } from '@/features/routes/data/device-guidance-ha
 import { DEMO_SIGNING_KEYS } from '../demo/demo-sales';
 import { consoleCrashReporter } from '../fakes/console-crash-reporter';
 import { FakeEmergencyNotifier } from '../fakes/fake-emergency-notifier';
+import { FakeNotificationPermission } from '../fakes/fake-notification-permission';
 import { FakePowerMonitor } from '../fakes/fake-power-monitor';
 import { FakeQrCamera } from '../fakes/fake-qr-camera';
 import { silentRecordingNotifier } from '../fakes/silent-recording-notifier';
@@ -46,6 +47,7 @@ export const loadServices = createServiceLoader(async () => {
     mapArchiveStorage: createBrowserMapStorage(),
     mapEngine: mapLibreEngine,
     messageComposer: browserMessageComposer,
+    notificationPermission: new FakeNotificationPermission(),
     openSocket: openSimulatedSocket,
     // The state of a new Android installation.
     powerMonitor: new FakePowerMonitor({

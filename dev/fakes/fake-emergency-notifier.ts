@@ -6,17 +6,8 @@ import type {
 
 /** Lists the notifications that a phone would show. */
 export class FakeEmergencyNotifier implements EmergencyNotifier {
-  isPermitted = true;
   notifications: EmergencyNotification[] = [];
   private readonly listeners = new Set<(response: EmergencyResponse) => void>();
-
-  async hasPermission(): Promise<boolean> {
-    return this.isPermitted;
-  }
-
-  async requestPermission(): Promise<boolean> {
-    return this.isPermitted;
-  }
 
   async showNotification(notification: EmergencyNotification): Promise<void> {
     this.notifications.push(notification);

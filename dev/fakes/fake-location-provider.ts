@@ -54,10 +54,6 @@ export class FakeLocationProvider implements LocationProvider {
     this.hasBackgroundUpdates = false;
   }
 
-  requestNotificationPermission(): Promise<void> {
-    return Promise.resolve();
-  }
-
   isAppInBackground(): boolean {
     return this.isInBackground;
   }

@@ -5,7 +5,7 @@ import { clickButton, openPreview } from './preview-page';
 test('imports a real zip into a fresh install', async ({ page }) => {
   const { app, controlPanel } = await openPreview(page);
   await clickButton(controlPanel, 'Fresh install');
-  await clickButton(app, 'Allow');
+  await clickButton(app, 'Continue');
   await clickButton(app, 'Menu');
   await clickButton(app, 'Offline maps');
 

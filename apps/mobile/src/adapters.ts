@@ -11,6 +11,7 @@ import type { ReadBatteryPercent } from '@/features/group/domain/position-sender
 import type { LicenceStore } from '@/features/licence/domain/licence-store';
 import type { LocationProvider } from '@/features/location/domain/location-provider';
 import type { MapEngine } from '@/features/map/map-engine';
+import type { NotificationPermission } from '@/features/notifications/domain/notification-permission';
 import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
 import type { BleTransport } from '@/features/range-finder/domain/ble-transport';
 import type { PowerMonitor } from '@/features/readiness/domain/power-monitor';
@@ -35,6 +36,7 @@ export interface Adapters {
   readonly mapArchiveStorage: MapArchiveStorage;
   readonly mapEngine: MapEngine;
   readonly messageComposer: MessageComposer;
+  readonly notificationPermission: NotificationPermission;
   readonly openSocket: OpenSocket;
   readonly powerMonitor: PowerMonitor;
   readonly qrCamera: QrCamera;

@@ -7,6 +7,7 @@ import { GroupContext } from '@/features/group/presentation/group-context';
 import { LicenceContext } from '@/features/licence/presentation/licence-context';
 import { LocationContext } from '@/features/location/presentation/location-context';
 import { MapContext } from '@/features/map/presentation/map-context';
+import { NotificationsContext } from '@/features/notifications/presentation/notifications-context';
 import { ObjectsContext } from '@/features/objects/presentation/objects-context';
 import { OfflineMapsContext } from '@/features/offline-maps/presentation/offline-maps-context';
 import { RangeFinderContext } from '@/features/range-finder/presentation/range-finder-context';
@@ -33,6 +34,7 @@ export function AppProviders({
     bindContext(SettingsContext, services.settings),
     bindContext(LicenceContext, services.licence),
     bindContext(LocationContext, services.location),
+    bindContext(NotificationsContext, services.notifications),
     bindContext(AccountContext, services.account),
     bindContext(OfflineMapsContext, services.offlineMaps),
     bindContext(RoutesContext, services.routes),

@@ -11,6 +11,7 @@ import { readDeviceBatteryPercent } from '@/features/group/data/read-device-batt
 import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
 import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
+import { expoNotificationPermission } from '@/features/notifications/data/expo-notification-permission';
 import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
 import { BlePlxTransport } from '@/features/range-finder/data/ble-plx-transport';
 import { devicePowerMonitor } from '@/features/readiness/data/device-power-monitor';
@@ -44,6 +45,7 @@ export async function createDeviceAdapters(
     mapArchiveStorage: deviceMapArchiveStorage,
     mapEngine: createGoogleMapEngine(buildConfig),
     messageComposer: deviceMessageComposer,
+    notificationPermission: expoNotificationPermission,
     openSocket: openNativeSocket,
     powerMonitor: devicePowerMonitor,
     qrCamera: expoQrCamera,

@@ -20,6 +20,10 @@ import {
   type MapFeature,
 } from '@/features/map/create-map-feature';
 import {
+  createNotificationsFeature,
+  type NotificationsFeature,
+} from '@/features/notifications/create-notifications-feature';
+import {
   createObjectsFeature,
   type ObjectsFeature,
 } from '@/features/objects/create-objects-feature';
@@ -59,6 +63,7 @@ export interface Services {
   readonly settings: SettingsFeature;
   readonly licence: LicenceFeature;
   readonly location: LocationFeature;
+  readonly notifications: NotificationsFeature;
   readonly account: AccountFeature;
   readonly offlineMaps: OfflineMapsFeature;
   readonly routes: RoutesFeature;
@@ -82,6 +87,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const settings = await createSettingsFeature(base);
   const licence = await createLicenceFeature(base);
   const location = createLocationFeature(base);
+  const notifications = await createNotificationsFeature(base);
   const account = await createAccountFeature({ ...base, licence });
   const offlineMaps = await createOfflineMapsFeature({ ...base, account });
   const routes = await createRoutesFeature({ ...base, licence, location });
@@ -116,6 +122,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     settings,
     licence,
     location,
+    notifications,
     account,
     offlineMaps,
     tracks,

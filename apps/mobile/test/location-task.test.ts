@@ -25,7 +25,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
   hasServicesEnabledAsync: async () => true,
   hasStartedLocationUpdatesAsync: async () => true,
   stopLocationUpdatesAsync: jest.fn(),

@@ -55,15 +55,6 @@ describe('background updates', () => {
 
     expect(provider.hasBackgroundUpdates).toBe(true);
   });
-
-  it('do not ask for notifications again on a restart', async () => {
-    const request = jest.spyOn(provider, 'requestNotificationPermission');
-
-    await location.setForeground(false);
-    await location.setForeground(true);
-
-    expect(request).not.toHaveBeenCalled();
-  });
 });
 
 it('does not start the task while the app is in the background', async () => {
@@ -72,6 +63,38 @@ it('does not start the task while the app is in the background', async () => {
   await location.holdBackgroundUpdates('guidance');
 
   expect(provider.hasBackgroundUpdates).toBe(false);
+});
+
+describe('ensureAccess with an undetermined permission', () => {
+  let pendingAccess;
+
+  beforeEach(async () => {
+    provider.access = 'undetermined';
+    pendingAccess = location.ensureAccess('recording');
+    await location.refreshAccess();
+  });
+
+  it('gives the reason before the system dialog', () => {
+    expect(location.store.getState()).toMatchObject({
+      access: 'undetermined',
+      accessPrompt: { type: 'reason', action: 'recording' },
+    });
+  });
+
+  it('requests the permission when the reason is dismissed', async () => {
+    location.dismissAccessPrompt();
+
+    expect(await pendingAccess).toBe(true);
+  });
+
+  it('explains a refusal in the system dialog', async () => {
+    jest.spyOn(provider, 'requestPermission').mockResolvedValue();
+
+    location.dismissAccessPrompt();
+    await pendingAccess;
+
+    expect(location.store.getState().accessPrompt.type).toBe('refusal');
+  });
 });
 
 describe('a delayed batch that arrives after a newer foreground fix', () => {

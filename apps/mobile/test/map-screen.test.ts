@@ -128,7 +128,7 @@ describe('location access', () => {
     device.locationProvider.access = 'undetermined';
     await renderApp(device);
 
-    await pressControl('Allow');
+    await pressControl('Continue');
     await emitFix(device, OSLO);
 
     expect(getMapCenter()).toEqual(OSLO);

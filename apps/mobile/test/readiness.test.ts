@@ -1,6 +1,5 @@
 import { useNetworkState } from 'expo-network';
 import { screen } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
 
 import { buildTileArchive } from './support/builders';
 import { getMapProps } from './support/map-actions';
@@ -52,7 +51,7 @@ describe('the first run', () => {
   });
 
   it('offers the checks once location is allowed', async () => {
-    await pressControl('Allow');
+    await pressControl('Continue');
 
     await pressControl('Check');
 
@@ -93,7 +92,7 @@ describe('permissions', () => {
     device.locationProvider.access = 'undetermined';
     await openReadiness();
 
-    await pressControl('Allow location');
+    await pressControl('Set up location');
 
     expect(device.locationProvider.access).toBe('granted');
   });
@@ -106,13 +105,53 @@ describe('permissions', () => {
     expect(screen.getByText(/kilometres off/)).toBeOnTheScreen();
   });
 
-  it('opens the settings when notifications are refused', async () => {
-    device.emergencyNotifier.isPermitted = false;
+  it('requests a missing notification permission', async () => {
+    device.notificationPermission.status = 'denied';
     await openReadiness();
 
-    await pressControl('Allow notifications');
+    await pressControl('Set up notifications');
 
-    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(device.notificationPermission.status).toBe('granted');
+  });
+});
+
+describe('the notification prompt', () => {
+  const TITLE = 'Get alerts with the screen off?';
+  let services;
+
+  beforeEach(async () => {
+    device.notificationPermission.status = 'denied';
+    services = await renderApp(device);
+  });
+
+  it('precedes the system dialog at the first recording', async () => {
+    await pressControl('Record track');
+
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
+    expect(device.notificationPermission.status).toBe('denied');
+  });
+
+  it('leads to the system dialog', async () => {
+    await pressControl('Record track');
+
+    await pressControl('Continue');
+
+    expect(device.notificationPermission.status).toBe('granted');
+  });
+
+  it('leaves the recording running when it is declined', async () => {
+    await pressControl('Record track');
+
+    await pressControl('Not now');
+
+    const { recording } = services.tracks.recorder.store.getState();
+    expect(recording.track.state).toBe('recording');
+  });
+
+  it('does not interrupt an emergency', async () => {
+    await runAction(() => services.location.holdBackgroundUpdates('emergency'));
+
+    expect(screen.queryByText(TITLE)).toBeNull();
   });
 });
 

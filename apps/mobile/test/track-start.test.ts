@@ -42,12 +42,18 @@ describe('acceptance check 11: recording with location denied', () => {
 describe('starting', () => {
   beforeEach(async () => {
     device = await createTestDevice();
-    device.locationProvider.access = 'undetermined';
     services = await renderApp(device);
   });
 
   it('asks for an undetermined permission and then records', async () => {
+    device.locationProvider.access = 'undetermined';
     await pressControl('Record track');
+
+    await runAction(() =>
+      fireEvent.press(
+        screen.getAllByRole('button', { name: 'Continue' }).at(-1)
+      )
+    );
 
     expect(await readStoredTracks(device)).toMatchObject([
       { state: 'recording' },

@@ -9,6 +9,8 @@ import {
 import { UpgradePrompt } from '@/features/licence/presentation/upgrade-prompt';
 import { LocationAccessPrompt } from '@/features/location/presentation/location-access-prompt';
 import { useForegroundLocation } from '@/features/location/presentation/use-foreground-location';
+import { NotificationPrompt } from '@/features/notifications/presentation/notification-prompt';
+import { useNotificationStatusRefresh } from '@/features/notifications/presentation/use-notification-status-refresh';
 import { useReadinessOffer } from '@/features/readiness/presentation/use-readiness-offer';
 import { GuidanceWakeLock } from '@/features/routes/presentation/guidance-wake-lock';
 
@@ -17,6 +19,7 @@ export const unstable_settings = { anchor: 'index' };
 
 export default function RootLayout(): ReactNode {
   useForegroundLocation();
+  useNotificationStatusRefresh();
   useSessionRefresh();
   useForegroundReconnect();
   useEmergencyResponses();
@@ -28,6 +31,7 @@ export default function RootLayout(): ReactNode {
       <UpgradePrompt />
       <GuidanceWakeLock />
       <LocationAccessPrompt />
+      <NotificationPrompt />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { FakeLicenceStore } from '../../../../dev/fakes/fake-licence-store';
 import { FakeLocationProvider } from '../../../../dev/fakes/fake-location-provider';
 import { FakeMapArchiveStorage } from '../../../../dev/fakes/fake-map-archive-storage';
 import { createFakeMessageComposer } from '../../../../dev/fakes/fake-message-composer';
+import { FakeNotificationPermission } from '../../../../dev/fakes/fake-notification-permission';
 import { FakePowerMonitor } from '../../../../dev/fakes/fake-power-monitor';
 import { FakeQrCamera } from '../../../../dev/fakes/fake-qr-camera';
 import { silentRecordingNotifier } from '../../../../dev/fakes/silent-recording-notifier';
@@ -82,6 +83,7 @@ export async function createTestDevice({
       hasMessagingApps: () => device.hasMessagingApps,
       onMessage: (message) => device.composedMessages.push(message),
     }),
+    notificationPermission: new FakeNotificationPermission(),
     openSocket: socketServer.openSocket,
     powerMonitor: new FakePowerMonitor(),
     qrCamera: new FakeQrCamera(),

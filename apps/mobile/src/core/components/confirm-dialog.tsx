@@ -13,7 +13,8 @@ interface ConfirmDialogProps {
   readonly title: string;
   readonly message: string;
   readonly confirmLabel: string;
-  readonly cancelLabel?: string;
+  /** `null` omits the button. */
+  readonly cancelLabel?: string | null;
   readonly isDestructive?: boolean;
   /** Called after `onClose` if the user confirms. */
   readonly onConfirm: () => void;
@@ -60,11 +61,13 @@ export function ConfirmDialog({
                   onConfirm();
                 }}
               />
-              <Button
-                label={cancelLabel}
-                variant="secondary"
-                onPress={onClose}
-              />
+              {cancelLabel !== null && (
+                <Button
+                  label={cancelLabel}
+                  variant="secondary"
+                  onPress={onClose}
+                />
+              )}
             </ScrollView>
           </Card>
         </View>

@@ -27,6 +27,8 @@ const GRANTED = { granted: true, canAskAgain: true };
 const DENIED = { granted: false, canAskAgain: true };
 const BLOCKED = { granted: false, canAskAgain: false };
 
+beforeEach(() => jest.clearAllMocks());
+
 function setPermission(response) {
   Camera.getCameraPermissionsAsync.mockResolvedValue(response);
   Camera.requestCameraPermissionsAsync.mockResolvedValue(response);
@@ -52,11 +54,18 @@ it('reports a code once although the camera repeats it', async () => {
   expect(onScan.mock.calls).toEqual([['A']]);
 });
 
-it('requests a denied permission again', async () => {
+it('gives the reason before it requests the permission', async () => {
+  await renderScanner(DENIED);
+
+  expect(screen.getByText(/only to read the code/)).toBeOnTheScreen();
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('starts the camera once the permission is granted', async () => {
   await renderScanner(DENIED);
   setPermission(GRANTED);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
 
   expect(await screen.findByTestId('CameraView')).toBeOnTheScreen();
 });

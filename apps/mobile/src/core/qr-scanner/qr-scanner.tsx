@@ -1,5 +1,6 @@
 import { spacing } from '@northing/design';
 import { openSettings } from 'expo-linking';
+import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
@@ -75,20 +76,21 @@ function CameraArea({ onScan }: Pick<QrScannerProps, 'onScan'>): ReactNode {
       </>
     );
   }
+  const actions = {
+    denied: { label: t('permission.continue'), onPress: requestAccess },
+    blocked: { label: t('common.openSettings'), onPress: openSettings },
+    failed: { label: t('common.retry'), onPress: requestAccess },
+  };
   return (
     <ScrollView>
       {status === 'pending' ? (
         <LoadingIndicator />
       ) : (
         <EmptyState
-          icon={CameraOff}
+          icon={status === 'denied' ? Camera : CameraOff}
           title={t(`qrScanner.${status}.title`)}
           message={t(`qrScanner.${status}.message`)}
-          action={
-            status === 'blocked'
-              ? { label: t('common.openSettings'), onPress: openSettings }
-              : { label: t('common.retry'), onPress: requestAccess }
-          }
+          action={actions[status]}
         />
       )}
     </ScrollView>

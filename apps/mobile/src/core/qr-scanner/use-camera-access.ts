@@ -12,7 +12,7 @@ interface CameraAccess {
   readonly reportFailure: () => void;
 }
 
-/** Requests the permission, and reads it again whenever the app reappears. */
+/** Reads the permission at first, and again whenever the app reappears. */
 export function useCameraAccess(): CameraAccess {
   const { qrCamera } = useCore();
   const [status, setStatus] = useState<CameraStatus>('pending');
@@ -21,12 +21,14 @@ export function useCameraAccess(): CameraAccess {
     qrCamera.requestPermission().then(setStatus, reportFailure);
   }, [qrCamera, reportFailure]);
 
-  useEffect(requestAccess, [requestAccess]);
-
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
+    function loadPermission(): void {
       qrCamera.getPermission().then(setStatus, reportFailure);
+    }
+
+    loadPermission();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') loadPermission();
     });
     return () => subscription.remove();
   }, [qrCamera, reportFailure]);

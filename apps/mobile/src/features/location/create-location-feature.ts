@@ -34,8 +34,9 @@ export function createLocationFeature({
     access: null,
     fix: null,
     headingDeg: null,
+    backgroundSubscribers: [],
     hasBackgroundFailure: false,
-    blockedAction: null,
+    accessPrompt: null,
   }));
   const fixStream = createFixStream(store, clock);
   const controller = createLocationController({

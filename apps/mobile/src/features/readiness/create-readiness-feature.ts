@@ -5,7 +5,6 @@ import {
   createStoredValue,
   type KeyValueStorage,
 } from '@/core/storage/stored-value';
-import type { EmergencyNotifier } from '@/features/group/domain/emergency-notifier';
 import type { MapArchiveStorage } from '@/features/offline-maps/domain/map-archive-storage';
 
 import type { PowerMonitor } from './domain/power-monitor';
@@ -19,14 +18,12 @@ export interface ReadinessFeature {
 }
 
 interface ReadinessDependencies {
-  readonly emergencyNotifier: EmergencyNotifier;
   readonly keyValueStorage: KeyValueStorage;
   readonly mapArchiveStorage: MapArchiveStorage;
   readonly powerMonitor: PowerMonitor;
 }
 
 export function createReadinessFeature({
-  emergencyNotifier,
   keyValueStorage,
   mapArchiveStorage,
   powerMonitor,
@@ -42,7 +39,6 @@ export function createReadinessFeature({
     readDeviceStatus: () =>
       catchAsError('readiness.error', async () => ({
         ...(await powerMonitor.readStatus()),
-        hasNotificationPermission: await emergencyNotifier.hasPermission(),
         hasLoadedMapOnline: await storedHasLoadedMapOnline.read(),
         freeBytes: await mapArchiveStorage.getFreeBytes(),
       })),

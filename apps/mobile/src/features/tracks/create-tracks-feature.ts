@@ -1,5 +1,5 @@
 import type { CoreServices } from '@/core/create-core';
-import { type AppResult, catchAsError } from '@/core/errors/app-error';
+import { catchAsError } from '@/core/errors/app-error';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 
@@ -17,7 +17,6 @@ import { createTracksStore, type TracksStore } from './domain/tracks-store';
 
 export interface TracksFeature extends TracksStore, ShownTrackStore {
   readonly recorder: Recorder;
-  readonly requestNotifications: () => AppResult;
 }
 
 interface TracksDependencies extends Pick<
@@ -54,9 +53,5 @@ export async function createTracksFeature(
     ...tracks,
     ...createShownTrackStore(tracks),
     recorder,
-    requestNotifications: () =>
-      catchAsError('error.unexpected', () =>
-        services.recordingNotifier.requestPermission()
-      ),
   };
 }

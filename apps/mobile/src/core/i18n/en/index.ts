@@ -10,6 +10,7 @@ import { map } from './map';
 import { menu } from './menu';
 import { objects } from './objects';
 import { offlineMaps } from './offline-maps';
+import { permissions } from './permissions';
 import { qrScanner } from './qr-scanner';
 import { rangeFinder } from './range-finder';
 import { readiness } from './readiness';
@@ -32,6 +33,7 @@ export const en = {
   ...menu,
   ...objects,
   ...offlineMaps,
+  ...permissions,
   ...qrScanner,
   ...rangeFinder,
   ...readiness,

@@ -1,7 +1,7 @@
 export const qrScanner = {
   'qrScanner.hint': 'Point the camera at the QR code.',
   'qrScanner.typeInstead': 'Type it instead',
-  'qrScanner.denied.title': 'Allow the camera to scan',
+  'qrScanner.denied.title': 'Scanning needs the camera',
   'qrScanner.denied.message':
     'Northing uses the camera only to read the code. It keeps no picture.',
   'qrScanner.blocked.title': 'Camera access is off',

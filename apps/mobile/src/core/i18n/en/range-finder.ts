@@ -8,7 +8,7 @@ export const rangeFinder = {
 
   'rangeFinder.empty.title': 'No range finder paired',
   'rangeFinder.empty.message':
-    'Measure something you can see and put it on the map. Works with TruPulse, SAP6, BRIC and DistoXBLE. For any other, type the reading in.',
+    'Measure something you can see and put it on the map. Connects by Bluetooth to TruPulse, SAP6, BRIC and DistoXBLE. For any other, type the reading in.',
 
   'rangeFinder.bluetooth.denied.title': 'Bluetooth access is denied',
   'rangeFinder.bluetooth.denied.message':

@@ -6,7 +6,6 @@ import {
   getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationResponse,
-  requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationCategoryAsync,
   setNotificationChannelAsync,
@@ -27,14 +26,6 @@ const GO_TO_ACTION_ID = 'goTo';
 const VIBRATION_PATTERN_MS = [0, 800, 500, 800, 500, 800];
 
 export const deviceEmergencyNotifier: EmergencyNotifier = {
-  hasPermission: async () => (await getPermissionsAsync()).granted,
-
-  async requestPermission() {
-    // Android 13 shows its dialog only when a channel exists.
-    await registerNotificationType();
-    return (await requestPermissionsAsync()).granted;
-  },
-
   async showNotification({ emergencyId, title, body, hasPosition }) {
     Vibration.vibrate(VIBRATION_PATTERN_MS);
     if (!(await getPermissionsAsync()).granted) return;

@@ -12,9 +12,6 @@ export interface EmergencyResponse {
 
 /** Local notifications. No push service is involved. */
 export interface EmergencyNotifier {
-  hasPermission(): Promise<boolean>;
-  /** Resolves with `false` if the user or the system refuses. */
-  requestPermission(): Promise<boolean>;
   /** Vibrates even without the permission. */
   showNotification(notification: EmergencyNotification): Promise<void>;
   dismissNotification(emergencyId: string): Promise<void>;

@@ -16,12 +16,12 @@ jest.mock('expo-location', () => ({
 }));
 
 it.each([
-  [{ status: 'granted' }, true, 'granted'],
-  [{ status: 'granted' }, false, 'services-off'],
-  [{ status: 'denied' }, true, 'denied'],
-  [{ status: 'undetermined' }, true, 'undetermined'],
-  [{ status: 'granted', android: { accuracy: 'coarse' } }, true, 'approximate'],
-  [{ status: 'granted', ios: { accuracy: 'reduced' } }, true, 'approximate'],
+  [{ granted: true }, true, 'granted'],
+  [{ granted: true }, false, 'services-off'],
+  [{ status: 'denied', canAskAgain: false }, true, 'denied'],
+  [{ status: 'denied', canAskAgain: true }, true, 'undetermined'],
+  [{ granted: true, android: { accuracy: 'coarse' } }, true, 'approximate'],
+  [{ granted: true, ios: { accuracy: 'reduced' } }, true, 'approximate'],
 ])(
   'maps %j with services %s to %s',
   async (permission, hasServices, expected) => {

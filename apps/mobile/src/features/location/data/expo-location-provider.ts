@@ -1,20 +1,12 @@
 import { palettes } from '@northing/design';
 import * as Location from 'expo-location';
-import {
-  AppState,
-  Dimensions,
-  PermissionsAndroid,
-  Platform,
-} from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { t } from '@/core/i18n/translate';
 
 import type { LocationProvider } from '../domain/location-provider';
 import { convertToCompassReading, convertToFix } from './convert-location';
 import { LOCATION_TASK_NAME, setBackgroundListener } from './location-task';
-
-/** Android 13 made notifications a runtime permission. */
-const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
@@ -41,12 +33,11 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 
 export const expoLocationProvider: LocationProvider = {
   async getAccess() {
-    const { status, android, ios } =
+    const { granted, canAskAgain, android, ios } =
       await Location.getForegroundPermissionsAsync();
     if (!(await Location.hasServicesEnabledAsync())) return 'services-off';
-    if (status === Location.PermissionStatus.UNDETERMINED)
-      return 'undetermined';
-    if (status === Location.PermissionStatus.DENIED) return 'denied';
+    // Android's `status` is `denied` when an "Only this time" grant has expired.
+    if (!granted) return canAskAgain ? 'undetermined' : 'denied';
 
     const isApproximate =
       android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
@@ -82,15 +73,6 @@ export const expoLocationProvider: LocationProvider = {
     // Stopping a task that is not registered throws.
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
-    }
-  },
-
-  async requestNotificationPermission() {
-    if (
-      Platform.OS === 'android' &&
-      Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL
-    ) {
-      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
     }
   },
 

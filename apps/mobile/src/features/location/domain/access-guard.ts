@@ -8,8 +8,8 @@ import type { LocationAction, LocationState } from './location-state';
 
 export interface AccessGuard {
   /**
-   * Resolves to `true` if precise location is available for `action`. It asks
-   * for an undetermined permission, and opens the access prompt on a refusal.
+   * Resolves to `true` if precise location is available for `action`. It gives
+   * the reason before the system's dialog, and explains a refusal.
    */
   readonly ensureAccess: (action: LocationAction) => Promise<boolean>;
   readonly dismissAccessPrompt: () => void;
@@ -26,22 +26,36 @@ export function createAccessGuard({
   controller,
   toasts,
 }: GuardDependencies): AccessGuard {
-  async function determineAccess(): AppResult {
+  function waitUntilPromptCloses(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(({ accessPrompt }) => {
+        if (accessPrompt !== null) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  async function determineAccess(action: LocationAction): AppResult {
     const result = await controller.refreshAccess();
-    return store.getState().access === 'undetermined'
-      ? controller.requestAccess()
-      : result;
+    if (store.getState().access !== 'undetermined') return result;
+
+    store.setState({ accessPrompt: { type: 'reason', action } });
+    await waitUntilPromptCloses();
+    return controller.requestAccess();
   }
 
   return {
     ensureAccess: async (action) => {
-      const result = await determineAccess();
+      const result = await determineAccess(action);
       if (result.isErr()) toasts.showError(result.error);
 
       const isGranted = store.getState().access === 'granted';
-      store.setState({ blockedAction: isGranted ? null : action });
+      store.setState({
+        accessPrompt: isGranted ? null : { type: 'refusal', action },
+      });
       return isGranted;
     },
-    dismissAccessPrompt: () => store.setState({ blockedAction: null }),
+    dismissAccessPrompt: () => store.setState({ accessPrompt: null }),
   };
 }

@@ -14,7 +14,6 @@ export function createBackgroundUpdates(
 ): BackgroundUpdates {
   // The system keeps a task registered across process restarts.
   let status: 'unknown' | 'running' | 'stopped' = 'unknown';
-  let hasRequestedNotifications = false;
 
   return {
     isRunning: () => status === 'running',
@@ -25,12 +24,6 @@ export function createBackgroundUpdates(
       if (status === 'running') return;
       await locationProvider.startBackgroundUpdates();
       status = 'running';
-
-      // On Android a request pauses the app, and its return starts the task
-      // again, so a request on every start would loop after a refusal.
-      if (hasRequestedNotifications) return;
-      hasRequestedNotifications = true;
-      await locationProvider.requestNotificationPermission();
     },
     stopUpdates: async () => {
       if (status === 'stopped') return;

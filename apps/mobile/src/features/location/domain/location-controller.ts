@@ -8,10 +8,7 @@ import { createBackgroundUpdates } from './background-updates';
 import type { FixStream } from './fix-stream';
 import { createForegroundWatcher } from './foreground-watcher';
 import { canReceiveFixes, type LocationProvider } from './location-provider';
-import type { LocationState } from './location-state';
-
-type BackgroundSubscriber =
-  'recording' | 'guidance' | 'position-sharing' | 'emergency';
+import type { BackgroundSubscriber, LocationState } from './location-state';
 
 export interface LocationController {
   /** Watches the GPS and the compass while `isForeground` and access allow. */
@@ -45,7 +42,6 @@ export function createLocationController({
   fixStream,
 }: ControllerDependencies): LocationController {
   const enqueue = createTaskQueue();
-  const subscribers = new Set<BackgroundSubscriber>();
   const background = createBackgroundUpdates(locationProvider);
   const watcher = createForegroundWatcher({
     locationProvider,
@@ -59,10 +55,14 @@ export function createLocationController({
   });
   let isForeground = false;
 
+  function hasSubscribers(): boolean {
+    return store.getState().backgroundSubscribers.length > 0;
+  }
+
   async function synchronizeUpdates(): Promise<void> {
     const access = await locationProvider.getAccess();
     store.setState({ access });
-    if (subscribers.size === 0) await background.stopUpdates();
+    if (!hasSubscribers()) await background.stopUpdates();
 
     // Android refuses to start the task in the background, and the system can
     // end it there or while access is lost without telling the app.
@@ -72,10 +72,10 @@ export function createLocationController({
       return;
     }
     try {
-      if (subscribers.size > 0) await background.startUpdates();
+      if (hasSubscribers()) await background.startUpdates();
     } finally {
       store.setState({
-        hasBackgroundFailure: subscribers.size > 0 && !background.isRunning(),
+        hasBackgroundFailure: hasSubscribers() && !background.isRunning(),
       });
       await watcher.startWatching();
     }
@@ -90,9 +90,24 @@ export function createLocationController({
     );
   }
 
+  async function setHold(
+    subscriber: BackgroundSubscriber,
+    isHeld: boolean
+  ): AppResult {
+    const { backgroundSubscribers } = store.getState();
+    if (backgroundSubscribers.includes(subscriber) === isHeld) return ok();
+
+    store.setState({
+      backgroundSubscribers: isHeld
+        ? [...backgroundSubscribers, subscriber]
+        : backgroundSubscribers.filter((other) => other !== subscriber),
+    });
+    return runAndSynchronize();
+  }
+
   locationProvider.setBackgroundListener(async (fixes) => {
     await fixStream.publishFixes(fixes);
-    if (subscribers.size === 0) await runAndSynchronize();
+    if (!hasSubscribers()) await runAndSynchronize();
   });
 
   return {
@@ -103,12 +118,7 @@ export function createLocationController({
     refreshAccess: () => runAndSynchronize(),
     requestAccess: () =>
       runAndSynchronize(() => locationProvider.requestPermission()),
-    holdBackgroundUpdates: async (subscriber) => {
-      if (subscribers.has(subscriber)) return ok();
-      subscribers.add(subscriber);
-      return runAndSynchronize();
-    },
-    releaseBackgroundUpdates: async (subscriber) =>
-      subscribers.delete(subscriber) ? runAndSynchronize() : ok(),
+    holdBackgroundUpdates: (subscriber) => setHold(subscriber, true),
+    releaseBackgroundUpdates: (subscriber) => setHold(subscriber, false),
   };
 }

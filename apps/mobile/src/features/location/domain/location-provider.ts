@@ -2,6 +2,7 @@ import type { NorthReference } from '@northing/geo';
 
 import type { Fix } from './fix';
 
+/** `undetermined` means that the system's dialog can be shown. */
 export type LocationAccess =
   'undetermined' | 'denied' | 'services-off' | 'approximate' | 'granted';
 
@@ -31,8 +32,6 @@ export interface LocationProvider {
   /** Starts or restarts delivery to the listener. The app must be visible. */
   startBackgroundUpdates(): Promise<void>;
   stopBackgroundUpdates(): Promise<void>;
-  /** Without it, Android hides the notification of background updates. */
-  requestNotificationPermission(): Promise<void>;
   isAppInBackground(): boolean;
 }
 

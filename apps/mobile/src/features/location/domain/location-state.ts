@@ -7,6 +7,16 @@ import type { CompassReading, LocationAccess } from './location-provider';
 export type LocationAction =
   'recording' | 'guidance' | 'marking' | 'position-sharing';
 
+/** What keeps the GPS on with the screen off. */
+export type BackgroundSubscriber =
+  'recording' | 'guidance' | 'position-sharing' | 'emergency';
+
+interface AccessPrompt {
+  /** `reason` precedes the system's dialog; `refusal` offers the settings. */
+  readonly type: 'reason' | 'refusal';
+  readonly action: LocationAction;
+}
+
 export interface LocationState {
   /** `null` until the first check. */
   readonly access: LocationAccess | null;
@@ -14,10 +24,10 @@ export interface LocationState {
   readonly fix: Fix | null;
   /** The direction of the phone's top edge, in whole degrees from true north. */
   readonly headingDeg: number | null;
+  readonly backgroundSubscribers: readonly BackgroundSubscriber[];
   /** `true` while background updates are needed and their start has failed. */
   readonly hasBackgroundFailure: boolean;
-  /** The refused action that the access prompt explains. */
-  readonly blockedAction: LocationAction | null;
+  readonly accessPrompt: AccessPrompt | null;
 }
 
 /** Returns `null` for a magnetic `reading` while no `fix` gives a declination. */

@@ -27,9 +27,7 @@ export function LocationAccessNotice({
       color="warning"
       message={t(`location.${access}.message`)}
       action={{
-        label: t(
-          canRequest ? 'location.undetermined.action' : 'common.openSettings'
-        ),
+        label: t(canRequest ? 'permission.continue' : 'common.openSettings'),
         onPress: () =>
           toasts.reportFailure(
             canRequest ? requestAccess() : openLocationSettings(access)

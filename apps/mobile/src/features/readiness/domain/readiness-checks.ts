@@ -11,7 +11,6 @@ import type { PowerStatus } from './power-monitor';
 const MIN_FREE_BYTES = 500_000_000;
 
 export interface DeviceStatus extends PowerStatus {
-  readonly hasNotificationPermission: boolean;
   readonly hasLoadedMapOnline: boolean;
   readonly freeBytes: number;
 }
@@ -19,6 +18,7 @@ export interface DeviceStatus extends PowerStatus {
 interface ReadinessInput extends DeviceStatus {
   readonly access: LocationAccess;
   readonly hasBackgroundFailure: boolean;
+  readonly hasNotificationPermission: boolean;
   /** `null` without a fresh fix. */
   readonly position: LatLon | null;
   readonly maps: readonly OfflineMap[];

@@ -4,6 +4,7 @@ import {
   useFreshFix,
   useLocationState,
 } from '@/features/location/presentation/location-context';
+import { useNotificationsState } from '@/features/notifications/presentation/notifications-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 import { useOfflineMapsState } from '@/features/offline-maps/presentation/offline-maps-context';
 
@@ -31,6 +32,9 @@ export function useReadiness(): Readiness {
     access: useLocationState((state) => state.access) ?? 'undetermined',
     hasBackgroundFailure: useLocationState(
       (state) => state.hasBackgroundFailure
+    ),
+    hasNotificationPermission: useNotificationsState(
+      (state) => state.status === 'granted'
     ),
     position: useFreshFix(),
     maps: useOfflineMapsState((state) => state.maps),

@@ -1,7 +1,6 @@
 import {
   AndroidImportance,
   getPermissionsAsync,
-  requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
@@ -17,11 +16,6 @@ import {
 const CHANNEL_ID = 'tracks';
 
 export const deviceRecordingNotifier: RecordingNotifier = {
-  async requestPermission() {
-    // Android has just asked, for the notification of its foreground service.
-    if (Platform.OS === 'ios') await requestPermissionsAsync();
-  },
-
   async showStoppedNotification(body) {
     if (AppState.currentState === 'active') return;
     if (!(await getPermissionsAsync()).granted) return;

@@ -2,7 +2,6 @@ export const RECORDING_NOTIFICATION_ID = 'recording-stopped';
 
 /** Tells a user whose screen is off that recording has stopped. */
 export interface RecordingNotifier {
-  requestPermission(): Promise<void>;
   /** Does nothing while the app is visible, or without the permission. */
   showStoppedNotification(body: string): Promise<void>;
 }

@@ -16,7 +16,7 @@ interface RecorderActions {
 
 export function useRecorderActions(): RecorderActions {
   const { toasts } = useCore();
-  const { recorder, requestNotifications } = useTracksFeature();
+  const { recorder } = useTracksFeature();
   const { trackDurationSec } = useLimits();
 
   return {
@@ -32,7 +32,6 @@ export function useRecorderActions(): RecorderActions {
       ) {
         const limit = formatDuration(trackDurationSec);
         toasts.showMessage(t('tracks.recorder.limit', { limit }));
-        toasts.reportFailure(requestNotifications());
       }
     },
     pauseRecording: () => toasts.reportFailure(recorder.pauseRecording()),

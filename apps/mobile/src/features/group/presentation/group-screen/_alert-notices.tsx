@@ -1,35 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import { Divider } from '@/core/components/divider';
 import { Notice } from '@/core/components/notice';
-import { catchAsError } from '@/core/errors/app-error';
+import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
-import { useResultMutation } from '@/core/server-calls/use-result-mutation';
-import { useIsForeground } from '@/core/use-is-foreground';
+import {
+  useNotificationsFeature,
+  useNotificationsState,
+} from '@/features/notifications/presentation/notifications-context';
 
-import { useGroupFeature, useIsSharing } from '../group-context';
+import { useIsSharing } from '../group-context';
 
 /** Names whatever would keep an emergency alert from reaching the user. */
 export function AlertNotices(): ReactNode {
-  const { emergencyNotifier } = useGroupFeature();
+  const { toasts } = useCore();
+  const { requestPermission } = useNotificationsFeature();
   const isSharing = useIsSharing();
-  // Returning from the system's settings reads the permission again.
-  const { data: isPermitted, refetch } = useQuery({
-    queryKey: ['notification-permission', isSharing],
-    queryFn: () => emergencyNotifier.hasPermission(),
-    enabled: useIsForeground(),
-  });
-  const { submit: requestPermission } = useResultMutation({
-    run: () =>
-      catchAsError('error.unexpected', async () => {
-        if (await emergencyNotifier.requestPermission()) await refetch();
-        else await openSettings();
-      }),
-  });
+  const isPermissionMissing = useNotificationsState(
+    ({ status }) => status !== null && status !== 'granted'
+  );
 
   return (
     <>
@@ -43,7 +34,7 @@ export function AlertNotices(): ReactNode {
           />
         </>
       )}
-      {isPermitted === false && (
+      {isPermissionMissing && (
         <>
           <Divider />
           <Notice
@@ -52,7 +43,7 @@ export function AlertNotices(): ReactNode {
             message={t('emergency.notificationsOff')}
             action={{
               label: t('emergency.allowNotifications'),
-              onPress: requestPermission,
+              onPress: () => toasts.reportFailure(requestPermission()),
             }}
           />
         </>

@@ -1,14 +1,13 @@
-import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 
 import { useCore } from '@/core/core-context';
 import { catchAsError } from '@/core/errors/app-error';
-import { useGroupFeature } from '@/features/group/presentation/group-context';
 import {
   useLocationFeature,
   useLocationState,
 } from '@/features/location/presentation/location-context';
 import { openLocationSettings } from '@/features/location/presentation/open-location-settings';
+import { useNotificationsFeature } from '@/features/notifications/presentation/notifications-context';
 
 import type { Remedy } from '../../domain/readiness-checks';
 import { useReadinessFeature } from '../readiness-context';
@@ -16,7 +15,7 @@ import { useReadinessFeature } from '../readiness-context';
 export function useRemedies(): Record<Remedy, () => void> {
   const { reportFailure } = useCore().toasts;
   const { powerMonitor } = useReadinessFeature();
-  const { emergencyNotifier } = useGroupFeature();
+  const { requestPermission } = useNotificationsFeature();
   const { requestAccess, refreshAccess } = useLocationFeature();
   const access = useLocationState((state) => state.access);
 
@@ -32,11 +31,7 @@ export function useRemedies(): Record<Remedy, () => void> {
       runSystemCall(() => powerMonitor.openPowerSavingSettings()),
     'open-optimization-settings': () =>
       runSystemCall(() => powerMonitor.openOptimizationSettings()),
-    'request-notifications': () =>
-      runSystemCall(async () => {
-        if (!(await emergencyNotifier.requestPermission()))
-          await openSettings();
-      }),
+    'request-notifications': () => reportFailure(requestPermission()),
     'open-offline-maps': () => router.navigate('/offline-maps'),
     'open-map': () => router.dismissTo('/'),
     'open-server': () => router.navigate('/server'),

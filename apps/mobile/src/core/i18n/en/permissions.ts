@@ -1,0 +1,9 @@
+export const permissions = {
+  // App Review rejects "Allow" on a button that precedes the system's dialog.
+  'permission.continue': 'Continue',
+
+  'notifications.prompt.title': 'Get alerts with the screen off?',
+  'notifications.prompt.message':
+    'Northing keeps working in your pocket. It needs notifications to tell you that a recording has stopped or a teammate needs help.',
+  'notifications.prompt.decline': 'Not now',
+};
