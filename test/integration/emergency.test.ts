@@ -1,5 +1,7 @@
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { hasUnconfirmedEnd } from '@/features/group/domain/emergency-state';
+
 import { buildFix } from '../../apps/mobile/test/support/builders';
 import { createTestServer } from '../../apps/server/test/test-server';
 import { startPhone, waitUntil } from './start-phone';
@@ -7,13 +9,14 @@ import { startPhone, waitUntil } from './start-phone';
 const server = await createTestServer();
 afterAll(server.close);
 
+let leader;
 let member;
 let phone;
 let leaderPhone;
 let startBackgroundUpdates;
 
 beforeEach(async () => {
-  const leader = await server.signInLeader();
+  leader = await server.signInLeader();
   member = await server.signInMember(leader);
   phone = await startPhone(server, member);
   leaderPhone = await startPhone(server, leader);
@@ -22,6 +25,30 @@ beforeEach(async () => {
     'startBackgroundUpdates'
   );
 });
+
+function raiseEmergency() {
+  const { account } = phone.account.store.getState().session;
+  return phone.group.raiseEmergency(account);
+}
+
+function getEmergencyState() {
+  return phone.group.emergencyStore.getState();
+}
+
+function listNotificationTitles({ device }) {
+  return device.emergencyNotifier.notifications.map(({ title }) => title);
+}
+
+async function editAsLeader(changes) {
+  const [emergency] = leaderPhone.listObjects();
+  await leaderPhone.objects.updateObject(emergency, changes);
+  await waitUntil(() => leaderPhone.countPending() === 0);
+}
+
+async function sendPendingObjects() {
+  phone.restoreNetwork();
+  await waitUntil(() => phone.countPending() === 0);
+}
 
 async function emitFixWithScreenOff() {
   await phone.location.setForeground(false);
@@ -33,9 +60,7 @@ async function emitFixWithScreenOff() {
 describe('an emergency without coverage, a fix or position sharing', () => {
   beforeEach(async () => {
     phone.network.disconnect();
-    await phone.group.raiseEmergency(
-      phone.account.store.getState().session.account
-    );
+    await raiseEmergency();
   });
 
   it('alerts a teammate when coverage returns', async () => {
@@ -59,8 +84,7 @@ describe('an emergency without coverage, a fix or position sharing', () => {
       'stopBackgroundUpdates'
     );
 
-    phone.restoreNetwork();
-    await waitUntil(() => phone.countPending() === 0);
+    await sendPendingObjects();
 
     await expect.poll(() => stopBackgroundUpdates).toHaveBeenCalledOnce();
   });
@@ -84,5 +108,122 @@ describe('an emergency without coverage, a fix or position sharing', () => {
     await expect
       .poll(phone.listObjects)
       .toMatchObject([{ coords: [{ lat: 7 }], note: 'Broken leg' }]);
+  });
+
+  it('warns the sender when the session is revoked', async () => {
+    await phone.account.discardRevokedSession();
+
+    expect(listNotificationTitles(phone)).toEqual(['Your alert has stopped']);
+  });
+
+  it('does not warn the sender who cancels it', async () => {
+    await phone.objects.deleteObject(phone.listObjects()[0]);
+
+    expect(listNotificationTitles(phone)).toEqual([]);
+  });
+
+  it('stays the own one in the format without a user id', async () => {
+    const { id } = getEmergencyState().ownEmergency;
+    const { keyValueStorage } = phone.device;
+    await keyValueStorage.setItem('ownEmergencies.v1', null);
+    await keyValueStorage.setItem(
+      'ownEmergency.v1',
+      JSON.stringify({ id, isAwaitingFix: true, generatedNote: '' })
+    );
+
+    await phone.restart();
+
+    expect(getEmergencyState().ownEmergency).toMatchObject({ id });
+  });
+});
+
+describe('a delivered emergency whose sender has no fix and is offline', () => {
+  beforeEach(async () => {
+    await raiseEmergency();
+    await waitUntil(
+      () => phone.countPending() === 0 && leaderPhone.listObjects().length === 1
+    );
+    phone.network.disconnect();
+  });
+
+  it('alerts a teammate again with the first position', async () => {
+    await emitFixWithScreenOff();
+
+    await sendPendingObjects();
+
+    await expect
+      .poll(() => leaderPhone.device.emergencyNotifier.notifications.at(-1))
+      .toMatchObject({ hasPosition: true });
+  });
+
+  it('stays cancelled although the first fix comes later', async () => {
+    await editAsLeader({ deleted: true });
+    await emitFixWithScreenOff();
+
+    await sendPendingObjects();
+
+    expect(phone.listObjects()).toEqual([]);
+  });
+
+  it('gets the next fix after an edit superseded the first', async () => {
+    await editAsLeader({ note: 'Team 2 is coming' });
+    await emitFixWithScreenOff();
+    await sendPendingObjects();
+
+    await emitFixWithScreenOff();
+
+    await expect
+      .poll(leaderPhone.listObjects)
+      .toMatchObject([{ coords: [{ lat: 7 }], note: 'Team 2 is coming' }]);
+  });
+
+  it('warns the sender of a cancellation', async () => {
+    await editAsLeader({ deleted: true });
+
+    phone.restoreNetwork();
+
+    await expect
+      .poll(() => listNotificationTitles(phone))
+      .toEqual(['Your alert has stopped']);
+  });
+
+  it('keeps a cancellation unconfirmed through a restart', async () => {
+    await editAsLeader({ deleted: true });
+    phone.restoreNetwork();
+    await waitUntil(() => phone.listObjects().length === 0);
+
+    await phone.restart();
+
+    expect(hasUnconfirmedEnd(getEmergencyState())).toBe(true);
+  });
+});
+
+describe('an emergency of the previous user of a phone', () => {
+  beforeEach(async () => {
+    await raiseEmergency();
+    await phone.account.signOut();
+    await phone.signIn(server, leader);
+  });
+
+  it('alerts the next user like any teammate', () => {
+    expect(listNotificationTitles(phone)).toEqual([
+      `${member.name} needs help`,
+    ]);
+  });
+
+  it('does not get the fix of the next user', async () => {
+    await phone.location.fixStream.publishFixes([buildFix()]);
+
+    expect(phone.listObjects()).toMatchObject([{ coords: [] }]);
+  });
+
+  it('is the own one again when its user returns', async () => {
+    const [{ id }] = phone.listObjects();
+    await raiseEmergency();
+    await phone.account.signOut();
+
+    await phone.signIn(server, member);
+
+    expect(getEmergencyState().ownEmergency).toMatchObject({ id });
   });
 });

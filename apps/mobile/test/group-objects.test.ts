@@ -169,6 +169,20 @@ describe('raising an emergency', () => {
     ]);
   });
 
+  it('names the teammate who cancels it until the user confirms', async () => {
+    await raiseEmergency();
+    const [object] = listPublishedObjects();
+    await app.emitEvents(
+      { ...object, type: 'publish-result', status: 'stored', object },
+      buildObjectEvent({ ...object, deleted: true })
+    );
+    const reason = screen.getByText(/^Alex cancelled it/);
+
+    await pressControl('OK');
+
+    expect(reason).not.toBeOnTheScreen();
+  });
+
   it('offers an SMS without the server', async () => {
     const composeSms = jest.spyOn(app.device.messageComposer, 'composeSms');
     await emitFix(app.device, COORDS[0]);

@@ -13,12 +13,13 @@ import type { TracksFeature } from '@/features/tracks/create-tracks-feature';
 import { createStoredGroupValues } from './data/create-stored-group-values';
 import { SqliteGroupRepository } from './data/sqlite-group-repository';
 import { SqlitePositionLog } from './data/sqlite-position-log';
-import {
-  type EmergencyState,
-  startEmergencyAlerts,
-} from './domain/emergency-alerts';
+import { startEmergencyAlerts } from './domain/emergency-alerts';
 import { startEmergencyCompletion } from './domain/emergency-completion';
 import type { EmergencyNotifier } from './domain/emergency-notifier';
+import {
+  createEmergencyStore,
+  type EmergencyStore,
+} from './domain/emergency-store';
 import { GroupConnection } from './domain/group-connection';
 import type { GroupState } from './domain/group-state';
 import { createMembership, type Membership } from './domain/membership';
@@ -35,9 +36,8 @@ import {
 import { RosterLoader } from './domain/roster-loader';
 import { type SetSharing, startSharingConsent } from './domain/sharing-consent';
 
-export interface GroupFeature extends Membership {
+export interface GroupFeature extends Membership, EmergencyStore {
   readonly store: StoreApi<GroupState>;
-  readonly emergencyStore: StoreApi<EmergencyState>;
   readonly connection: GroupConnection;
   readonly emergencyNotifier: EmergencyNotifier;
   readonly positionHistory: PositionHistory;
@@ -75,12 +75,9 @@ export async function createGroupFeature(
 
   const repository = new SqliteGroupRepository(database);
   const services = {
+    ...(await createEmergencyStore({ ...dependencies, ...storedValues })),
     store,
     emergencyNotifier: dependencies.emergencyNotifier,
-    emergencyStore: startEmergencyAlerts(
-      dependencies,
-      await storedValues.storedOwnEmergency.read()
-    ),
     positionHistory: new PositionHistory(dependencies),
     rosterLoader: new RosterLoader({ ...dependencies, store, repository }),
   };
@@ -96,6 +93,7 @@ export async function createGroupFeature(
         timeMs: Date.parse(at) - dependencies.serverClock.getOffsetMs(),
       }),
   });
+  startEmergencyAlerts(base);
   await connection.start();
   startPositionSender({ ...base, connection });
   startEmergencyCompletion(base);

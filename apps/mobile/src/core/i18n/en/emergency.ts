@@ -16,6 +16,17 @@ export const emergency = {
   'emergency.own.waiting': 'Your alert is waiting to send',
   'emergency.own.waitingDetail':
     'Nobody has it yet. Northing keeps trying, and an SMS may get through sooner.',
+  'emergency.end.title': 'Your alert has stopped',
+  'emergency.end.cancelledBy':
+    '{name} cancelled it. Raise it again if you still need help.',
+  'emergency.end.cancelled':
+    'Your group no longer sees it. Raise it again if you still need help.',
+  'emergency.end.signedOut':
+    'You are signed out, so your group may not have it. Sign in, or call for help.',
+  'emergency.end.noGroup':
+    'You are no longer in the group. Call for help if you still need it.',
+  'emergency.end.notificationBody': 'Open Northing if you still need help.',
+  'emergency.end.confirm': 'OK',
   'emergency.sendSms': 'Send by SMS',
   'emergency.smsComment': '# EMERGENCY: {name} needs help',
   'emergency.cancel': 'Cancel alert',
@@ -33,6 +44,8 @@ export const emergency = {
   'emergency.notificationsOff':
     'Notifications are off, so an emergency alert can be missed.',
   'emergency.allowNotifications': 'Allow',
+  'emergency.error.raise':
+    'The alert could not be saved, so nobody has it. Free some storage, or call for help.',
   'emergency.error.notification':
     'The phone refused a notification. Watch the map for alerts.',
   'emergency.error.sms': 'This device could not open a text message.',

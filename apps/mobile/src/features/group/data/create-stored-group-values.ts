@@ -6,12 +6,18 @@ import {
   type StoredValue,
 } from '@/core/storage/stored-value';
 
-import type { OwnEmergency } from '../domain/emergency-alerts';
+import type { StoredEmergencyValues } from '../domain/emergency-store';
 import type { SharingConsent } from '../domain/group-state';
 
-interface StoredGroupValues {
+const ownEmergencySchema = z.object({
+  id: z.string(),
+  isAwaitingFix: z.boolean(),
+  generatedNote: z.string(),
+  isAssumedActive: z.boolean().default(false),
+});
+
+interface StoredGroupValues extends StoredEmergencyValues {
   readonly storedSharingConsent: StoredValue<SharingConsent | null>;
-  readonly storedOwnEmergency: StoredValue<OwnEmergency | null>;
 }
 
 export function createStoredGroupValues(
@@ -23,15 +29,14 @@ export function createStoredGroupValues(
       schema: z.object({ userId: z.string(), groupId: z.string() }).nullable(),
       defaultValue: null,
     }),
-    storedOwnEmergency: createStoredValue(storage, {
+    storedOwnEmergencies: createStoredValue(storage, {
+      key: 'ownEmergencies.v1',
+      schema: z.record(z.string(), ownEmergencySchema),
+      defaultValue: {},
+    }),
+    storedLegacyEmergency: createStoredValue(storage, {
       key: 'ownEmergency.v1',
-      schema: z
-        .object({
-          id: z.string(),
-          isAwaitingFix: z.boolean(),
-          generatedNote: z.string(),
-        })
-        .nullable(),
+      schema: ownEmergencySchema.nullable(),
       defaultValue: null,
     }),
   };

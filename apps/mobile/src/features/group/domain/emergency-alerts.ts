@@ -1,101 +1,72 @@
-import { isActiveEmergency, type MapObject } from '@northing/protocol';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { catchAsError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 import type { Toasts } from '@/core/toasts/toasts';
-import type { AccountFeature } from '@/features/account/create-account-feature';
-import { selectAccount } from '@/features/account/domain/session';
-import type { ObjectsStore } from '@/features/objects/domain/objects-store';
 
 import type {
   EmergencyNotification,
   EmergencyNotifier,
 } from './emergency-notifier';
+import { type EmergencyState, hasUnconfirmedEnd } from './emergency-state';
 
-export interface OwnEmergency {
-  readonly id: string;
-  /** Whether the emergency still lacks a fresh fix. */
-  readonly isAwaitingFix: boolean;
-  /** The note about the position's age, as opposed to one that a user wrote. */
-  readonly generatedNote: string;
-}
-
-export interface EmergencyState {
-  /** The active emergencies of the current group, newest first. */
-  readonly emergencies: readonly MapObject[];
-  /** The latest emergency that was raised on this phone. */
-  readonly ownEmergency: OwnEmergency | null;
-}
+const OWN_END_NOTIFICATION_ID = 'own-emergency-end';
 
 interface AlertDependencies {
-  readonly objects: ObjectsStore;
-  readonly account: AccountFeature;
+  readonly emergencyStore: StoreApi<EmergencyState>;
   readonly emergencyNotifier: EmergencyNotifier;
   readonly toasts: Toasts;
 }
 
-/** Derives the emergencies from the objects, and announces each new one. */
-export function startEmergencyAlerts(
-  { objects, account, emergencyNotifier, toasts }: AlertDependencies,
-  ownEmergency: OwnEmergency | null
-): StoreApi<EmergencyState> {
-  const store = createStore<EmergencyState>(() => ({
-    emergencies: listEmergencies(),
-    ownEmergency,
-  }));
+/**
+ * Announces each emergency of another person, again when it gets its first
+ * position, and an end of the user's own that the user has not confirmed.
+ */
+export function startEmergencyAlerts({
+  emergencyStore,
+  emergencyNotifier,
+  toasts,
+}: AlertDependencies): void {
+  emergencyStore.subscribe((state, previousState) => {
+    const current = buildNotificationsById(state);
+    const previous = buildNotificationsById(previousState);
+    const endedIds = [...previous.keys()].filter((id) => !current.has(id));
+    const dueNotifications = [...current.values()].filter((notification) => {
+      const shown = previous.get(notification.emergencyId);
+      return !shown || (notification.hasPosition && !shown.hasPosition);
+    });
 
-  function listEmergencies(): MapObject[] {
-    const groupId = selectAccount(account.store.getState())?.group?.id;
-    if (groupId === undefined) return [];
-
-    return [...objects.store.getState().objectsById.values()]
-      .filter(
-        (object) => object.groupId === groupId && isActiveEmergency(object)
-      )
-      .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-  }
-
-  function updateEmergencies(): void {
-    const previous = store.getState();
-    const emergencies = listEmergencies();
-    if (shallow(emergencies, previous.emergencies)) return;
-
-    store.setState({ emergencies });
-    const calls = [
-      ...subtractById(previous.emergencies, emergencies).map(({ id }) =>
-        emergencyNotifier.dismissNotification(id)
-      ),
-      ...subtractById(emergencies, previous.emergencies)
-        .filter(({ id }) => id !== previous.ownEmergency?.id)
-        .map((object) =>
-          emergencyNotifier.showNotification(buildNotification(object))
-        ),
-    ];
     toasts.reportFailure(
-      catchAsError('emergency.error.notification', () => Promise.all(calls))
+      catchAsError('emergency.error.notification', () =>
+        Promise.all([
+          ...endedIds.map((id) => emergencyNotifier.dismissNotification(id)),
+          ...dueNotifications.map((notification) =>
+            emergencyNotifier.showNotification(notification)
+          ),
+        ])
+      )
     );
+  });
+}
+
+function buildNotificationsById(
+  state: EmergencyState
+): Map<string, EmergencyNotification> {
+  const notifications = state.emergencies
+    .filter(({ id }) => id !== state.ownEmergency?.id)
+    .map(({ id, name, note, coords }) => ({
+      emergencyId: id,
+      title: t('emergency.needsHelp', { name }),
+      body: note || t('emergency.notificationBody'),
+      hasPosition: coords.length > 0,
+    }));
+  if (hasUnconfirmedEnd(state)) {
+    notifications.push({
+      emergencyId: OWN_END_NOTIFICATION_ID,
+      title: t('emergency.end.title'),
+      body: t('emergency.end.notificationBody'),
+      hasPosition: false,
+    });
   }
-
-  objects.store.subscribe(updateEmergencies);
-  account.store.subscribe(updateEmergencies);
-  return store;
-}
-
-function subtractById(
-  objects: readonly MapObject[],
-  excluded: readonly MapObject[]
-): MapObject[] {
-  const excludedIds = new Set(excluded.map(({ id }) => id));
-  return objects.filter(({ id }) => !excludedIds.has(id));
-}
-
-function buildNotification(emergency: MapObject): EmergencyNotification {
-  return {
-    emergencyId: emergency.id,
-    title: t('emergency.needsHelp', { name: emergency.name }),
-    body: emergency.note || t('emergency.notificationBody'),
-    hasPosition: emergency.coords.length > 0,
-  };
+  return new Map(notifications.map((entry) => [entry.emergencyId, entry]));
 }

@@ -1,19 +1,23 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { stampEdit } from '@northing/client';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '@/core/clock/clock';
+import type { Database, Transaction } from '@/core/database/database';
 import { catchAsError } from '@/core/errors/app-error';
-import type { StoredValue } from '@/core/storage/stored-value';
 import type { Toasts } from '@/core/toasts/toasts';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
-import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
+import type {
+  ObjectsState,
+  ObjectsStore,
+} from '@/features/objects/domain/objects-store';
 
-import type { EmergencyState, OwnEmergency } from './emergency-alerts';
+import { selectOwnObject } from './emergency-state';
+import type { EmergencyStore } from './emergency-store';
 
-interface CompletionDependencies {
-  readonly emergencyStore: StoreApi<EmergencyState>;
-  readonly storedOwnEmergency: StoredValue<OwnEmergency | null>;
-  readonly objects: ObjectsFeature;
+interface CompletionDependencies extends EmergencyStore {
+  readonly database: Database;
+  readonly objects: ObjectsStore;
   readonly location: LocationFeature;
   readonly clock: Clock;
   readonly toasts: Toasts;
@@ -26,52 +30,78 @@ interface CompletionDependencies {
  */
 export function startEmergencyCompletion({
   emergencyStore,
-  storedOwnEmergency,
+  setOwnEmergency,
+  database,
   objects,
   location,
   clock,
   toasts,
 }: CompletionDependencies): void {
-  async function locateEmergency(fix: Fix): Promise<void> {
-    const { emergencies, ownEmergency } = emergencyStore.getState();
-    if (!ownEmergency?.isAwaitingFix || !isFixFresh(fix, clock.now())) return;
-    const emergency = emergencies.find(({ id }) => id === ownEmergency.id);
-    if (emergency === undefined) return;
+  function isFixMissing(): boolean {
+    const state = emergencyStore.getState();
+    const object = selectOwnObject(state);
+    if (!object || !state.ownEmergency) return false;
+    return state.ownEmergency.isAwaitingFix || object.coords.length === 0;
+  }
 
-    const result = await objects.updateObject(emergency, {
-      coords: [{ lat: fix.lat, lon: fix.lon }],
-      ...(emergency.note === ownEmergency.generatedNote && { note: '' }),
-    });
-    // The next fix repeats a failed update.
-    if (result.isErr()) return;
+  async function writeFix(transaction: Transaction, fix: Fix): Promise<void> {
+    const { ownEmergency } = emergencyStore.getState();
+    const object = selectOwnObject(emergencyStore.getState());
+    if (!object || !ownEmergency) return;
 
-    const located = { ...ownEmergency, isAwaitingFix: false };
-    emergencyStore.setState({ ownEmergency: located });
-    toasts.reportFailure(
-      catchAsError('error.saveFailed', () => storedOwnEmergency.write(located))
+    await objects.writeObjects(transaction, [
+      {
+        ...object,
+        coords: [{ lat: fix.lat, lon: fix.lon }],
+        note: object.note === ownEmergency.generatedNote ? '' : object.note,
+        // The earliest possible stamp loses to a cancellation that this phone
+        // has not received yet.
+        updatedAt: stampEdit(object, 0),
+      },
+    ]);
+    transaction.afterCommit(() =>
+      setOwnEmergency({ ...ownEmergency, isAwaitingFix: false })
     );
   }
 
-  function isEmergencyIncomplete(): boolean {
-    const { emergencies, ownEmergency } = emergencyStore.getState();
-    const { pendingById } = objects.store.getState();
-    return emergencies.some(
-      ({ id }) =>
-        id === ownEmergency?.id &&
-        (ownEmergency.isAwaitingFix || pendingById.has(id))
+  async function handleFix(fix: Fix): Promise<void> {
+    if (!isFixMissing() || !isFixFresh(fix, clock.now())) return;
+
+    // The next fix repeats a failed write.
+    await catchAsError('error.saveFailed', () =>
+      database.runTransaction((transaction) => writeFix(transaction, fix))
     );
+  }
+
+  /** A teammate's edit also beats the version with the fix. */
+  function detectSupersededFix(
+    { pendingById }: ObjectsState,
+    previous: ObjectsState
+  ): void {
+    const { ownEmergency } = emergencyStore.getState();
+    const object = selectOwnObject(emergencyStore.getState());
+    if (!object || !ownEmergency || pendingById.has(object.id)) return;
+
+    const sentVersion = previous.pendingById.get(object.id);
+    if (sentVersion && !shallow(sentVersion.coords[0], object.coords[0])) {
+      setOwnEmergency({ ...ownEmergency, isAwaitingFix: true });
+    }
   }
 
   function updateBackgroundHold(): void {
+    const object = selectOwnObject(emergencyStore.getState());
+    const { pendingById } = objects.store.getState();
+    const isPending = object !== undefined && pendingById.has(object.id);
     toasts.reportFailure(
-      isEmergencyIncomplete()
+      isPending || isFixMissing()
         ? location.holdBackgroundUpdates('emergency')
         : location.releaseBackgroundUpdates('emergency')
     );
   }
 
-  location.fixStream.subscribe(locateEmergency);
-  emergencyStore.subscribe(updateBackgroundHold);
+  location.fixStream.subscribe(handleFix);
+  objects.store.subscribe(detectSupersededFix);
   objects.store.subscribe(updateBackgroundHold);
+  emergencyStore.subscribe(updateBackgroundHold);
   updateBackgroundHold();
 }

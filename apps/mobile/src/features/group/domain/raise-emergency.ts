@@ -11,12 +11,11 @@ import type { ServerClock } from '@/core/clock/server-clock';
 import { createId } from '@/core/create-id';
 import type { Database } from '@/core/database/database';
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
-import type { StoredValue } from '@/core/storage/stored-value';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 import { isFixFresh } from '@/features/location/domain/fix';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
 
-import type { EmergencyState, OwnEmergency } from './emergency-alerts';
+import type { EmergencyStore } from './emergency-store';
 import type { GroupState } from './group-state';
 import { convertToOwnPosition } from './position-sender';
 
@@ -25,8 +24,7 @@ export type RaiseEmergency = (user: Account) => AppResult;
 
 interface EmergencyDependencies {
   readonly store: StoreApi<GroupState>;
-  readonly emergencyStore: StoreApi<EmergencyState>;
-  readonly storedOwnEmergency: StoredValue<OwnEmergency | null>;
+  readonly setOwnEmergency: EmergencyStore['setOwnEmergency'];
   readonly database: Database;
   readonly objects: ObjectsFeature;
   readonly location: LocationFeature;
@@ -37,8 +35,7 @@ interface EmergencyDependencies {
 export function createRaiseEmergency(
   dependencies: EmergencyDependencies
 ): RaiseEmergency {
-  const { emergencyStore, objects, location, clock, serverClock } =
-    dependencies;
+  const { database, objects, location, clock, serverClock } = dependencies;
 
   function findLastKnownPosition(userId: string): OwnPosition | null {
     const { fix } = location.store.getState();
@@ -58,15 +55,18 @@ export function createRaiseEmergency(
       nowMs: serverClock.now(),
     });
     const { fix } = location.store.getState();
-    const isAwaitingFix = !fix || !isFixFresh(fix, clock.now());
-    const ownEmergency = { id, isAwaitingFix, generatedNote: emergency.note };
-    emergencyStore.setState({ ownEmergency });
-
-    return catchAsError('error.saveFailed', async () => {
-      await dependencies.database.runTransaction((transaction) =>
-        objects.writeObjects(transaction, [emergency])
-      );
-      await dependencies.storedOwnEmergency.write(ownEmergency);
+    dependencies.setOwnEmergency({
+      id,
+      isAwaitingFix: !fix || !isFixFresh(fix, clock.now()),
+      generatedNote: emergency.note,
+      // The commit sets this.
+      isAssumedActive: false,
     });
+
+    return catchAsError('emergency.error.raise', () =>
+      database.runTransaction((transaction) =>
+        objects.writeObjects(transaction, [emergency])
+      )
+    );
   };
 }

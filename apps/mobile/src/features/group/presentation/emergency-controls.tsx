@@ -1,6 +1,9 @@
-import { sizes, spacing } from '@northing/design';
+import { type ColorName, sizes, spacing } from '@northing/design';
 import type { MapObject } from '@northing/protocol';
 import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -12,9 +15,11 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
+import type { LabeledAction } from '@/core/toasts/toasts';
 import { useAccount } from '@/features/account/presentation/account-context';
 
-import { useEmergencyState } from './group-context';
+import { useEmergencyState, useGroupFeature } from './group-context';
+import { useEmergencyEndReason } from './use-emergency-end-reason';
 import { useEmergencySummary } from './use-emergency-summary';
 import { useGoTo } from './use-go-to';
 
@@ -41,26 +46,88 @@ export function EmergencyButton(): ReactNode {
   );
 }
 
-/** Shows the newest emergency on the map until it is cancelled. */
+/**
+ * Shows an unconfirmed end of the user's emergency on the map, or else the
+ * newest emergency until it is cancelled.
+ */
 export function EmergencyBanner(): ReactNode {
-  const [newest, ...others] = useEmergencyState().emergencies;
-  return newest && <Banner emergency={newest} otherCount={others.length} />;
+  const { confirmEmergencyEnd } = useGroupFeature();
+  const { emergencies } = useEmergencyState();
+  const endReason = useEmergencyEndReason();
+  const [newest, ...others] = emergencies;
+
+  if (endReason === null) {
+    return (
+      newest && <ActiveBanner emergency={newest} otherCount={others.length} />
+    );
+  }
+  return (
+    <Banner
+      icon={BellOff}
+      color={newest ? 'danger' : 'warning'}
+      title={t('emergency.end.title')}
+      detail={endReason}
+      otherCount={emergencies.length}
+      action={{
+        icon: Check,
+        label: t('emergency.end.confirm'),
+        onPress: confirmEmergencyEnd,
+      }}
+    />
+  );
 }
 
-interface BannerProps {
+interface ActiveBannerProps {
   readonly emergency: MapObject;
   readonly otherCount: number;
 }
 
-function Banner({ emergency, otherCount }: BannerProps): ReactNode {
-  const { danger } = usePalette();
+function ActiveBanner({ emergency, otherCount }: ActiveBannerProps): ReactNode {
   const { title, detail, target } = useEmergencySummary(emergency);
   const goTo = useGoTo();
 
   return (
-    <Panel isOpaque style={[styles.banner, { backgroundColor: danger }]}>
+    <Banner
+      icon={Siren}
+      color="danger"
+      title={title}
+      detail={detail}
+      otherCount={otherCount}
+      action={
+        target && {
+          icon: Navigation,
+          label: t('group.goTo'),
+          onPress: () => goTo(target),
+        }
+      }
+    />
+  );
+}
+
+interface BannerProps {
+  readonly icon: LucideIcon;
+  readonly color: ColorName;
+  readonly title: string;
+  readonly detail: string;
+  /** The number of emergencies that only the Emergency screen shows. */
+  readonly otherCount: number;
+  readonly action: (LabeledAction & { readonly icon: LucideIcon }) | null;
+}
+
+function Banner({
+  icon,
+  color,
+  title,
+  detail,
+  otherCount,
+  action,
+}: BannerProps): ReactNode {
+  const backgroundColor = usePalette()[color];
+
+  return (
+    <Panel isOpaque style={[styles.banner, { backgroundColor }]}>
       <Touchable style={styles.summary} onPress={openEmergencyScreen}>
-        <Icon icon={Siren} color="onAccent" />
+        <Icon icon={icon} color="onAccent" />
         <View style={styles.texts}>
           <Text
             role="alert"
@@ -82,14 +149,14 @@ function Banner({ emergency, otherCount }: BannerProps): ReactNode {
           </Text>
         </View>
       </Touchable>
-      {target && (
+      {action && (
         <Touchable
-          style={[styles.button, styles.goTo]}
-          onPress={() => goTo(target)}
+          style={[styles.button, styles.action]}
+          onPress={action.onPress}
         >
-          <Icon icon={Navigation} color="onAccent" />
+          <Icon icon={action.icon} color="onAccent" />
           <Text variant="label" color="onAccent">
-            {t('group.goTo')}
+            {action.label}
           </Text>
         </Touchable>
       )}
@@ -120,5 +187,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   texts: { flex: 1 },
-  goTo: { gap: sizes.outline, paddingHorizontal: spacing.lg },
+  action: { gap: sizes.outline, paddingHorizontal: spacing.lg },
 });

@@ -5,7 +5,7 @@ import { useRequiredContext } from '@/core/use-required-context';
 import { useAccount } from '@/features/account/presentation/account-context';
 
 import type { GroupFeature } from '../create-group-feature';
-import type { EmergencyState } from '../domain/emergency-alerts';
+import type { EmergencyState } from '../domain/emergency-state';
 import { type GroupState, hasSharingConsent } from '../domain/group-state';
 
 export const GroupContext = createContext<GroupFeature | null>(null);

@@ -6,14 +6,20 @@ import { EmptyState } from '@/core/components/empty-state';
 import { ScrollScreen } from '@/core/components/screen';
 import { t } from '@/core/i18n/translate';
 
+interface GroupRequiredStateProps {
+  readonly title: string;
+  /** Shown above the explanation. */
+  readonly children?: ReactNode;
+}
+
 /** Replaces the screen `title` for a user who is in no group. */
 export function GroupRequiredState({
   title,
-}: {
-  readonly title: string;
-}): ReactNode {
+  children,
+}: GroupRequiredStateProps): ReactNode {
   return (
     <ScrollScreen title={title}>
+      {children}
       <EmptyState
         icon={Users}
         title={t('group.required.title')}

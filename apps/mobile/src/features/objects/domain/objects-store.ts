@@ -10,7 +10,7 @@ export interface ObjectsState {
   readonly objectsById: ReadonlyMap<string, MapObject>;
   /** The group edits, including deletions, that wait for the server. */
   readonly pendingById: ReadonlyMap<string, MapObject>;
-  /** Who changed each acknowledged group object last. */
+  /** Who changed or deleted each acknowledged group object last. */
   readonly editorNamesById: ReadonlyMap<string, string>;
 }
 
@@ -111,7 +111,7 @@ function applyRecords(
     if (isPending) pendingById.set(object.id, object);
     else pendingById.delete(object.id);
 
-    if (object.deleted || updatedBy === null) editorNamesById.delete(object.id);
+    if (updatedBy === null) editorNamesById.delete(object.id);
     else editorNamesById.set(object.id, updatedBy);
   }
   return { objectsById, pendingById, editorNamesById };
