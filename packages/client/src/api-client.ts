@@ -34,153 +34,92 @@ import { z } from 'zod';
 
 import {
   type ApiResult,
+  type HttpRequest,
+  type HttpRoute,
   type HttpTransport,
   sendHttpRequest,
 } from './http-request';
-
-const emptyBodySchema = z.undefined();
 
 /** The server's HTTP routes, one method each. */
 export class ApiClient {
   constructor(private readonly transport: HttpTransport) {}
 
   requestSignInCode(email: string): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/auth/code',
-      body: { email },
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('POST /auth/code', { email });
   }
 
   verifySignInCode(body: VerifyRequest): ApiResult<{ token: string }> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/auth/verify',
+    return this.fetchJson('POST /auth/verify', {
       body,
-      responseSchema: verifyResponseSchema,
+      schema: verifyResponseSchema,
     });
   }
 
   /** Signs a browser in. The session arrives as a cookie. */
   requestSessionCookie(body: VerifyRequest): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/auth/cookie',
-      body,
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('POST /auth/cookie', body);
   }
 
   signOut(): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/auth/logout',
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('POST /auth/logout');
   }
 
   getAccount(): ApiResult<Account> {
-    return sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: '/me',
-      responseSchema: accountSchema,
-    });
+    return this.fetchJson('GET /me', { schema: accountSchema });
   }
 
   renameAccount(name: string): ApiResult<Account> {
-    return sendHttpRequest(this.transport, {
-      method: 'PATCH',
-      path: '/me',
+    return this.fetchJson('PATCH /me', {
       body: { name },
-      responseSchema: accountSchema,
+      schema: accountSchema,
     });
   }
 
   deleteAccount(): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'DELETE',
-      path: '/me',
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('DELETE /me');
   }
 
   createGroup(name: string): ApiResult<GroupSummary> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group',
+    return this.fetchJson('POST /group', {
       body: { name },
-      responseSchema: groupSummarySchema,
+      schema: groupSummarySchema,
     });
   }
 
   getGroup(): ApiResult<Group> {
-    return sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: '/group',
-      responseSchema: groupSchema,
-    });
+    return this.fetchJson('GET /group', { schema: groupSchema });
   }
 
   createInvite(): ApiResult<Invite> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group/invites',
-      responseSchema: inviteSchema,
-    });
+    return this.fetchJson('POST /group/invites', { schema: inviteSchema });
   }
 
   revokeInvites(): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'DELETE',
-      path: '/group/invites',
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('DELETE /group/invites');
   }
 
   joinGroup(code: string): ApiResult<GroupSummary> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group/join',
+    return this.fetchJson('POST /group/join', {
       body: { code },
-      responseSchema: groupSummarySchema,
+      schema: groupSummarySchema,
     });
   }
 
   changeMemberRole(userId: string, role: Role): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'PATCH',
-      path: `/group/members/${userId}`,
-      body: { role },
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand(`PATCH /group/members/${userId}`, { role });
   }
 
   /** With the caller's own `userId`, leaves the group. */
   removeMember(userId: string): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'DELETE',
-      path: `/group/members/${userId}`,
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand(`DELETE /group/members/${userId}`);
   }
 
   uploadPositions(positions: readonly OwnPosition[]): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group/positions',
-      body: { positions },
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('POST /group/positions', { positions });
   }
 
   relayPosition(position: RelayedPosition): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group/relayed-positions',
-      body: position,
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('POST /group/relayed-positions', position);
   }
 
   getPositionHistory(
@@ -188,78 +127,53 @@ export class ApiClient {
   ): ApiResult<PositionHistoryPage> {
     const { from = '', to = '', entityId = '', cursor = '' } = query;
     const parameters = new URLSearchParams({ from, to, entityId, cursor });
-    return sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: `/group/positions?${parameters.toString()}`,
-      responseSchema: positionHistoryPageSchema,
+    return this.fetchJson(`GET /group/positions?${parameters.toString()}`, {
+      schema: positionHistoryPageSchema,
     });
   }
 
   addTracker(body: TrackerCreation): ApiResult<Tracker> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group/trackers',
+    return this.fetchJson('POST /group/trackers', {
       body,
-      responseSchema: trackerSchema,
+      schema: trackerSchema,
     });
   }
 
   removeTracker(id: string): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'DELETE',
-      path: `/group/trackers/${encodeURIComponent(id)}`,
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand(`DELETE /group/trackers/${id}`);
   }
 
   getTrackerEndpoints(): ApiResult<TrackerEndpoints> {
-    return sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: '/group/tracker-endpoints',
-      responseSchema: trackerEndpointsSchema,
+    return this.fetchJson('GET /group/tracker-endpoints', {
+      schema: trackerEndpointsSchema,
     });
   }
 
   getPrices(): ApiResult<Prices> {
-    return sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: '/prices',
-      responseSchema: pricesSchema,
-    });
+    return this.fetchJson('GET /prices', { schema: pricesSchema });
   }
 
   orderLicence(email: string): ApiResult<Order> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/licence-orders',
+    return this.fetchJson('POST /licence-orders', {
       body: { email },
-      responseSchema: orderSchema,
+      schema: orderSchema,
     });
   }
 
   resendLicence(email: string): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/licence-resends',
-      body: { email },
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand('POST /licence-resends', { email });
   }
 
   orderSubscription(monthCount: number): ApiResult<Order> {
-    return sendHttpRequest(this.transport, {
-      method: 'POST',
-      path: '/group/subscription-orders',
+    return this.fetchJson('POST /group/subscription-orders', {
       body: { monthCount },
-      responseSchema: orderSchema,
+      schema: orderSchema,
     });
   }
 
   async listGroupMaps(): ApiResult<GroupMap[]> {
-    const result = await sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: '/group/maps',
-      responseSchema: groupMapListSchema,
+    const result = await this.fetchJson('GET /group/maps', {
+      schema: groupMapListSchema,
     });
     return result.map(({ maps }) => maps);
   }
@@ -268,27 +182,31 @@ export class ApiClient {
     id: string,
     body: Pick<GroupMap, 'rowOrder'>
   ): ApiResult<GroupMap> {
-    return sendHttpRequest(this.transport, {
-      method: 'PATCH',
-      path: `/group/maps/${id}`,
+    return this.fetchJson(`PATCH /group/maps/${id}`, {
       body,
-      responseSchema: groupMapSchema,
+      schema: groupMapSchema,
     });
   }
 
   deleteGroupMap(id: string): ApiResult<undefined> {
-    return sendHttpRequest(this.transport, {
-      method: 'DELETE',
-      path: `/group/maps/${id}`,
-      responseSchema: emptyBodySchema,
-    });
+    return this.sendCommand(`DELETE /group/maps/${id}`);
   }
 
   getConsoleConfig(): ApiResult<ConsoleConfig> {
-    return sendHttpRequest(this.transport, {
-      method: 'GET',
-      path: '/console/config',
-      responseSchema: consoleConfigSchema,
+    return this.fetchJson('GET /console/config', {
+      schema: consoleConfigSchema,
     });
+  }
+
+  private fetchJson<T>(
+    route: HttpRoute,
+    request: Omit<HttpRequest<T>, 'route'>
+  ): ApiResult<T> {
+    return sendHttpRequest(this.transport, { route, ...request });
+  }
+
+  /** Calls a `route` whose response has no body. */
+  private sendCommand(route: HttpRoute, body?: object): ApiResult<undefined> {
+    return this.fetchJson(route, { body, schema: z.undefined() });
   }
 }

@@ -26,18 +26,21 @@ export interface HttpTransport extends ServerEndpoint {
   readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
 }
 
-interface HttpRequest<T> {
-  readonly method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
-  readonly path: string;
+export type HttpRoute = `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+
+export interface HttpRequest<T> {
+  readonly route: HttpRoute;
   readonly body?: object;
-  readonly responseSchema: z.ZodType<T>;
+  /** The schema of the response body. */
+  readonly schema: z.ZodType<T>;
 }
 
 /** Sends one JSON request, aborting it after {@link REQUEST_TIMEOUT_MS}. */
 export async function sendHttpRequest<T>(
   { baseUrl, token, fetch }: HttpTransport,
-  { method, path, body, responseSchema }: HttpRequest<T>
+  { route, body, schema }: HttpRequest<T>
 ): ApiResult<T> {
+  const [method, path] = route.split(' ');
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
@@ -52,12 +55,12 @@ export async function sendHttpRequest<T>(
     });
     const text = await response.text();
     return response.ok
-      ? parseBody(text, responseSchema)
+      ? parseBody(text, schema)
       : err(parseErrorBody(text, response.status));
   } catch (error) {
     // Expo's fetch throws no AbortError, so the signal identifies a timeout.
     const code = controller.signal.aborted ? 'timeout' : 'unreachable';
-    return err({ code, message: `${method} ${path}: ${String(error)}` });
+    return err({ code, message: `${route}: ${String(error)}` });
   } finally {
     clearTimeout(timer);
   }
