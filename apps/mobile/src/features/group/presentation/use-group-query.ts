@@ -1,23 +1,17 @@
 import type { Group } from '@northing/protocol';
 
-import type { AppError } from '@/core/errors/app-error';
 import { useResultQuery } from '@/core/server-calls/use-result-query';
 
 import { useGroupFeature, useGroupState } from './group-context';
+import type { QueryState } from './query-status';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
-export interface GroupQuery {
-  /** The latest response, which may be from before a restart. */
-  readonly data: Group | null;
-  readonly error: AppError | null;
-  readonly refetch: () => Promise<unknown>;
-}
-
+/** `data` is the latest response, which may be from before a restart. */
 export function useGroupQuery(
   groupId: string,
   refetchIntervalMs = REFETCH_INTERVAL_MS
-): GroupQuery {
+): QueryState<Group> {
   const { rosterLoader } = useGroupFeature();
   const data = useGroupState((state) => state.roster);
   const { error, refetch } = useResultQuery({

@@ -19,7 +19,7 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 import { buildContentText } from '@/features/sharing/domain/message-text';
 import { useSharingFeature } from '@/features/sharing/presentation/sharing-context';
 
-import { ConfirmedAction } from '../confirmed-action';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { TargetButtons } from '../target-buttons';
 import { useEmergencySummary } from '../use-emergency-summary';
 

@@ -17,7 +17,7 @@ import { useThemeName } from '@/core/theme/theme-context';
 import { useAccountFeature } from '@/features/account/presentation/account-context';
 import { useSharingFeature } from '@/features/sharing/presentation/sharing-context';
 
-import { ConfirmedAction } from '../confirmed-action';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 
 const QR_SIZE_DP = 144;
 

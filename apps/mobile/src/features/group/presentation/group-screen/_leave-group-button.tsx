@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { t } from '@/core/i18n/translate';
 
-import { ConfirmedAction } from '../confirmed-action';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature, useGroupState } from '../group-context';
 
 interface LeaveGroupButtonProps {

@@ -11,7 +11,7 @@ import type { Session } from '@/features/account/domain/session';
 
 import { ConnectionCard } from '../connection-card';
 import { useGroupState } from '../group-context';
-import { RosterStatus } from '../roster-status';
+import { QueryStatus } from '../query-status';
 import { AddTrackerButton } from '../trackers/add-tracker-button';
 import { TrackerRow } from '../trackers/tracker-row';
 import { useGroupQuery } from '../use-group-query';
@@ -68,7 +68,7 @@ export function MemberList({
           {!isLive && <ConnectionCard />}
           <SharingCard />
           <SectionLabel text={t('group.members')} />
-          <RosterStatus query={query} />
+          <QueryStatus query={query} />
         </View>
       }
       ListFooterComponent={

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { SectionLabel } from '@/core/components/section-label';
 import { t } from '@/core/i18n/translate';
 
-import { ConfirmedAction } from '../confirmed-action';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature } from '../group-context';
 
 interface LeaderActionsProps {

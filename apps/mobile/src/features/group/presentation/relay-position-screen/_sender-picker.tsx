@@ -16,7 +16,7 @@ import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import { RosterStatus } from '../roster-status';
+import { QueryStatus } from '../query-status';
 import { useGroupQuery } from '../use-group-query';
 import { useAgeLabel } from '../use-report-age';
 import { SenderRow } from './_sender-row';
@@ -51,7 +51,7 @@ export function SenderPicker({
         <View style={styles.header}>
           <MessageCard position={position} />
           <SectionLabel text={t('relay.pickMember')} />
-          <RosterStatus query={query} />
+          <QueryStatus query={query} />
           {query.data && teammates.length === 0 && (
             <Text color="secondaryText">{t('relay.noTeammates')}</Text>
           )}

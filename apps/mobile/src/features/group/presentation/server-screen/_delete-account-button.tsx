@@ -4,7 +4,7 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import type { Session } from '@/features/account/domain/session';
 
-import { ConfirmedAction } from '../confirmed-action';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature } from '../group-context';
 
 export function DeleteAccountButton({

@@ -1,15 +1,12 @@
 import type { TrackerEndpoints } from '@northing/protocol';
 import { setStringAsync } from 'expo-clipboard';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, CardSegment } from '@/core/components/card';
+import { CardSegment } from '@/core/components/card';
 import { IconButton } from '@/core/components/icon-button';
 import { ListRow } from '@/core/components/list-row';
-import { LoadingIndicator } from '@/core/components/loading-indicator';
-import { Notice } from '@/core/components/notice';
 import { SectionLabel } from '@/core/components/section-label';
 import { Text } from '@/core/components/text';
 import { useCore } from '@/core/core-context';
@@ -18,6 +15,8 @@ import { t } from '@/core/i18n/translate';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 import { useResultQuery } from '@/core/server-calls/use-result-query';
 import { useAccountFeature } from '@/features/account/presentation/account-context';
+
+import { QueryStatus } from '../../query-status';
 
 /** OsmAnd replaces the numbered placeholders. */
 const OSMAND_PARAMETERS =
@@ -31,7 +30,7 @@ interface DeviceSetting {
 
 export function SetupSection({ imei }: { readonly imei: string }): ReactNode {
   const { callServer } = useAccountFeature();
-  const { data, error, isPending, refetch } = useResultQuery({
+  const query = useResultQuery({
     queryKey: ['tracker-endpoints'],
     load: () => callServer((api) => api.getTrackerEndpoints()),
   });
@@ -39,18 +38,8 @@ export function SetupSection({ imei }: { readonly imei: string }): ReactNode {
   return (
     <>
       <SectionLabel text={t('tracker.setup')} />
-      {isPending && <LoadingIndicator />}
-      {error && !data && (
-        <Card>
-          <Notice
-            icon={CircleAlert}
-            color="danger"
-            message={t(error.textKey)}
-            action={{ label: t('common.retry'), onPress: refetch }}
-          />
-        </Card>
-      )}
-      {data && <SettingList endpoints={data} imei={imei} />}
+      <QueryStatus query={query} />
+      {query.data && <SettingList endpoints={query.data} imei={imei} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
-import { ConfirmedAction } from '../../confirmed-action';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature, useGroupState } from '../../group-context';
 import { ReportCard } from '../../report-card';
 import { SetupSection } from './_setup-section';

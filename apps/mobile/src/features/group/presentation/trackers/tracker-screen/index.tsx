@@ -8,7 +8,7 @@ import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
 import { GroupRequiredState } from '../../group-required-state';
-import { RosterStatus } from '../../roster-status';
+import { QueryStatus } from '../../query-status';
 import { useGroupQuery } from '../../use-group-query';
 import { TrackerDetails } from './_tracker-details';
 
@@ -32,7 +32,7 @@ function GroupTrackerScreen({
 
   return (
     <ScrollScreen title={tracker?.name ?? t('tracker.title')}>
-      <RosterStatus query={query} />
+      <QueryStatus query={query} />
       {tracker && <TrackerDetails tracker={tracker} />}
       {query.data && !tracker && (
         <EmptyState

@@ -4,15 +4,20 @@ import type { ReactNode } from 'react';
 import { Card } from '@/core/components/card';
 import { LoadingIndicator } from '@/core/components/loading-indicator';
 import { Notice } from '@/core/components/notice';
+import type { AppError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 
-import type { GroupQuery } from './use-group-query';
+export interface QueryState<T> {
+  readonly data: T | null | undefined;
+  readonly error: AppError | null;
+  readonly refetch: () => Promise<unknown>;
+}
 
-/** Stands in for a member list that has never been loaded. */
-export function RosterStatus({
+/** The progress or the error of a `query` that has no data yet. */
+export function QueryStatus({
   query: { data, error, refetch },
 }: {
-  readonly query: GroupQuery;
+  readonly query: QueryState<unknown>;
 }): ReactNode {
   if (data) return null;
   if (!error) return <LoadingIndicator />;
