@@ -140,7 +140,7 @@ export class ApiClient {
   }
 
   removeTracker(id: string): ApiResult<undefined> {
-    return this.sendCommand(`DELETE /group/trackers/${id}`);
+    return this.sendCommand(`DELETE /group/trackers/${encodeURIComponent(id)}`);
   }
 
   getTrackerEndpoints(): ApiResult<TrackerEndpoints> {

@@ -1,9 +1,9 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { Button } from './button';
-import { ConfirmDialog } from './confirm-dialog';
 import type { AppResult } from '../errors/app-error';
 import { useResultMutation } from '../server-calls/use-result-mutation';
+import { Button } from './button';
+import { ConfirmDialog } from './confirm-dialog';
 
 interface ConfirmedActionProps {
   readonly button: Omit<ComponentProps<typeof Button>, 'onPress'>;

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '@/core/components/badge';
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { catchAsError } from '@/core/errors/app-error';
@@ -19,7 +20,6 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 import { buildContentText } from '@/features/sharing/domain/message-text';
 import { useSharingFeature } from '@/features/sharing/presentation/sharing-context';
 
-import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { TargetButtons } from '../target-buttons';
 import { useEmergencySummary } from '../use-emergency-summary';
 

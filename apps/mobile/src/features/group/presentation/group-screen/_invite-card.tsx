@@ -8,6 +8,7 @@ import QrCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { Text } from '@/core/components/text';
 import { useCore } from '@/core/core-context';
 import { catchAsError } from '@/core/errors/app-error';
@@ -16,8 +17,6 @@ import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 import { useThemeName } from '@/core/theme/theme-context';
 import { useAccountFeature } from '@/features/account/presentation/account-context';
 import { useSharingFeature } from '@/features/sharing/presentation/sharing-context';
-
-import { ConfirmedAction } from '@/core/components/confirmed-action';
 
 const QR_SIZE_DP = 144;
 

@@ -1,9 +1,9 @@
 import type { Account } from '@northing/protocol';
 import type { ReactNode } from 'react';
 
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { t } from '@/core/i18n/translate';
 
-import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature, useGroupState } from '../group-context';
 
 interface LeaveGroupButtonProps {

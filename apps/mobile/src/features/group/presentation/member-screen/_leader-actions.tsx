@@ -4,10 +4,10 @@ import Shield from 'lucide-react-native/icons/shield';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactNode } from 'react';
 
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { SectionLabel } from '@/core/components/section-label';
 import { t } from '@/core/i18n/translate';
 
-import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature } from '../group-context';
 
 interface LeaderActionsProps {

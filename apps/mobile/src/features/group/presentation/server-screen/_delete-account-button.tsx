@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import type { Session } from '@/features/account/domain/session';
 
-import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature } from '../group-context';
 
 export function DeleteAccountButton({

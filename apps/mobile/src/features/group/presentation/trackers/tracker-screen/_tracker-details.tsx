@@ -2,10 +2,10 @@ import type { Tracker } from '@northing/protocol';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
-import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { useGroupFeature, useGroupState } from '../../group-context';
 import { ReportCard } from '../../report-card';
 import { SetupSection } from './_setup-section';
