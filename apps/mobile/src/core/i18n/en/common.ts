@@ -1,6 +1,8 @@
 export const common = {
   'common.back': 'Back',
+  'common.clearSearch': 'Clear search',
   'common.openSettings': 'Open settings',
+  'common.search': 'Search',
 
   'error.saveFailed': 'Could not save. Free some storage and try again.',
 
