@@ -50,8 +50,7 @@ afterEach(() => {
   DeviceEventEmitter.removeAllListeners();
 });
 
-async function connectDevice() {
-  const abortController = new AbortController();
+async function connectDevice(abortController = new AbortController()) {
   const onDisconnect = jest.fn();
   const [characteristic] = await new BlePlxTransport().connect(DEVICE.id, {
     signal: abortController.signal,
@@ -154,6 +153,24 @@ it('reports a lost connection', async () => {
   DeviceEventEmitter.emit('DisconnectionEvent', [null, DEVICE]);
 
   expect(onDisconnect).toHaveBeenCalled();
+});
+
+it('ignores the end of the previous connection while connecting', async () => {
+  const pendingConnection = connectDevice();
+
+  DeviceEventEmitter.emit('DisconnectionEvent', [null, DEVICE]);
+
+  expect((await pendingConnection).onDisconnect).not.toHaveBeenCalled();
+});
+
+it('cancels a connection again if it opens after the abort', async () => {
+  const abortController = new AbortController();
+  const pendingConnection = connectDevice(abortController);
+
+  abortController.abort();
+
+  await expect(pendingConnection).rejects.toThrow('aborted');
+  expect(nativeModule.cancelDeviceConnection).toHaveBeenCalledTimes(2);
 });
 
 it('cancels the connection on abort', async () => {

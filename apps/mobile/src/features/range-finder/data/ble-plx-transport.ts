@@ -81,25 +81,31 @@ export class BlePlxTransport implements BleTransport {
     deviceId: string,
     { signal, onDisconnect }: BleConnectOptions
   ): Promise<BleCharacteristic[]> {
-    const subscription = this.manager.onDeviceDisconnected(
-      deviceId,
-      onDisconnect
-    );
-    signal.addEventListener('abort', () => {
-      subscription.remove();
-      // Cancelling fails only if the device is disconnected already.
-      void Promise.allSettled([this.manager.cancelDeviceConnection(deviceId)]);
-    });
-
+    signal.addEventListener('abort', () => this.cancelConnection(deviceId));
     const device = await this.manager.connectToDevice(deviceId, {
       timeout: CONNECT_TIMEOUT_MS,
     });
+    // Android starts to connect only after a query, and misses an earlier abort.
+    if (signal.aborted) {
+      this.cancelConnection(deviceId);
+      throw new Error('signal was aborted while connecting');
+    }
+
+    // An earlier listener would receive the end of the previous connection.
+    const subscription = device.onDisconnected(onDisconnect);
+    signal.addEventListener('abort', () => subscription.remove());
+
     await device.discoverAllServicesAndCharacteristics();
     const services = await device.services();
     const characteristics = await Promise.all(
       services.map((service) => service.characteristics())
     );
     return characteristics.flat().map(convertCharacteristic);
+  }
+
+  private cancelConnection(deviceId: string): void {
+    // Cancelling fails only if the device is disconnected already.
+    void Promise.allSettled([this.manager.cancelDeviceConnection(deviceId)]);
   }
 }
 
