@@ -119,6 +119,34 @@ describe('a delayed batch that arrives after a newer foreground fix', () => {
   });
 });
 
+describe('a subscription that the system ends', () => {
+  async function endSubscription(method) {
+    await location.setForeground(false);
+    const watch = jest.spyOn(provider, method);
+    await location.setForeground(true);
+    provider.emitCompassReading({ headingDeg: 90, northReference: 'true' });
+    const [, onEnd] = watch.mock.lastCall;
+    onEnd();
+  }
+
+  it('leaves no outdated heading', async () => {
+    await endSubscription('watchCompass');
+
+    expect(location.store.getState().headingDeg).toBeNull();
+  });
+
+  it.each(['watchFixes', 'watchCompass'])(
+    'is restarted through %s by the next refresh',
+    async (method) => {
+      await endSubscription(method);
+
+      await location.refreshAccess();
+
+      expect(provider[method]).toHaveBeenCalledTimes(2);
+    }
+  );
+});
+
 it('displays new fixes after the clock is set back', () => {
   const fix = buildFix();
   provider.emitFix(buildFix({ timeMs: Date.now() + 3_600_000 }));

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { convertToCompassReading, convertToFix } from './convert-location';
 import { expoLocationProvider } from './expo-location-provider';
@@ -41,6 +41,15 @@ it('watches without a distance filter or a settings dialog', async () => {
   });
 });
 
+it('discards a location with a negative accuracy', async () => {
+  const onFix = jest.fn();
+  await expoLocationProvider.watchFixes(onFix);
+
+  Location.watchPositionAsync.mock.lastCall[1]({ coords: { accuracy: -1 } });
+
+  expect(onFix).not.toHaveBeenCalled();
+});
+
 it('starts the task with a foreground service and no automatic pause', async () => {
   await expoLocationProvider.startBackgroundUpdates();
 
@@ -76,6 +85,37 @@ it.each([-1, 0, null])('converts the unknown value %s to null', (value) => {
     altitudeM: null,
     courseDeg: null,
   });
+});
+
+it.each([
+  [120, -1, null],
+  [120, 0, 120],
+  [0, 4, 0],
+])(
+  'converts the altitude %d with accuracy %d to %p',
+  (altitude, altitudeAccuracy, expected) => {
+    const fix = convertToFix({ coords: { altitude, altitudeAccuracy } });
+
+    expect(fix.altitudeM).toBe(expected);
+  }
+);
+
+it('does not take an unknown course for north while moving', () => {
+  expect(
+    convertToFix({ coords: { speed: 1.2, heading: 0 } }).courseDeg
+  ).toBeNull();
+});
+
+it('discards a compass reading of accuracy 0 only on iOS', () => {
+  const reading = convertToCompassReading({
+    trueHeading: 14,
+    magHeading: 10,
+    accuracy: 0,
+  });
+
+  expect(reading?.headingDeg).toBe(
+    Platform.select({ android: 14, ios: undefined })
+  );
 });
 
 it.each([

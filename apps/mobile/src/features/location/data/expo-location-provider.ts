@@ -5,7 +5,11 @@ import { AppState, Dimensions } from 'react-native';
 import { t } from '@/core/i18n/translate';
 
 import type { LocationProvider } from '../domain/location-provider';
-import { convertToCompassReading, convertToFix } from './convert-location';
+import {
+  convertToCompassReading,
+  convertToFix,
+  hasValidPosition,
+} from './convert-location';
 import { LOCATION_TASK_NAME, setBackgroundListener } from './location-task';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
@@ -48,19 +52,23 @@ export const expoLocationProvider: LocationProvider = {
     await Location.requestForegroundPermissionsAsync();
   },
 
-  watchFixes(onFix) {
-    return Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
-      onFix(convertToFix(location))
+  watchFixes(onFix, onEnd) {
+    return Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      (location) => {
+        if (hasValidPosition(location)) onFix(convertToFix(location));
+      },
+      onEnd
     );
   },
 
-  watchCompass(onReading) {
+  watchCompass(onReading, onEnd) {
     return Location.watchHeadingAsync((heading) => {
       // The heading is that of the device's top edge, which in landscape is 90°
       // to an unknown side of the screen's.
       const { width, height } = Dimensions.get('screen');
       onReading(width > height ? null : convertToCompassReading(heading));
-    });
+    }, onEnd);
   },
 
   setBackgroundListener,

@@ -2,7 +2,7 @@ import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import type { BackgroundListener } from '../domain/location-provider';
-import { convertToFix } from './convert-location';
+import { convertToFix, hasValidPosition } from './convert-location';
 
 export const LOCATION_TASK_NAME = 'northing-location';
 
@@ -24,6 +24,9 @@ export function setBackgroundListener(listener: BackgroundListener): void {
 export function defineLocationTask(loadServices: () => Promise<unknown>): void {
   defineTask<LocationTaskData>(LOCATION_TASK_NAME, async ({ data }) => {
     await loadServices();
-    await backgroundListener?.(data?.locations?.map(convertToFix) ?? []);
+    const locations = data?.locations ?? [];
+    await backgroundListener?.(
+      locations.filter(hasValidPosition).map(convertToFix)
+    );
   });
 }

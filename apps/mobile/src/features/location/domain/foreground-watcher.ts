@@ -1,10 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Fix } from './fix';
-import type { LocationProvider, Subscription } from './location-provider';
+import type {
+  CompassReading,
+  LocationProvider,
+  Subscription,
+} from './location-provider';
 import { convertToTrueHeadingDeg, type LocationState } from './location-state';
 
 interface ForegroundWatcher {
+  /** Starts each subscription that is missing or that the system has ended. */
   readonly startWatching: () => Promise<void>;
   readonly stopWatching: () => void;
 }
@@ -21,27 +26,37 @@ export function createForegroundWatcher({
   store,
   onFix,
 }: WatcherDependencies): ForegroundWatcher {
-  const subscriptions: Subscription[] = [];
+  let fixSubscription: Subscription | null = null;
+  let compassSubscription: Subscription | null = null;
 
-  async function startWatching(): Promise<void> {
-    if (subscriptions.length > 0) return;
-
-    subscriptions.push(await locationProvider.watchFixes(onFix));
-    // A device without a compass still shows its position.
-    const [compass] = await Promise.allSettled([
-      locationProvider.watchCompass((reading) =>
-        store.setState(({ fix }) => ({
-          headingDeg: reading && convertToTrueHeadingDeg(reading, fix),
-        }))
-      ),
-    ]);
-    if (compass.status === 'fulfilled') subscriptions.push(compass.value);
+  function stopFixes(): void {
+    fixSubscription?.remove();
+    fixSubscription = null;
   }
 
-  function stopWatching(): void {
-    for (const subscription of subscriptions.splice(0)) subscription.remove();
-    store.setState({ headingDeg: null });
+  function stopCompass(): void {
+    compassSubscription?.remove();
+    compassSubscription = null;
+    applyCompassReading(null);
   }
 
-  return { startWatching, stopWatching };
+  function applyCompassReading(reading: CompassReading | null): void {
+    store.setState(({ fix }) => ({
+      headingDeg: reading && convertToTrueHeadingDeg(reading, fix),
+    }));
+  }
+
+  return {
+    startWatching: async () => {
+      fixSubscription ??= await locationProvider.watchFixes(onFix, stopFixes);
+      // A device without a compass still shows its position.
+      compassSubscription ??= await locationProvider
+        .watchCompass(applyCompassReading, stopCompass)
+        .catch(() => null);
+    },
+    stopWatching: () => {
+      stopFixes();
+      stopCompass();
+    },
+  };
 }

@@ -22,11 +22,15 @@ export interface LocationProvider {
   getAccess(): Promise<LocationAccess>;
   /** Shows the system's permission dialog, if the system still allows it. */
   requestPermission(): Promise<void>;
-  /** Delivers fixes while the app is in the foreground. */
-  watchFixes(onFix: (fix: Fix) => void): Promise<Subscription>;
+  /** Delivers fixes in the foreground, until an error calls `onEnd`. */
+  watchFixes(
+    onFix: (fix: Fix) => void,
+    onEnd: () => void
+  ): Promise<Subscription>;
   /** `reading` is `null` while the compass gives no usable direction. */
   watchCompass(
-    onReading: (reading: CompassReading | null) => void
+    onReading: (reading: CompassReading | null) => void,
+    onEnd: () => void
   ): Promise<Subscription>;
   setBackgroundListener(listener: BackgroundListener): void;
   /** Starts or restarts delivery to the listener. The app must be visible. */

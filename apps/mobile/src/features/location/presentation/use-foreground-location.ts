@@ -5,7 +5,10 @@ import { useIsForeground } from '@/core/use-is-foreground';
 
 import { useLocationFeature } from './location-context';
 
-/** Android's quick settings switch location without an app state change. */
+/**
+ * Android's quick settings switch location without an app state change. A poll
+ * also restarts a subscription that an error has ended.
+ */
 const ACCESS_POLL_INTERVAL_MS = 5000;
 
 /** Keeps the GPS and the compass running while the app is visible. */
