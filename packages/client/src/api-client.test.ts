@@ -33,6 +33,18 @@ it('reports a network failure as unreachable', async () => {
   expect(errorCode).toBe('unreachable');
 });
 
+it.each(['{"userId":"u', ''])(
+  'reports the truncated JSON body %j as unreachable',
+  async (body) => {
+    const errorCode = await getAccountErrorCode(
+      async () =>
+        new Response(body, { headers: { 'Content-Type': 'application/json' } })
+    );
+
+    expect(errorCode).toBe('unreachable');
+  }
+);
+
 it.each([
   [401, '{"code":"unauthorized","message":""}', 'unauthorized'],
   [401, '<h1>Wi-Fi login</h1>', 'invalid-response'],

@@ -53,10 +53,10 @@ export async function sendHttpRequest<T>(
       body: body && JSON.stringify(body),
       signal: controller.signal,
     });
-    const text = await response.text();
+    const responseBody = await readBody(response);
     return response.ok
-      ? parseBody(text, schema)
-      : err(parseErrorBody(text, response.status));
+      ? parseBody(responseBody, schema)
+      : err(parseErrorBody(responseBody, response.status));
   } catch (error) {
     // Expo's fetch throws no AbortError, so the signal identifies a timeout.
     const code = controller.signal.aborted ? 'timeout' : 'unreachable';
@@ -66,9 +66,26 @@ export async function sendHttpRequest<T>(
   }
 }
 
-function parseBody<T>(text: string, schema: z.ZodType<T>): Result<T, ApiError> {
+/**
+ * Throws for truncated JSON. After an abort or a lost connection, Expo's
+ * `text()` on Android resolves with the part that has arrived.
+ */
+async function readBody(response: Response): Promise<unknown> {
+  const text = await response.text();
+  const isJson = response.headers.get('Content-Type')?.includes('json');
+  if (isJson && response.status !== 204) return JSON.parse(text);
+
+  return text === ''
+    ? undefined
+    : fromThrowable(JSON.parse)(text).unwrapOr(text);
+}
+
+function parseBody<T>(
+  body: unknown,
+  schema: z.ZodType<T>
+): Result<T, ApiError> {
   return fromThrowable(
-    () => schema.parse(text === '' ? undefined : JSON.parse(text)),
+    () => schema.parse(body),
     (): ApiError => ({
       code: 'invalid-response',
       message: 'the response body does not match its schema',
@@ -77,8 +94,8 @@ function parseBody<T>(text: string, schema: z.ZodType<T>): Result<T, ApiError> {
 }
 
 /** A status alone is not trusted: a proxy's 401 must not end the session. */
-function parseErrorBody(text: string, status: number): ApiError {
-  const body = parseBody(text, errorBodySchema).unwrapOr(null);
+function parseErrorBody(responseBody: unknown, status: number): ApiError {
+  const body = parseBody(responseBody, errorBodySchema).unwrapOr(null);
   if (body !== null && isServerErrorCode(body.code)) {
     return { code: body.code, message: body.message };
   }

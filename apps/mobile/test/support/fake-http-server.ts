@@ -8,6 +8,7 @@ export class FakeHttpServer {
     this.#handlers.set(route, async () => ({
       ok: status < 400,
       status,
+      headers: new Headers(body && { 'Content-Type': 'application/json' }),
       text: async () => JSON.stringify(body) ?? '',
     }));
   }
