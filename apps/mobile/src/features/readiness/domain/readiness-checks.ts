@@ -66,6 +66,27 @@ export function evaluateChecks(input: ReadinessInput): ReadinessCheck[] {
   });
 }
 
+/** Returns the overall result, which has the worst status of `checks`. */
+export function summarizeChecks(
+  checks: readonly ReadinessCheck[]
+): ReadinessCheck {
+  const failedCount = checks.filter(({ status }) => status === 'failed').length;
+  if (failedCount > 0) {
+    return {
+      status: 'failed',
+      title: formatCount('readiness.failedCount', failedCount),
+      message: t('readiness.failed.message'),
+    };
+  }
+  const isComplete = checks.every(({ status }) => status === 'passed');
+  const status = isComplete ? 'passed' : 'unknown';
+  return {
+    status,
+    title: t(`readiness.${status}.title`),
+    message: t(`readiness.${status}.message`),
+  };
+}
+
 function passCheck(message: string): CheckOutcome {
   return { status: 'passed', message };
 }

@@ -1,4 +1,4 @@
-import { formatCount, t } from '@/core/i18n/translate';
+import { t } from '@/core/i18n/translate';
 import { useResultQuery } from '@/core/server-calls/use-result-query';
 import {
   useFreshFix,
@@ -11,6 +11,7 @@ import { useOfflineMapsState } from '@/features/offline-maps/presentation/offlin
 import {
   evaluateChecks,
   type ReadinessCheck,
+  summarizeChecks,
 } from '../domain/readiness-checks';
 import { useReadinessFeature } from './readiness-context';
 
@@ -54,25 +55,4 @@ export function useReadinessStatus(): string {
   const readiness = useReadiness();
   if (readiness.status !== 'loaded') return t('readiness.menuStatus');
   return summarizeChecks(readiness.checks).title;
-}
-
-/** Returns the overall result, which has the worst status of `checks`. */
-export function summarizeChecks(
-  checks: readonly ReadinessCheck[]
-): ReadinessCheck {
-  const failedCount = checks.filter(({ status }) => status === 'failed').length;
-  if (failedCount > 0) {
-    return {
-      status: 'failed',
-      title: formatCount('readiness.failedCount', failedCount),
-      message: t('readiness.failed.message'),
-    };
-  }
-  const isComplete = checks.every(({ status }) => status === 'passed');
-  const status = isComplete ? 'passed' : 'unknown';
-  return {
-    status,
-    title: t(`readiness.${status}.title`),
-    message: t(`readiness.${status}.message`),
-  };
 }

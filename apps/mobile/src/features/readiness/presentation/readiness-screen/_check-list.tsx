@@ -7,8 +7,10 @@ import { SectionLabel } from '@/core/components/section-label';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 
-import type { ReadinessCheck } from '../../domain/readiness-checks';
-import { summarizeChecks } from '../use-readiness';
+import {
+  type ReadinessCheck,
+  summarizeChecks,
+} from '../../domain/readiness-checks';
 import { CheckRow } from './_check-row';
 
 const SECTION_ORDER = ['failed', 'unknown', 'passed'] as const;
