@@ -2,7 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { DEMO_SIGNING_KEYS } from '../../dev/demo/demo-sales';
@@ -59,6 +59,15 @@ describe('the Android manifest', () => {
       'VIBRATE',
     ]);
   });
+
+  it.each(['bluetooth', 'camera', 'camera.autofocus'])(
+    'does not require the %s hardware',
+    (feature) => {
+      expect(manifest['uses-feature']).toContainEqual({
+        $: { 'android:name': `android.hardware.${feature}`, 'android:required': 'false' },
+      });
+    }
+  );
 
   it.each([
     ['android:allowBackup', 'false'],
@@ -123,6 +132,10 @@ describe('Info.plist', () => {
     });
   });
 
+  it('declares that its encryption is exempt from export rules', () => {
+    expect(info.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
   it('uses the scene life cycle', () => {
     expect(info).toHaveProperty('UIApplicationSceneManifest');
   });
@@ -133,6 +146,21 @@ describe('Info.plist', () => {
     );
   });
 });
+
+it.each(['Northing', 'expo-sharing-extension'])(
+  'copies the privacy manifest into the target %s once',
+  (targetName) => {
+    const xcodeProject = IOSConfig.XcodeUtils.getPbxproj(project);
+    const phases = xcodeProject.hash.project.objects.PBXResourcesBuildPhase;
+
+    const manifests = xcodeProject
+      .pbxTargetByName(targetName)
+      .buildPhases.flatMap(({ value }) => phases[value]?.files ?? [])
+      .filter(({ comment }) => comment.startsWith('PrivacyInfo.xcprivacy'));
+
+    expect(manifests).toHaveLength(1);
+  }
+);
 
 it('has no push entitlement', () => {
   expect(readProjectFile('ios/Northing/Northing.entitlements')).not.toContain(
@@ -145,6 +173,7 @@ it.each([
   ['android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml', '<monochrome'],
   ['ios/Northing/AppDelegate.swift', 'FirebaseApp.configure()'],
   ['ios/Northing/AppDelegate.swift', 'provideAPIKey("ios-map-key")'],
+  ['ios/Northing/PrivacyInfo.xcprivacy', 'DataTypePreciseLocation'],
   ['ios/Podfile', "pod 'react-native-maps/Google'"],
   ['ios/Podfile', '$RNFirebaseDisableSPM = true'],
   ['ios/Podfile.properties.json', '"ios.useFrameworks": "static"'],

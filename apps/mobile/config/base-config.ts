@@ -10,6 +10,8 @@ import {
   BLOCKED_ANDROID_PERMISSIONS,
   PERMISSION_TEXTS,
 } from './permissions';
+import { PRIVACY_MANIFEST, withExtensionPrivacyManifest } from './privacy-manifest';
+import { withOptionalHardware } from './with-optional-hardware';
 import { withoutPushMessaging } from './without-push-messaging';
 
 /** `primary` of the light palette, and the background of `assets/icon.svg`. */
@@ -30,7 +32,7 @@ const {
 export function createBaseConfig(assetsDirectory: string): ExpoConfig {
   const adaptiveIcon = `${assetsDirectory}/adaptive-icon.png`;
 
-  return withoutPushMessaging({
+  const config: ExpoConfig = {
     name: 'Northing',
     slug: 'northing',
     version: '0.1.0',
@@ -65,6 +67,7 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
         ...FILE_INFO_PLIST,
         NSLocalNetworkUsageDescription: PERMISSION_TEXTS.localNetwork,
       },
+      privacyManifests: PRIVACY_MANIFEST,
     },
     plugins: listPlugins(assetsDirectory),
     // Read by src/core/build-config.ts and by EAS.
@@ -77,7 +80,9 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
       },
       eas: { projectId: EAS_PROJECT_ID },
     },
-  });
+  };
+  // A plugin that is applied here runs after those of the libraries.
+  return withExtensionPrivacyManifest(withOptionalHardware(withoutPushMessaging(config)));
 }
 
 function listPlugins(assetsDirectory: string): ExpoConfig['plugins'] {
