@@ -23,6 +23,7 @@ const {
   GOOGLE_MAPS_ANDROID_KEY,
   GOOGLE_MAPS_IOS_KEY,
   LICENCE_PUBLIC_KEY,
+  PRIVACY_POLICY_URL,
 } = process.env;
 
 /**
@@ -74,6 +75,7 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
     extra: {
       defaultServerUrl: DEFAULT_SERVER_URL,
       licencePublicKey: LICENCE_PUBLIC_KEY,
+      privacyPolicyUrl: PRIVACY_POLICY_URL,
       hasMapKey: {
         android: Boolean(GOOGLE_MAPS_ANDROID_KEY),
         ios: Boolean(GOOGLE_MAPS_IOS_KEY),

@@ -17,6 +17,9 @@ const commonSchema = z.object({
     (text) => signingKeySchema.safeParse(text).success,
     'is not an Ed25519 public key'
   ),
+  PRIVACY_POLICY_URL: z
+    .url({ protocol: /^https$/, error: 'must be an https address' })
+    .optional(),
 });
 
 const ENVIRONMENT_SCHEMAS = {

@@ -30,3 +30,7 @@ export function readBuildConfig(): BuildConfig {
     hasMapKey: extra.hasMapKey[Platform.OS] ?? false,
   };
 }
+
+export function readPrivacyPolicyUrl(): string | null {
+  return Constants.expoConfig?.extra?.privacyPolicyUrl || null;
+}

@@ -35,5 +35,6 @@ export const settings = {
   'settings.sendInterval.increase': 'Send less often',
 
   'settings.licenceHint': 'Buy or restore the full version',
+  'settings.privacyPolicy': 'Privacy policy',
   'settings.version': 'Northing {version}',
 };

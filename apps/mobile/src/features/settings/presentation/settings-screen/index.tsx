@@ -13,6 +13,7 @@ import { t } from '@/core/i18n/translate';
 
 import { DisplayCard } from './_display-card';
 import { NavigationCard } from './_navigation-card';
+import { PrivacyPolicyLink } from './_privacy-policy-link';
 import { SendIntervalSetting } from './_send-interval-setting';
 
 export function SettingsScreen(): ReactNode {
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/buy-features')}
         />
       </Card>
+      <PrivacyPolicyLink />
       <Text
         variant="caption"
         color="secondaryText"
