@@ -9,6 +9,14 @@ import { importBoundaries } from './eslint.boundaries.js';
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', '**/test/**'];
 
+// Node and browsers have these, so no test would fail where a phone crashes.
+const APIS_MISSING_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((api) => ({ ...api, message: 'React Native does not provide it.' }));
+
 // The Expo config registers the TypeScript plugin, so only rules are taken.
 const strictRules = Object.assign(
   {},
@@ -65,6 +73,11 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_ON_PHONES] },
   },
   { files: TYPESCRIPT_FILES, ignores: TEST_FILES, extends: importBoundaries },
 ]);
