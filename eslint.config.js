@@ -14,7 +14,10 @@ const APIS_MISSING_ON_PHONES = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },
   { object: 'crypto' },
-  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
 ].map((api) => ({ ...api, message: 'React Native does not provide it.' }));
 
 // The Expo config registers the TypeScript plugin, so only rules are taken.

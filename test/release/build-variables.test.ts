@@ -39,12 +39,17 @@ it.each([
 );
 
 it('names each malformed variable', async () => {
-  const variables = { LICENCE_PUBLIC_KEY: '931Hhs7GFDxUNPhizoZMla', PRIVACY_POLICY_URL: 'northing.test/privacy' };
+  const variables = {
+    LICENCE_PUBLIC_KEY: '931Hhs7GFDxUNPhizoZMla',
+    PRIVACY_POLICY_URL: 'northing.test/privacy',
+  };
 
   await expect(
     runPrebuild('apps/mobile', { platform: 'android', variables })
-  ).rejects.toThrow('  LICENCE_PUBLIC_KEY is not an Ed25519 public key\n' +
- '  PRIVACY_POLICY_URL must be an https address\n');
+  ).rejects.toThrow(
+    '  LICENCE_PUBLIC_KEY is not an Ed25519 public key\n' +
+      '  PRIVACY_POLICY_URL must be an https address\n'
+  );
 });
 
 it('generates the development build without any variable', async () => {

@@ -64,7 +64,10 @@ describe('the Android manifest', () => {
     'does not require the %s hardware',
     (feature) => {
       expect(manifest['uses-feature']).toContainEqual({
-        $: { 'android:name': `android.hardware.${feature}`, 'android:required': 'false' },
+        $: {
+          'android:name': `android.hardware.${feature}`,
+          'android:required': 'false',
+        },
       });
     }
   );

@@ -10,7 +10,10 @@ import {
   BLOCKED_ANDROID_PERMISSIONS,
   PERMISSION_TEXTS,
 } from './permissions';
-import { PRIVACY_MANIFEST, withExtensionPrivacyManifest } from './privacy-manifest';
+import {
+  PRIVACY_MANIFEST,
+  withExtensionPrivacyManifest,
+} from './privacy-manifest';
 import { withOptionalHardware } from './with-optional-hardware';
 import { withoutPushMessaging } from './without-push-messaging';
 
@@ -84,7 +87,9 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
     },
   };
   // A plugin that is applied here runs after those of the libraries.
-  return withExtensionPrivacyManifest(withOptionalHardware(withoutPushMessaging(config)));
+  return withExtensionPrivacyManifest(
+    withOptionalHardware(withoutPushMessaging(config))
+  );
 }
 
 function listPlugins(assetsDirectory: string): ExpoConfig['plugins'] {

@@ -74,7 +74,10 @@ export const withExtensionPrivacyManifest: ConfigPlugin = (config) =>
       basename: MANIFEST_FILE_NAME,
       group: 'Resources',
     });
-    resources.push({ value: uuid, comment: `${MANIFEST_FILE_NAME} in Resources` });
+    resources.push({
+      value: uuid,
+      comment: `${MANIFEST_FILE_NAME} in Resources`,
+    });
     return projectConfig;
   });
 

@@ -18,7 +18,9 @@ export function PrivacyPolicyLink(): ReactNode {
       variant="secondary"
       label={t('settings.privacyPolicy')}
       onPress={() =>
-        toasts.reportFailure(catchAsError('error.unexpected', () => openURL(url)))
+        toasts.reportFailure(
+          catchAsError('error.unexpected', () => openURL(url))
+        )
       }
     />
   );
