@@ -15,6 +15,9 @@ import {
 /** As long as a report stays on the map. */
 export const HISTORY_WINDOW_MS = 30 * 60_000;
 
+/** Enough reports to show an entity's send interval. */
+const INTERVAL_SAMPLE_COUNT = 4;
+
 /** The reports of each entity, oldest first. */
 export type PositionHistories = ReadonlyMap<string, readonly TimedReport[]>;
 
@@ -59,6 +62,18 @@ export function selectReportsAt(
     if (report) reports.set(entityId, report);
   }
   return reports;
+}
+
+/** Returns the segments that `recent` reports add to the `stored` ones. */
+export function splitLiveHistory({
+  stored,
+  recent,
+}: Record<'stored' | 'recent', readonly TimedReport[]>): TimedReport[][] {
+  const lastStoredMs = stored.at(-1)?.timeMs ?? -Infinity;
+  return splitPositionHistory([
+    ...stored.slice(-INTERVAL_SAMPLE_COUNT),
+    ...recent.filter(({ timeMs }) => timeMs > lastStoredMs),
+  ]).map((segment) => segment.filter(({ timeMs }) => timeMs >= lastStoredMs));
 }
 
 /** Converts one entity's `reports`, with a new segment after each gap. */

@@ -1,5 +1,4 @@
 import { splitPositionHistory } from '@northing/client';
-import type { PositionReport } from '@northing/protocol';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { Feature } from 'geojson';
 import { type ReactNode, useMemo } from 'react';
@@ -10,11 +9,15 @@ import { convertToGeometry } from '../../../core/map/convert-geometry';
 import { useFeatureLayers } from '../../../core/map/use-feature-layers';
 import type { LayerOptions } from '../../../core/map/use-map-layers';
 import { useAccount } from '../../account/presentation/account-context';
+import type { TimedReport } from '../../group/domain/timed-report';
 import {
   useGroupSession,
   useSessionStatus,
 } from '../../group/presentation/group-context';
-import { HISTORY_WINDOW_MS } from '../../replay/domain/position-history';
+import {
+  HISTORY_WINDOW_MS,
+  splitLiveHistory,
+} from '../../replay/domain/position-history';
 import type { Playback } from '../../replay/domain/replay-store';
 import { usePlayback } from '../../replay/presentation/replay-context';
 import { usePositionHistories } from '../../replay/presentation/use-position-histories';
@@ -68,16 +71,13 @@ function ReplayedHistory({
 
   const features = useMemo(
     () =>
-      entityIds.flatMap((id) =>
-        convertHistory(
-          histories
-            .get(id)
-            ?.filter(
-              ({ timeMs }) =>
-                timeMs > toMs - HISTORY_WINDOW_MS && timeMs <= toMs
-            )
-        )
-      ),
+      entityIds.flatMap((id) => {
+        const reports = selectReportsAfter(
+          histories.get(id),
+          toMs - HISTORY_WINDOW_MS
+        ).filter(({ timeMs }) => timeMs <= toMs);
+        return convertSegments(splitPositionHistory(reports));
+      }),
     [entityIds, histories, toMs]
   );
   useFeatureLayers(features, LAYER_OPTIONS);
@@ -96,26 +96,28 @@ function LiveHistory({ entityId }: HistoryProps): null {
   const entityIds = useEntityIds(entityId);
   const fromMs = startOfMinute(nowMs - HISTORY_WINDOW_MS).getTime();
 
+  const storedHistories = useMemo(
+    () =>
+      entityIds.map((id) => ({
+        id,
+        stored: selectReportsAfter(histories.get(id), fromMs),
+      })),
+    [entityIds, histories, fromMs]
+  );
   const storedFeatures = useMemo(
     () =>
-      entityIds.flatMap((id) =>
-        convertHistory(
-          histories.get(id)?.filter(({ timeMs }) => timeMs > fromMs)
-        )
+      storedHistories.flatMap(({ stored }) =>
+        convertSegments(splitPositionHistory(stored))
       ),
-    [entityIds, histories, fromMs]
+    [storedHistories]
   );
   const liveFeatures = useMemo(
     () =>
-      entityIds.flatMap((id) => {
-        const lastStored = histories.get(id)?.slice(-1) ?? [];
-        const afterMs = Math.max(fromMs, lastStored[0]?.timeMs ?? 0);
-        const laterReports = recentReports
-          .get(id)
-          ?.filter(({ at }) => Date.parse(at) > afterMs);
-        return convertHistory([...lastStored, ...(laterReports ?? [])]);
+      storedHistories.flatMap(({ id, stored }) => {
+        const recent = selectReportsAfter(recentReports.get(id), fromMs);
+        return convertSegments(splitLiveHistory({ stored, recent }));
       }),
-    [entityIds, histories, recentReports, fromMs]
+    [storedHistories, recentReports, fromMs]
   );
   useFeatureLayers(storedFeatures, LAYER_OPTIONS);
   useFeatureLayers(liveFeatures, LAYER_OPTIONS);
@@ -130,8 +132,15 @@ function useEntityIds(entityId: string | undefined): string[] {
   );
 }
 
-function convertHistory(reports: readonly PositionReport[] = []): Feature[] {
-  return splitPositionHistory(reports)
+function selectReportsAfter(
+  reports: readonly TimedReport[] | undefined,
+  fromMs: number
+): TimedReport[] {
+  return reports?.filter(({ timeMs }) => timeMs > fromMs) ?? [];
+}
+
+function convertSegments(segments: readonly TimedReport[][]): Feature[] {
+  return segments
     .filter((segment) => segment.length > 1)
     .map((coords) => ({
       type: 'Feature',
