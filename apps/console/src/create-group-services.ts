@@ -9,10 +9,7 @@ import {
   type MapUploader,
 } from './features/base-maps/domain/map-uploader';
 import { reportRefusedEdits } from './features/exchange/presentation/export-objects';
-import {
-  createGroupSession,
-  type GroupSession,
-} from './features/group/domain/group-session';
+import { GroupSession } from './features/group/domain/group-session';
 import { EditHistory } from './features/objects/domain/edit-history';
 import { ObjectEditor } from './features/objects/domain/object-editor';
 import {
@@ -49,7 +46,7 @@ function createGroupServices(
   groupId: string
 ): GroupServices {
   const { api, queryClient, toasts } = core;
-  const session = createGroupSession({
+  const session = new GroupSession({
     baseUrl: location.origin,
     groupId,
     openSocket: (request) => bindWebSocket(new WebSocket(request.url), request),
@@ -65,7 +62,7 @@ function createGroupServices(
   return {
     session,
     editor: new ObjectEditor(new EditHistory(session.objects)),
-    replayStore: createReplayStore(session.getServerNowMs),
+    replayStore: createReplayStore(session.clock.getNowMs),
     mapUploader: createMapUploader(sendMapArchive),
   };
 }

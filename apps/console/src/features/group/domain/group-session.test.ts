@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { FakeSocketServer } from '../../../../../../packages/client/test/fake-socket-server';
-import { createGroupSession } from './group-session';
+import { GroupSession } from './group-session';
 
 let server;
 let session;
@@ -9,14 +9,17 @@ let session;
 beforeEach(() => {
   vi.useFakeTimers();
   server = new FakeSocketServer();
-  session = createGroupSession({
+  session = new GroupSession({
     baseUrl: 'https://team.example.org',
     groupId: 'g1',
     openSocket: server.openSocket,
   });
-  return session.startSession();
+  session.startSession();
 });
-afterEach(() => vi.useRealTimers());
+afterEach(() => {
+  session.stopSession();
+  vi.useRealTimers();
+});
 
 it('opens the socket for its own group only', () => {
   expect(server.latestSocket.request.url).toBe(
@@ -27,7 +30,7 @@ it('opens the socket for its own group only', () => {
 it('adopts the server time of the first heartbeat', () => {
   server.latestSocket.emitHeartbeat(Date.now() + 3_600_000);
 
-  expect(session.getServerNowMs()).toBe(Date.now() + 3_600_000);
+  expect(session.clock.getNowMs()).toBe(Date.now() + 3_600_000);
 });
 
 it('ignores the time of a heartbeat that waited in a suspended tab', () => {
@@ -35,5 +38,5 @@ it('ignores the time of a heartbeat that waited in a suspended tab', () => {
 
   server.latestSocket.emitHeartbeat(Date.now() - 600_000);
 
-  expect(session.getServerNowMs()).toBe(Date.now());
+  expect(session.clock.getNowMs()).toBe(Date.now());
 });

@@ -1,19 +1,26 @@
 import {
   type ApiResult,
-  ClockSynchronizer,
   type ConnectionState,
   LiveConnection,
   type OpenSocket,
 } from '@northing/client';
-import type { Account, MapObject, ServerEvent } from '@northing/protocol';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type {
+  Account,
+  MapObject,
+  PositionReport,
+  ServerEvent,
+} from '@northing/protocol';
+import { createStore } from 'zustand/vanilla';
 
 import { BatchedMap } from './batched-map';
 import { GroupObjects } from './group-objects';
-import { convertToTimedReport, type TimedReport } from './timed-report';
+import { createServerClock } from './server-clock';
+import {
+  appendReport,
+  convertToTimedReport,
+  type TimedReport,
+} from './timed-report';
 
-/** Bridges the minute between two loads of the stored history. */
-const RECENT_REPORT_COUNT = 30;
 const CLOCK_INTERVAL_MS = 1000;
 const FLUSH_DELAY_MS = 100;
 
@@ -28,17 +35,6 @@ export interface SessionStatus {
   readonly nowMs: number;
 }
 
-export interface GroupSession {
-  readonly statusStore: StoreApi<SessionStatus>;
-  /** The latest reports of each entity, oldest first. */
-  readonly reportsStore: StoreApi<ReadonlyMap<string, readonly TimedReport[]>>;
-  readonly objects: GroupObjects;
-  readonly getServerNowMs: () => number;
-  /** Connects, and returns a function that disconnects. */
-  readonly startSession: () => () => void;
-  readonly retryConnection: () => void;
-}
-
 interface GroupSessionOptions {
   readonly baseUrl: string;
   readonly groupId: string;
@@ -49,122 +45,119 @@ interface GroupSessionOptions {
   readonly onEditsRefused: (objects: readonly MapObject[]) => void;
 }
 
-export function createGroupSession({
-  onGroupChange,
-  onEditsRefused,
-  ...connectionOptions
-}: GroupSessionOptions): GroupSession {
-  let connection: LiveConnection | null = null;
-  let cursor: string | null = null;
-  let clockOffsetMs = 0;
-  let isGroupOutdated = false;
-  let flushDelayMs = FLUSH_DELAY_MS;
-
-  const getServerNowMs = (): number => Date.now() + clockOffsetMs;
-  const clockSynchronizer = new ClockSynchronizer(
-    { now: () => Date.now() },
-    {
-      getOffsetMs: () => clockOffsetMs,
-      setOffsetMs: (offsetMs) => {
-        clockOffsetMs = offsetMs;
-      },
-    }
-  );
-  const reports = new BatchedMap<readonly TimedReport[]>(() => flushDelayMs);
-  const objects = new GroupObjects({
-    sendObject: (object) =>
-      connection?.send({ type: 'publish', object }) ?? false,
-    getServerNowMs,
-    getFlushDelayMs: () => flushDelayMs,
-    onEditsRefused,
-  });
-  const statusStore = createStore<SessionStatus>(() => ({
+/** Applies the events of one group's socket to its stores. */
+export class GroupSession {
+  readonly clock = createServerClock();
+  readonly statusStore = createStore<SessionStatus>(() => ({
     connection: { status: 'connecting' },
     isSynced: false,
-    nowMs: getServerNowMs(),
+    nowMs: this.clock.getNowMs(),
   }));
+  /** The latest reports of each entity, oldest first. */
+  readonly reports = new BatchedMap<readonly TimedReport[]>(
+    () => this.flushDelayMs
+  );
+  readonly objects: GroupObjects;
 
-  function appendReport(report: TimedReport): void {
-    const recentReports = reports.get(report.entityId) ?? [];
-    const latest = recentReports.at(-1);
-    if (latest && latest.timeMs >= report.timeMs) return;
-    reports.set(report.entityId, [
-      ...recentReports.slice(1 - RECENT_REPORT_COUNT),
-      report,
-    ]);
+  private connection: LiveConnection | null = null;
+  private clockTimer?: ReturnType<typeof setInterval>;
+  private cursor: string | null = null;
+  private flushDelayMs = FLUSH_DELAY_MS;
+  private isGroupOutdated = false;
+
+  constructor(private readonly options: GroupSessionOptions) {
+    this.objects = new GroupObjects({
+      sendObject: (object) =>
+        this.connection?.send({ type: 'publish', object }) ?? false,
+      getServerNowMs: this.clock.getNowMs,
+      getFlushDelayMs: () => this.flushDelayMs,
+      onEditsRefused: options.onEditsRefused,
+    });
   }
 
-  function handleEvent(event: ServerEvent): void {
-    if ('cursor' in event) cursor = event.cursor;
+  startSession(): void {
+    const { baseUrl, groupId, openSocket, getAccount } = this.options;
+    this.connection = new LiveConnection({
+      baseUrl,
+      groupId,
+      openSocket,
+      getAccount,
+      token: null,
+      getCursor: () => this.cursor,
+      onOpen: () => this.handleOpen(),
+      onEvent: (event) => this.handleEvent(event),
+      onStateChange: (state) => this.handleStateChange(state),
+    });
+    this.connection.connect();
+    this.clockTimer = setInterval(() => this.handleTick(), CLOCK_INTERVAL_MS);
+  }
+
+  stopSession(): void {
+    clearInterval(this.clockTimer);
+    this.connection?.close();
+  }
+
+  retryConnection(): void {
+    this.connection?.connect();
+  }
+
+  private handleOpen(): void {
+    this.flushDelayMs = CATCH_UP_FLUSH_DELAY_MS;
+    this.clock.synchronizer.handleOpen();
+    this.objects.handleSocketOpen();
+  }
+
+  private handleStateChange(state: ConnectionState): void {
+    this.statusStore.setState({ connection: state });
+    if (state.status === 'disconnected' && state.reason !== 'unreachable')
+      this.options.onGroupChange();
+  }
+
+  private handleEvent(event: ServerEvent): void {
+    if ('cursor' in event) this.cursor = event.cursor;
     switch (event.type) {
       case 'position':
-        return appendReport(convertToTimedReport(event));
+        return this.handlePosition(event);
       case 'object':
-        return objects.handleObjectEvent(event);
+        return this.objects.handleObjectEvent(event);
       case 'publish-result':
-        return objects.handlePublishResult(event);
+        return this.objects.handlePublishResult(event);
       case 'cursor-reset':
-        return objects.handleCursorReset();
+        return this.objects.handleCursorReset();
       case 'heartbeat':
-        void clockSynchronizer.handleHeartbeat(event.serverTime);
+        void this.clock.synchronizer.handleHeartbeat(event.serverTime);
         return;
       case 'member-removed':
-        isGroupOutdated = true;
-        return reports.set(event.entityId, undefined);
+        this.isGroupOutdated = true;
+        return this.reports.set(event.entityId, undefined);
       case 'group-changed':
-        isGroupOutdated = true;
+        this.isGroupOutdated = true;
         return;
       case 'synced':
-        isGroupOutdated = true;
-        flushDelayMs = FLUSH_DELAY_MS;
-        reports.flush();
-        objects.flushChanges();
-        return statusStore.setState({
-          isSynced: true,
-          nowMs: getServerNowMs(),
-        });
+        return this.handleSynced();
     }
   }
 
-  function handleTick(): void {
-    statusStore.setState({ nowMs: getServerNowMs() });
+  private handlePosition(report: PositionReport): void {
+    const recent = this.reports.get(report.entityId) ?? [];
+    this.reports.set(
+      report.entityId,
+      appendReport(recent, convertToTimedReport(report))
+    );
+  }
+
+  private handleSynced(): void {
+    this.isGroupOutdated = true;
+    this.flushDelayMs = FLUSH_DELAY_MS;
+    this.reports.flush();
+    this.objects.flushChanges();
+    this.statusStore.setState({ isSynced: true, nowMs: this.clock.getNowMs() });
+  }
+
+  private handleTick(): void {
+    this.statusStore.setState({ nowMs: this.clock.getNowMs() });
     // Hundreds of people join at a briefing, so reloads wait for the tick.
-    if (isGroupOutdated) onGroupChange();
-    isGroupOutdated = false;
+    if (this.isGroupOutdated) this.options.onGroupChange();
+    this.isGroupOutdated = false;
   }
-
-  function startSession(): () => void {
-    const newConnection = new LiveConnection({
-      ...connectionOptions,
-      token: null,
-      getCursor: () => cursor,
-      onOpen: () => {
-        flushDelayMs = CATCH_UP_FLUSH_DELAY_MS;
-        clockSynchronizer.handleOpen();
-        objects.handleSocketOpen();
-      },
-      onEvent: handleEvent,
-      onStateChange: (state) => {
-        statusStore.setState({ connection: state });
-        if (state.status === 'disconnected' && state.reason !== 'unreachable')
-          onGroupChange();
-      },
-    });
-    connection = newConnection;
-    newConnection.connect();
-    const clockTimer = setInterval(handleTick, CLOCK_INTERVAL_MS);
-    return () => {
-      clearInterval(clockTimer);
-      newConnection.close();
-    };
-  }
-
-  return {
-    statusStore,
-    reportsStore: reports.store,
-    objects,
-    getServerNowMs,
-    startSession,
-    retryConnection: () => connection?.connect(),
-  };
 }

@@ -19,10 +19,10 @@ export function ConnectionChip(): ReactNode {
 
 /** Explains a connection that is not live, and counts the unsent edits. */
 export function ConnectionNotice(): ReactNode {
-  const { objects, retryConnection } = useGroupSession();
+  const session = useGroupSession();
   const { subscriptionActive, subscriptionEndsAt } = useAccount();
   const { status } = useSessionStatus('connection');
-  const pendingCount = useStore(objects.pendingCountStore);
+  const pendingCount = useStore(session.objects.pendingCountStore);
   const navigate = useNavigate();
 
   const pendingText = pendingCount > 0 && (
@@ -59,7 +59,7 @@ export function ConnectionNotice(): ReactNode {
         <Button
           variant="secondary"
           label={t('connection.retry')}
-          onClick={retryConnection}
+          onClick={() => session.retryConnection()}
         />
       </div>
     );

@@ -25,12 +25,12 @@ export function HistoryExport({
   name,
 }: HistoryExportProps): ReactNode {
   const { toasts } = useCore();
-  const { getServerNowMs } = useGroupSession();
+  const { clock } = useGroupSession();
   const [periodHours, setPeriodHours] = useState<PeriodHours>(24);
 
   const { mutate, isPending } = useApiMutation({
     call: (api) => {
-      const toMs = getServerNowMs();
+      const toMs = clock.getNowMs();
       const fromMs = toMs - hoursToMilliseconds(periodHours);
       return loadPositionHistory(api, { fromMs, toMs, entityId });
     },

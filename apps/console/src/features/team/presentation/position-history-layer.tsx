@@ -87,7 +87,7 @@ function ReplayedHistory({
 /** The long stored part changes once a minute, the short live part often. */
 function LiveHistory({ entityId }: HistoryProps): null {
   const nowMs = useSessionStatus('nowMs');
-  const recentReports = useStore(useGroupSession().reportsStore);
+  const recentReports = useStore(useGroupSession().reports.store);
   const { histories } = usePositionHistories({
     timeMs: nowMs,
     endMs: null,

@@ -39,7 +39,7 @@ export function useTeam(): TeamView {
 
 export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   const { data: group } = useGroupQuery();
-  const recentReports = useStore(useGroupSession().reportsStore);
+  const recentReports = useStore(useGroupSession().reports.store);
   const nowMs = useSessionStatus('nowMs');
   const playback = usePlayback();
   const { histories } = usePositionHistories(playback);

@@ -16,19 +16,22 @@ import styles from './map-screen.module.css';
 
 export function CameraButtons(): ReactNode {
   const map = useMap();
-  const { reportsStore, objects, getServerNowMs } = useGroupSession();
+  const session = useGroupSession();
   const { data: groupMaps, isPending } = useGroupMapsQuery();
   const isReady = useSessionStatus('isSynced') && !isPending;
 
   function showEverything(): void {
-    const reports = [...reportsStore.getState().values()].flatMap((recent) =>
-      recent.slice(-1)
+    const reports = [...session.reports.store.getState().values()].flatMap(
+      (recent) => recent.slice(-1)
     );
     const positions = [
       ...reports.filter(
-        (report) => getReportFreshness(report, getServerNowMs()) !== 'expired'
+        (report) =>
+          getReportFreshness(report, session.clock.getNowMs()) !== 'expired'
       ),
-      ...[...objects.store.getState().values()].flatMap(({ coords }) => coords),
+      ...[...session.objects.store.getState().values()].flatMap(
+        ({ coords }) => coords
+      ),
     ];
     const [newestMap] = groupMaps ?? [];
     if (positions.length > 0) showPositions(map, positions);

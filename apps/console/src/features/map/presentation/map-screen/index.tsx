@@ -21,14 +21,17 @@ import styles from './map-screen.module.css';
 
 /** The map under its panels. A management page covers it without closing it. */
 export function MapScreen(): ReactNode {
-  const { startSession } = useGroupSession();
+  const session = useGroupSession();
   const { subscriptionActive } = useAccount();
   const { showGrid } = useSettings();
   const page = useOutlet();
   useUnloadWarning(useIsUploading());
 
   // Restarting skips the retry delay when a subscription begins.
-  useEffect(() => startSession(), [startSession, subscriptionActive]);
+  useEffect(() => {
+    session.startSession();
+    return () => session.stopSession();
+  }, [session, subscriptionActive]);
 
   return (
     <main>
