@@ -1,6 +1,7 @@
 import { bindWebSocket } from '@northing/client';
 
 import type { CoreServices } from './core/create-core';
+import { t } from './core/i18n/translate';
 import { invalidateMembership } from './core/server-calls/create-query-client';
 import type { MemberAccount } from './features/account/presentation/account-context';
 import { sendMapArchive } from './features/base-maps/data/send-map-archive';
@@ -9,6 +10,7 @@ import {
   type MapUploader,
 } from './features/base-maps/domain/map-uploader';
 import { reportRefusedEdits } from './features/exchange/presentation/export-objects';
+import { openEditStorage } from './features/group/data/open-edit-storage';
 import { GroupSession } from './features/group/domain/group-session';
 import { EditHistory } from './features/objects/domain/edit-history';
 import { ObjectEditor } from './features/objects/domain/object-editor';
@@ -25,39 +27,39 @@ export interface GroupServices {
 }
 
 /**
- * The composition root. The services outlive their screens, so that unsent
- * edits survive an expired sign-in, but never reach another user or group.
+ * The composition root. The services outlive their screens, so that a draft
+ * survives an expired sign-in, but never reaches another user or group.
  */
 export function createGroupServiceCache(
   core: CoreServices
 ): (account: MemberAccount) => GroupServices {
   let cache: { key: string; services: GroupServices } | null = null;
 
-  return ({ userId, group }) => {
-    const key = `${userId} ${group.id}`;
+  return (account) => {
+    const key = `${account.userId} ${account.group.id}`;
     if (cache?.key !== key)
-      cache = { key, services: createGroupServices(core, group.id) };
+      cache = { key, services: createGroupServices(core, account) };
     return cache.services;
   };
 }
 
 function createGroupServices(
   core: CoreServices,
-  groupId: string
+  { userId, group }: MemberAccount
 ): GroupServices {
   const { api, queryClient, toasts } = core;
   const session = new GroupSession({
     baseUrl: location.origin,
-    groupId,
+    groupId: group.id,
+    editStorage: openEditStorage({
+      userId,
+      groupId: group.id,
+      onSaveError: () => toasts.showError(t('connection.storageFailed')),
+    }),
     openSocket: (request) => bindWebSocket(new WebSocket(request.url), request),
     getAccount: () => api.getAccount(),
     onGroupChange: () => void invalidateMembership(queryClient),
     onEditsRefused: (objects) => reportRefusedEdits(toasts, objects),
-  });
-  // Unsent edits also exist while the sign-in screen is shown.
-  window.addEventListener('beforeunload', (event) => {
-    if (session.objects.pendingCountStore.getState() > 0)
-      event.preventDefault();
   });
   return {
     session,

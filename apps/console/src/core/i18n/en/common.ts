@@ -2,7 +2,7 @@ export const commonTexts = {
   'common.copied': 'Copied',
   'common.loadFailed': 'Could not load this',
   'fatalError.browserMessage':
-    'What you saved is on the server. The console needs a current browser with WebGL turned on.',
+    'What you saved is kept. The console needs a current browser with WebGL turned on.',
 
   'serverError.unreachable': 'Cannot reach the server. Check your connection.',
   'serverError.subscription-expired': 'This group’s subscription has ended.',

@@ -1,8 +1,8 @@
 export const monitorTexts = {
-  'connection.unsentCount.one':
-    '{count} change is waiting to send. Keep this page open.',
-  'connection.unsentCount.other':
-    '{count} changes are waiting to send. Keep this page open.',
+  'connection.unsentCount.one': '{count} change is waiting to send.',
+  'connection.unsentCount.other': '{count} changes are waiting to send.',
+  'connection.storageFailed':
+    'This browser’s storage is full or blocked. Keep this page open until your changes are sent.',
 
   'team.tracker': 'Tracker',
   'team.noPosition': 'No position',

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { FakeEditStorage } from '../../../../test/support/fake-edit-storage';
 import { GroupObjects } from './group-objects';
 
 const CAMP = {
@@ -12,20 +13,32 @@ const CAMP = {
 
 let sentObjects;
 let onEditsRefused;
+let editStorage;
 let objects;
 
 beforeEach(() => {
   vi.useFakeTimers({ now: new Date('2027-01-01T11:00:00Z') });
   sentObjects = [];
   onEditsRefused = vi.fn();
-  objects = new GroupObjects({
+  editStorage = new FakeEditStorage();
+  objects = createGroupObjects();
+});
+afterEach(() => vi.useRealTimers());
+
+function createGroupObjects(overrides = {}) {
+  return new GroupObjects({
+    editStorage,
     sendObject: (object) => sentObjects.push(object) > 0,
     getServerNowMs: () => Date.now(),
     getFlushDelayMs: () => 0,
     onEditsRefused,
+    ...overrides,
   });
-});
-afterEach(() => vi.useRealTimers());
+}
+
+function publishInDisconnectedTab(object) {
+  createGroupObjects({ sendObject: () => false }).publishObjects([object]);
+}
 
 function answerFirstPublish(fields = {}) {
   const [object] = sentObjects;
@@ -105,4 +118,51 @@ it('keeps only pending edits after a cursor reset', () => {
   objects.flushChanges();
 
   expect([...objects.store.getState().keys()]).toEqual(['hut']);
+});
+
+it('sends a restored edit with the time at which it was made', async () => {
+  publishInDisconnectedTab(CAMP);
+  vi.advanceTimersByTime(60_000);
+
+  await objects.restoreEdits();
+
+  expect(sentObjects).toEqual([
+    { ...CAMP, updatedAt: '2027-01-01T11:00:00.000Z' },
+  ]);
+});
+
+it('restores the later of two tabs’ edits of one object', async () => {
+  publishInDisconnectedTab({ ...CAMP, name: 'Earlier' });
+  vi.advanceTimersByTime(60_000);
+  publishInDisconnectedTab({ ...CAMP, name: 'Later' });
+
+  await objects.restoreEdits();
+
+  expect(sentObjects).toMatchObject([{ name: 'Later' }]);
+});
+
+it('stores only the latest unsent version of an object', () => {
+  objects.publishObjects([CAMP]);
+
+  objects.publishObjects([{ ...CAMP, name: 'Base' }]);
+
+  expect(editStorage.edits).toMatchObject([{ name: 'Base' }]);
+});
+
+it('deletes an answered edit from the storage', () => {
+  objects.publishObjects([CAMP]);
+
+  answerFirstPublish();
+
+  expect(editStorage.edits).toEqual([]);
+});
+
+it('keeps another tab’s edit of an answered object in the storage', () => {
+  objects.publishObjects([CAMP]);
+  vi.advanceTimersByTime(60_000);
+  publishInDisconnectedTab({ ...CAMP, name: 'Base' });
+
+  answerFirstPublish();
+
+  expect(editStorage.edits).toMatchObject([{ name: 'Base' }]);
 });

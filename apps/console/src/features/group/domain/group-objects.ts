@@ -7,6 +7,7 @@ import type { MapObject, ObjectEvent, PublishResult } from '@northing/protocol';
 import { createStore } from 'zustand/vanilla';
 
 import { BatchedMap } from './batched-map';
+import type { EditStorage } from './edit-storage';
 
 const RETRY_DELAY_MS = 2000;
 
@@ -16,6 +17,7 @@ export interface GroupObject extends MapObject {
 }
 
 interface GroupObjectsOptions {
+  readonly editStorage: EditStorage;
   /** Returns `false` if no socket is open. */
   readonly sendObject: (object: MapObject) => boolean;
   readonly getServerNowMs: () => number;
@@ -33,7 +35,7 @@ export class GroupObjects {
   readonly store = this.visible.store;
   readonly pendingCountStore = createStore(() => 0);
 
-  private readonly stored = new Map<string, GroupObject>();
+  private readonly confirmed = new Map<string, GroupObject>();
   private readonly pending = new Map<string, GroupObject>();
   private readonly unansweredIds = new Set<string>();
   private readonly refusedEdits: MapObject[] = [];
@@ -42,13 +44,35 @@ export class GroupObjects {
 
   /** Returns the latest version, which may be a tombstone. */
   findObject(id: string): GroupObject | undefined {
-    return this.pending.get(id) ?? this.stored.get(id);
+    return this.pending.get(id) ?? this.confirmed.get(id);
   }
 
   /** Stamps `objects`, shows them at once, and sends them when it can. */
   publishObjects(objects: readonly MapObject[]): void {
-    for (const object of objects)
-      this.queueEdit(object, this.findObject(object.id));
+    this.addEdits(
+      objects.map((object) =>
+        this.stampObject(object, this.findObject(object.id))
+      )
+    );
+  }
+
+  /**
+   * Adopts the unsent edits of other page loads. A tab that is still open
+   * sends the same versions, which the server treats as a retry.
+   */
+  async restoreEdits(): Promise<void> {
+    const { editStorage } = this.options;
+    const edits = await editStorage.loadEdits();
+    if (edits.length === 0) return;
+
+    for (const edit of edits) {
+      const pendingEdit = this.pending.get(edit.id);
+      if (!pendingEdit || isLaterVersion(edit, pendingEdit)) {
+        this.setPendingEdit(edit);
+      } else if (isLaterVersion(pendingEdit, edit)) {
+        editStorage.deleteEdit(edit);
+      }
+    }
     this.flushChanges();
     this.sendPendingEdits();
   }
@@ -64,8 +88,8 @@ export class GroupObjects {
   }
 
   handleCursorReset(): void {
-    for (const id of this.stored.keys()) {
-      this.stored.delete(id);
+    for (const id of this.confirmed.keys()) {
+      this.confirmed.delete(id);
       this.updateVisibleObject(id);
     }
   }
@@ -75,10 +99,10 @@ export class GroupObjects {
     updatedBy,
   }: Pick<ObjectEvent, 'object' | 'updatedBy'>): void {
     // A publish result can overtake the catch-up of an older version.
-    const storedAt = this.stored.get(object.id)?.updatedAt ?? object.updatedAt;
-    if (Date.parse(storedAt) > Date.parse(object.updatedAt)) return;
+    const confirmedObject = this.confirmed.get(object.id);
+    if (confirmedObject && isLaterVersion(confirmedObject, object)) return;
 
-    this.stored.set(object.id, { ...object, updatedBy });
+    this.confirmed.set(object.id, { ...object, updatedBy });
     this.updateVisibleObject(object.id);
   }
 
@@ -88,26 +112,42 @@ export class GroupObjects {
     const edit = this.pending.get(id);
     const resolution = resolvePublishResult(edit ?? null, result);
 
-    if (edit && resolution === 'restamp') this.queueEdit(edit, object);
+    if (edit && resolution === 'restamp')
+      this.addEdits([this.stampObject(edit, object)]);
     if (resolution === 'restamp' || resolution === 'retry') {
       setTimeout(() => this.completePublish(id), RETRY_DELAY_MS);
       return;
     }
     if (edit && resolution !== 'ignore') {
-      this.pending.delete(id);
-      this.updateVisibleObject(id);
+      this.deletePendingEdit(edit);
       if (result.status !== 'stored') this.refusedEdits.push(edit);
     }
     this.completePublish(id);
   }
 
-  private queueEdit(object: MapObject, editedVersion?: MapObject): void {
-    const updatedAt = stampEdit(
-      editedVersion ?? null,
-      this.options.getServerNowMs()
-    );
-    this.pending.set(object.id, { ...object, updatedAt, updatedBy: null });
-    this.updateVisibleObject(object.id);
+  private stampObject(object: MapObject, editedVersion?: MapObject): MapObject {
+    const nowMs = this.options.getServerNowMs();
+    return { ...object, updatedAt: stampEdit(editedVersion ?? null, nowMs) };
+  }
+
+  private addEdits(edits: readonly MapObject[]): void {
+    this.options.editStorage.saveEdits(edits);
+    for (const edit of edits) this.setPendingEdit(edit);
+    this.flushChanges();
+    this.sendPendingEdits();
+  }
+
+  private setPendingEdit(edit: MapObject): void {
+    const replacedEdit = this.pending.get(edit.id);
+    if (replacedEdit) this.options.editStorage.deleteEdit(replacedEdit);
+    this.pending.set(edit.id, { ...edit, updatedBy: null });
+    this.updateVisibleObject(edit.id);
+  }
+
+  private deletePendingEdit(edit: MapObject): void {
+    this.options.editStorage.deleteEdit(edit);
+    this.pending.delete(edit.id);
+    this.updateVisibleObject(edit.id);
   }
 
   private completePublish(id: string): void {
@@ -132,4 +172,8 @@ export class GroupObjects {
     const object = this.findObject(id);
     this.visible.set(id, object?.deleted ? undefined : object);
   }
+}
+
+function isLaterVersion(object: MapObject, other: MapObject): boolean {
+  return Date.parse(object.updatedAt) > Date.parse(other.updatedAt);
 }

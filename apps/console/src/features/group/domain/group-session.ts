@@ -13,6 +13,7 @@ import type {
 import { createStore } from 'zustand/vanilla';
 
 import { BatchedMap } from './batched-map';
+import type { EditStorage } from './edit-storage';
 import { GroupObjects } from './group-objects';
 import { createServerClock } from './server-clock';
 import {
@@ -38,6 +39,7 @@ export interface SessionStatus {
 interface GroupSessionOptions {
   readonly baseUrl: string;
   readonly groupId: string;
+  readonly editStorage: EditStorage;
   readonly openSocket: OpenSocket;
   readonly getAccount: () => ApiResult<Account>;
   /** The responses of `GET /me` and `GET /group` may have changed. */
@@ -67,6 +69,7 @@ export class GroupSession {
 
   constructor(private readonly options: GroupSessionOptions) {
     this.objects = new GroupObjects({
+      editStorage: options.editStorage,
       sendObject: (object) =>
         this.connection?.send({ type: 'publish', object }) ?? false,
       getServerNowMs: this.clock.getNowMs,
@@ -90,6 +93,7 @@ export class GroupSession {
     });
     this.connection.connect();
     this.clockTimer = setInterval(() => this.handleTick(), CLOCK_INTERVAL_MS);
+    void this.objects.restoreEdits();
   }
 
   stopSession(): void {
@@ -105,6 +109,8 @@ export class GroupSession {
     this.flushDelayMs = CATCH_UP_FLUSH_DELAY_MS;
     this.clock.synchronizer.handleOpen();
     this.objects.handleSocketOpen();
+    // Another tab may have been closed during the outage.
+    void this.objects.restoreEdits();
   }
 
   private handleStateChange(state: ConnectionState): void {

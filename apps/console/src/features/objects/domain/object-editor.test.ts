@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 
+import { FakeEditStorage } from '../../../../test/support/fake-edit-storage';
 import { GroupObjects } from '../../group/domain/group-objects';
 import { appendVertex, commitShape } from './draft';
 import { EditHistory } from './edit-history';
@@ -15,6 +16,7 @@ const getDraft = () => editor.store.getState().draft;
 
 beforeEach(() => {
   objects = new GroupObjects({
+    editStorage: new FakeEditStorage(),
     sendObject: () => false,
     getServerNowMs: Date.now,
     getFlushDelayMs: () => 0,

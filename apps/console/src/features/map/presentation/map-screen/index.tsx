@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useOutlet } from 'react-router';
+import { useStore } from 'zustand';
 
 import { useSettings } from '../../../../core/core-context';
 import { MapCanvas } from '../../../../core/map/map-canvas';
@@ -25,7 +26,12 @@ export function MapScreen(): ReactNode {
   const { subscriptionActive } = useAccount();
   const { showGrid } = useSettings();
   const page = useOutlet();
-  useUnloadWarning(useIsUploading());
+  const isUploading = useIsUploading();
+  const hasPendingEdits = useStore(
+    session.objects.pendingCountStore,
+    (count) => count > 0
+  );
+  useUnloadWarning(isUploading || hasPendingEdits);
 
   // Restarting skips the retry delay when a subscription begins.
   useEffect(() => {
