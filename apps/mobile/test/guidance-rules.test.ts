@@ -12,6 +12,7 @@ import { createTestDevice } from './support/test-device';
 // No test in this file mounts a screen.
 
 const [GATE, SADDLE, HUT] = buildRoute().waypoints;
+const FORD = { ...buildPosition(200, 500), name: 'Ford' };
 
 let device;
 let routes;
@@ -149,12 +150,36 @@ describe('with the screen off, between Gate and Saddle', () => {
   });
 
   it.each([
-    ['an earlier waypoint', [SADDLE, HUT], 'Saddle'],
-    ['the target', [GATE, HUT], 'Hut'],
-  ])('follows an edit that removes %s', async (_edit, waypoints, expected) => {
+    ['removes an earlier waypoint', [SADDLE, HUT], 'Saddle'],
+    ['removes the target', [GATE, HUT], 'Hut'],
+    ['inserts into the current leg', [GATE, FORD, SADDLE, HUT], 'Ford'],
+    ['inserts before the current leg', [FORD, GATE, SADDLE, HUT], 'Saddle'],
+    ['swaps the target with a later waypoint', [GATE, HUT, SADDLE], 'Hut'],
+    ['moves a passed waypoint to the end', [SADDLE, HUT, GATE], 'Saddle'],
+    ['reverses the order', [HUT, SADDLE, GATE], 'Gate'],
+  ])('follows an edit that %s', async (_edit, waypoints, expected) => {
     await routes.saveRoute(buildRoute({ waypoints }));
 
     expect(getTargetName()).toBe(expected);
+  });
+
+  it('clears the overshoot of a target that an edit removes', async () => {
+    await moveTo(-60, 1050);
+
+    await routes.saveRoute(buildRoute({ waypoints: [GATE, HUT, FORD] }));
+
+    expect(getGuidance().status).toBe('approaching');
+  });
+
+  it('ends when the route is extended after the arrival', async () => {
+    await moveTo(0, 1000);
+    await moveTo(1000, 1000);
+
+    await routes.saveRoute(
+      buildRoute({ waypoints: [GATE, SADDLE, HUT, FORD] })
+    );
+
+    expect(getGuidance()).toBeNull();
   });
 
   it('keeps its progress when the same route is started again', async () => {
@@ -197,6 +222,20 @@ it('targets the far end when reversed before the first waypoint', async () => {
 
   expect(getTargetName()).toBe('Hut');
 });
+
+it.each([
+  ['reverses the order', [HUT, SADDLE, GATE], 'Hut'],
+  ['inserts a new start', [FORD, GATE, SADDLE, HUT], 'Ford'],
+])(
+  'targets the new start if, before the first waypoint, an edit %s',
+  async (_edit, waypoints, expected) => {
+    await followRoute(buildRoute());
+
+    await routes.saveRoute(buildRoute({ waypoints }));
+
+    expect(getTargetName()).toBe(expected);
+  }
+);
 
 describe('going to a teammate', () => {
   const FIRST_POSITION = buildPosition(0, 500);

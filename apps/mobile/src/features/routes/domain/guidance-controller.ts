@@ -16,10 +16,10 @@ import {
   buildRouteGuidance,
   buildTargetGuidance,
   type GuidanceTarget,
-  synchronizeWithRoutes,
-} from './guidance-sources';
+} from './build-guidance';
 import { reduceFix } from './reduce-fix';
 import type { RoutesState } from './routes-store';
+import { synchronizeWithRoutes } from './synchronize-with-routes';
 
 export interface GuidanceState {
   readonly guidance: Guidance | null;
