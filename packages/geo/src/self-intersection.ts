@@ -1,5 +1,5 @@
 import { normalizeLongitude } from './angles';
-import type { LatLon } from './lat-lon';
+import { isSamePosition, type LatLon } from './lat-lon';
 
 interface Edge {
   readonly index: number;
@@ -35,10 +35,7 @@ export function hasSelfIntersection(ring: readonly LatLon[]): boolean {
 function listEdges(ring: readonly LatLon[]): Edge[] {
   const originLon = ring[0]?.lon ?? 0;
   const vertices = ring
-    .filter(({ lat, lon }, index) => {
-      const previous = ring.at(index - 1);
-      return lat !== previous?.lat || lon !== previous.lon;
-    })
+    .filter((vertex, index) => !isSamePosition(vertex, ring.at(index - 1)))
     .map(({ lat, lon }) => ({ lat, lon: normalizeLongitude(lon - originLon) }));
 
   return vertices.map((to, index) => {

@@ -2,10 +2,14 @@ import proj4, { type Converter } from 'proj4';
 
 import type { LatLon } from './lat-lon';
 
-/** Latitude band letters from 80° S northward, 8° each; X is 12°. */
-export const LATITUDE_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
 export const MIN_UTM_LAT = -80;
 export const MAX_UTM_LAT = 84;
+
+/** The latitude bands from 80° S northward, 8° each; X is 12°. */
+export const BAND_RANGES = [...'CDEFGHJKLMNPQRSTUVWX'].map((letter, index) => {
+  const s = MIN_UTM_LAT + index * 8;
+  return { letter, s, n: letter === 'X' ? MAX_UTM_LAT : s + 8 };
+});
 
 export const SQUARE_SIZE_M = 100_000;
 const SQUARE_COLUMN_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';

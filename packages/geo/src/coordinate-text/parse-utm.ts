@@ -1,9 +1,9 @@
 import { ok } from 'neverthrow';
 
 import {
+  BAND_RANGES,
   convertUtmToLatLon,
   isValidUtmZone,
-  LATITUDE_BANDS,
   MAX_UTM_LAT,
   MIN_UTM_LAT,
 } from '../utm';
@@ -44,12 +44,11 @@ export function parseUtm(text: string): CoordinateResult | null {
   return rejectCoordinate('invalid-utm');
 }
 
-function isInsideBand(lat: number, band: string): boolean {
-  if (!LATITUDE_BANDS.includes(band)) return false;
-
-  const southLat = MIN_UTM_LAT + 8 * LATITUDE_BANDS.indexOf(band);
-  const northLat = band === 'X' ? MAX_UTM_LAT : southLat + 8;
+function isInsideBand(lat: number, bandLetter: string): boolean {
+  const band = BAND_RANGES.find(({ letter }) => letter === bandLetter);
   return (
-    lat >= southLat - BAND_TOLERANCE_DEG && lat <= northLat + BAND_TOLERANCE_DEG
+    band !== undefined &&
+    lat >= band.s - BAND_TOLERANCE_DEG &&
+    lat <= band.n + BAND_TOLERANCE_DEG
   );
 }

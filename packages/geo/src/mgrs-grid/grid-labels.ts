@@ -1,6 +1,6 @@
 import { calculateBounds } from '../bounds';
 import type { LatLon } from '../lat-lon';
-import { getMgrsSquareLetters, SQUARE_SIZE_M } from '../utm';
+import { BAND_RANGES, getMgrsSquareLetters, SQUARE_SIZE_M } from '../utm';
 import type { ViewportSize } from '../web-mercator';
 import { clipLatLonLine, clipPolyline } from './clip-polyline';
 import type { UtmLine } from './grid-lines';
@@ -9,7 +9,6 @@ import {
   type ScreenProjection,
 } from './screen-projection';
 import {
-  BAND_RANGES,
   calculateUtmExtent,
   type GridAxis,
   listMultiples,

@@ -1,9 +1,8 @@
 import type { Bounds } from '../bounds';
 import type { LatLon } from '../lat-lon';
-import { MAX_UTM_LAT, SQUARE_SIZE_M } from '../utm';
+import { BAND_RANGES, MAX_UTM_LAT, SQUARE_SIZE_M } from '../utm';
 import { clipLatLonLine } from './clip-polyline';
 import {
-  BAND_RANGES,
   calculateUtmExtent,
   type GridAxis,
   listMultiples,

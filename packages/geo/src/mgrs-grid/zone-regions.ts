@@ -4,7 +4,6 @@ import type { LatLon } from '../lat-lon';
 import {
   convertLatLonToUtm,
   convertUtmToLatLon,
-  LATITUDE_BANDS,
   MAX_UTM_LAT,
   MIN_UTM_LAT,
   type UtmZone,
@@ -40,11 +39,6 @@ const LATITUDE_RANGES: readonly LatitudeRange[] = [
 ];
 
 const ZONES = Array.from({ length: 60 }, (_, index) => index + 1);
-
-export const BAND_RANGES = [...LATITUDE_BANDS].map((letter, index) => {
-  const s = MIN_UTM_LAT + index * 8;
-  return { letter, s, n: letter === 'X' ? MAX_UTM_LAT : s + 8 };
-});
 
 export function splitAtAntimeridian(bounds: Bounds): Bounds[] {
   if (bounds.w <= bounds.e) return [bounds];

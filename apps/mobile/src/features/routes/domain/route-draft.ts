@@ -1,5 +1,5 @@
 import { convertToSingleLine } from '@northing/formats';
-import type { LatLon } from '@northing/geo';
+import { isSamePosition, type LatLon } from '@northing/geo';
 import type { Route, Waypoint } from '@northing/protocol';
 import { buildNumberedName } from '@northing/text';
 
@@ -67,9 +67,9 @@ export function isDraftModified(draft: RouteDraft): boolean {
   return (
     draft.name !== original.name ||
     waypoints.length !== original.waypoints.length ||
-    waypoints.some(({ lat, lon, name }, index) => {
+    waypoints.some((waypoint, index) => {
       const stored = original.waypoints[index];
-      return lat !== stored?.lat || lon !== stored.lon || name !== stored.name;
+      return !isSamePosition(waypoint, stored) || waypoint.name !== stored?.name;
     })
   );
 }
