@@ -18,7 +18,7 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 let device;
 let services;
 
-function moveTo(eastM, northM, overrides) {
+function emitFixAt(eastM, northM, overrides) {
   return emitFix(device, { ...buildPosition(eastM, northM), ...overrides });
 }
 
@@ -57,11 +57,11 @@ it('lets the screen sleep without guidance', () => {
 describe('on the leg from Gate to Saddle', () => {
   beforeEach(async () => {
     await pressControl('Navigate Ridge');
-    await moveTo(0, 0);
+    await emitFixAt(0, 0);
   });
 
   it('shows the next waypoint with its distance and bearing', async () => {
-    await moveTo(300, 600);
+    await emitFixAt(300, 600);
 
     expect(screen.getByText('Next: Saddle')).toBeOnTheScreen();
     expect(screen.getByText('500 m')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ describe('on the leg from Gate to Saddle', () => {
     ['cross-track error', '300 m right'],
     ['arrival time at the last waypoint', '09:25'],
   ])('shows the %s', async (_figure, expected) => {
-    await moveTo(300, 600, { speedMps: 1, courseDeg: 10 });
+    await emitFixAt(300, 600, { speedMps: 1, courseDeg: 10 });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -145,7 +145,7 @@ describe('on the leg from Gate to Saddle', () => {
   });
 
   it('resumes at the same waypoint when ending is undone', async () => {
-    await moveTo(0, 500);
+    await emitFixAt(0, 500);
     await pressControl('Guidance options');
     await pressControl('End');
 
@@ -155,7 +155,7 @@ describe('on the leg from Gate to Saddle', () => {
   });
 
   it('moves on from an overshot waypoint if the user agrees', async () => {
-    await moveTo(-60, 1050);
+    await emitFixAt(-60, 1050);
 
     await pressControl('Move on');
 
@@ -163,25 +163,25 @@ describe('on the leg from Gate to Saddle', () => {
   });
 
   it('does not repeat a declined overshoot question', async () => {
-    await moveTo(-60, 1050);
+    await emitFixAt(-60, 1050);
 
     await pressControl('Not yet');
-    await moveTo(-60, 1100);
+    await emitFixAt(-60, 1100);
 
     expect(screen.queryByText(/^You have passed/)).toBeNull();
     expect(screen.getByText('Next: Saddle')).toBeOnTheScreen();
   });
 
   it('announces the arrival at the last waypoint', async () => {
-    await moveTo(0, 1000);
-    await moveTo(990, 1000);
+    await emitFixAt(0, 1000);
+    await emitFixAt(990, 1000);
 
     expect(screen.getByText('You have arrived')).toBeOnTheScreen();
   });
 
   it('guides back after the arrival', async () => {
-    await moveTo(0, 1000);
-    await moveTo(990, 1000);
+    await emitFixAt(0, 1000);
+    await emitFixAt(990, 1000);
 
     await pressControl('Guide back');
 

@@ -28,7 +28,7 @@ async function followRoute(route) {
   await jest.advanceTimersByTimeAsync(1);
 }
 
-async function moveTo(eastM, northM, overrides) {
+async function emitFixAt(eastM, northM, overrides) {
   device.locationProvider.emitFix(
     buildFix({ ...buildPosition(eastM, northM), ...overrides })
   );
@@ -54,7 +54,7 @@ describe('with the screen off, between Gate and Saddle', () => {
   beforeEach(async () => {
     await followRoute(buildRoute());
     await location.setForeground(false);
-    await moveTo(0, 0);
+    await emitFixAt(0, 0);
     device.guidanceSignals.length = 0;
   });
 
@@ -62,21 +62,21 @@ describe('with the screen off, between Gate and Saddle', () => {
     [25.5, 'Saddle'],
     [24.5, 'Hut'],
   ])('at %d m from Saddle, targets %s', async (distanceM, expected) => {
-    await moveTo(0, 1000 - distanceM);
+    await emitFixAt(0, 1000 - distanceM);
 
     expect(getTargetName()).toBe(expected);
   });
 
   it('signals a reached waypoint once', async () => {
-    await moveTo(0, 990);
-    await moveTo(0, 1000);
+    await emitFixAt(0, 990);
+    await emitFixAt(0, 1000);
 
     expect(device.guidanceSignals).toEqual(['reached']);
   });
 
   it('signals an overshot waypoint once', async () => {
-    await moveTo(-60, 1050);
-    await moveTo(-60, 1060);
+    await emitFixAt(-60, 1050);
+    await emitFixAt(-60, 1060);
 
     expect(device.guidanceSignals).toEqual(['overshot']);
   });
@@ -84,13 +84,13 @@ describe('with the screen off, between Gate and Saddle', () => {
   it('ignores a fix older than 30 s', async () => {
     await jest.advanceTimersByTimeAsync(60_000);
 
-    await moveTo(0, 1000, { timeMs: Date.now() - 31_000 });
+    await emitFixAt(0, 1000, { timeMs: Date.now() - 31_000 });
 
     expect(getTargetName()).toBe('Saddle');
   });
 
   it('ignores a fix that is accurate to only 500 m', async () => {
-    await moveTo(0, 1000, { accuracyM: 500 });
+    await emitFixAt(0, 1000, { accuracyM: 500 });
 
     expect(getTargetName()).toBe('Saddle');
   });
@@ -101,7 +101,7 @@ describe('with the screen off, between Gate and Saddle', () => {
     ['beyond Saddle', -60, 1030, 'overshot'],
     ['across the inside of the turn', 150, 950, 'overshot'],
   ])('classifies a fix %s', async (_location, eastM, northM, expected) => {
-    await moveTo(eastM, northM);
+    await emitFixAt(eastM, northM);
 
     expect(getGuidance().status).toBe(expected);
   });
@@ -109,7 +109,7 @@ describe('with the screen off, between Gate and Saddle', () => {
   it('keeps a previous waypoint as the target while standing at it', async () => {
     routes.guidanceController.updateGuidance(targetPreviousWaypoint);
 
-    await moveTo(0, 5);
+    await emitFixAt(0, 5);
 
     expect(getTargetName()).toBe('Gate');
   });
@@ -117,8 +117,8 @@ describe('with the screen off, between Gate and Saddle', () => {
   it('advances from a previous waypoint on returning to it', async () => {
     routes.guidanceController.updateGuidance(targetPreviousWaypoint);
 
-    await moveTo(0, 100);
-    await moveTo(0, 5);
+    await emitFixAt(0, 100);
+    await emitFixAt(0, 5);
 
     expect(getTargetName()).toBe('Saddle');
   });
@@ -126,8 +126,8 @@ describe('with the screen off, between Gate and Saddle', () => {
   it('advances after the system restarts the process', async () => {
     await startProcess();
 
-    await moveTo(0, 500);
-    await moveTo(0, 1000);
+    await emitFixAt(0, 500);
+    await emitFixAt(0, 1000);
 
     expect(getTargetName()).toBe('Hut');
   });
@@ -137,14 +137,14 @@ describe('with the screen off, between Gate and Saddle', () => {
       .spyOn(device.keyValueStorage, 'setItem')
       .mockRejectedValue(new Error('disk is full'));
 
-    await moveTo(0, 1000);
+    await emitFixAt(0, 1000);
 
     expect(getTargetName()).toBe('Hut');
   });
 
   it('stops background updates on arrival', async () => {
-    await moveTo(0, 1000);
-    await moveTo(1000, 1000);
+    await emitFixAt(0, 1000);
+    await emitFixAt(1000, 1000);
 
     expect(device.locationProvider.hasBackgroundUpdates).toBe(false);
   });
@@ -164,7 +164,7 @@ describe('with the screen off, between Gate and Saddle', () => {
   });
 
   it('clears the overshoot of a target that an edit removes', async () => {
-    await moveTo(-60, 1050);
+    await emitFixAt(-60, 1050);
 
     await routes.saveRoute(buildRoute({ waypoints: [GATE, HUT, FORD] }));
 
@@ -172,8 +172,8 @@ describe('with the screen off, between Gate and Saddle', () => {
   });
 
   it('ends when the route is extended after the arrival', async () => {
-    await moveTo(0, 1000);
-    await moveTo(1000, 1000);
+    await emitFixAt(0, 1000);
+    await emitFixAt(1000, 1000);
 
     await routes.saveRoute(
       buildRoute({ waypoints: [GATE, SADDLE, HUT, FORD] })
@@ -183,7 +183,7 @@ describe('with the screen off, between Gate and Saddle', () => {
   });
 
   it('keeps its progress when the same route is started again', async () => {
-    await moveTo(0, 500);
+    await emitFixAt(0, 500);
 
     await followRoute(buildRoute());
 
@@ -200,8 +200,8 @@ describe('with the screen off, between Gate and Saddle', () => {
 it('does not arrive at the start of a loop', async () => {
   await followRoute(buildRoute({ waypoints: [GATE, SADDLE, GATE] }));
 
-  await moveTo(0, 0);
-  await moveTo(0, 1);
+  await emitFixAt(0, 0);
+  await emitFixAt(0, 1);
 
   expect(getTargetName()).toBe('Saddle');
 });
@@ -209,8 +209,8 @@ it('does not arrive at the start of a loop', async () => {
 it('detects no overshoot on the way out of an out-and-back route', async () => {
   await followRoute(buildRoute({ waypoints: [GATE, SADDLE, GATE] }));
 
-  await moveTo(0, 0);
-  await moveTo(80, 800);
+  await emitFixAt(0, 0);
+  await emitFixAt(80, 800);
 
   expect(getGuidance().status).toBe('approaching');
 });
@@ -263,7 +263,7 @@ describe('going to a teammate', () => {
   });
 
   it('arrives within 25 m', async () => {
-    await moveTo(0, 480);
+    await emitFixAt(0, 480);
 
     expect(getGuidance().status).toBe('arrived');
   });
