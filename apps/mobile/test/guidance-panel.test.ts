@@ -50,6 +50,17 @@ it('clears the selection when guidance starts', async () => {
   expect(services.map.screenStore.getState().selection).toBeNull();
 });
 
+it.each([
+  ['planner', () => services.routes.planner.openRoute(buildRoute())],
+  ['object editor', () => services.objects.editor.openObject(null)],
+])('replaces an open %s', async (_sheet, openSheet) => {
+  await runAction(openSheet);
+
+  await pressControl('Navigate Ridge');
+
+  expect(screen.getByText('Next: Gate')).toBeOnTheScreen();
+});
+
 it('lets the screen sleep without guidance', () => {
   expect(useKeepAwake).not.toHaveBeenCalled();
 });

@@ -44,6 +44,15 @@ describe('acceptance check 3: a new route on the free tier with 1 route', () => 
   });
 });
 
+it('replaces an open object editor', async () => {
+  await startApp();
+  await runAction(() => services.objects.editor.openObject(null));
+
+  await pressControl('New route');
+
+  expect(screen.getByText('Plan route')).toBeOnTheScreen();
+});
+
 describe('a new route', () => {
   beforeEach(async () => {
     await startApp();

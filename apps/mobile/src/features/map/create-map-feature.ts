@@ -65,11 +65,7 @@ export async function createMapFeature({
     overlay: null,
   }));
 
-  routes.guidanceController.store.subscribe(({ guidance }, previous) => {
-    const hasStarted =
-      guidance !== null && guidance.sourceId !== previous.guidance?.sourceId;
-    if (!hasStarted) return;
-
+  routes.guidanceController.subscribeToStart(() => {
     // The selection's bearing could be mistaken for the one to steer.
     screenStore.setState({ selection: null });
     cameraController.followPosition();

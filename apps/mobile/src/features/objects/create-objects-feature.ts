@@ -32,11 +32,12 @@ interface ObjectsDependencies extends OperationDependencies {
 export async function createObjectsFeature(
   dependencies: ObjectsDependencies
 ): Promise<ObjectsFeature> {
+  const { planner, guidanceController } = dependencies.routes;
   const objectsStore = await createObjectsStore(
     new SqliteObjectRepository(dependencies.database)
   );
   const operations = createObjectOperations(objectsStore, dependencies);
-  followGuidanceTarget(objectsStore, dependencies.routes.guidanceController);
+  followGuidanceTarget(objectsStore, guidanceController);
 
   const editor = createObjectEditor(operations);
   await persistDraft(editor.store, {
@@ -50,6 +51,14 @@ export async function createObjectsFeature(
       const { objectsById } = objectsStore.store.getState();
       editor.setDraft(restoreObjectDraft(snapshot, objectsById));
     },
+  });
+
+  // The editor's sheet hides the guidance panel and the planner.
+  guidanceController.subscribeToStart(editor.requestClose);
+  planner.store.subscribe(({ draft }, previous) => {
+    if (draft && draft.original.id !== previous.draft?.original.id) {
+      editor.requestClose();
+    }
   });
 
   return { ...objectsStore, ...operations, editor };

@@ -73,5 +73,8 @@ export async function createRoutesFeature(
     },
   });
 
+  // The planner's sheet hides the guidance panel.
+  guidanceController.subscribeToStart(planner.requestClose);
+
   return { ...routes, planner, guidanceController };
 }

@@ -46,6 +46,8 @@ export interface GuidanceController {
     update: (guidance: Guidance) => Guidance | null
   ) => void;
   readonly stopGuidance: () => void;
+  /** Calls `listener` whenever guidance to another route or target starts. */
+  readonly subscribeToStart: (listener: () => void) => void;
 }
 
 interface ControllerDependencies {
@@ -142,6 +144,12 @@ export async function createGuidanceController({
     },
     goTo: (target) => startGuidance(buildTargetGuidance(target)),
     stopGuidance: () => void setGuidance(null),
+    subscribeToStart: (listener) =>
+      store.subscribe(({ guidance }, previous) => {
+        if (guidance && guidance.sourceId !== previous.guidance?.sourceId) {
+          listener();
+        }
+      }),
     moveTarget: (move) =>
       updateGuidance((guidance) =>
         guidance.sourceId === move.targetId && isGuiding(guidance)

@@ -65,11 +65,11 @@ export function convertToRoute(draft: RouteDraft): Route {
 export function isDraftModified(draft: RouteDraft): boolean {
   const { original, waypoints } = draft;
   return (
-    draft.name !== original.name ||
+    getDraftName(draft) !== original.name ||
     waypoints.length !== original.waypoints.length ||
     waypoints.some((waypoint, index) => {
       const stored = original.waypoints[index];
-      return !isSamePosition(waypoint, stored) || waypoint.name !== stored?.name;
+      return !isSamePosition(waypoint, stored) || convertToSingleLine(waypoint.name) !== stored?.name;
     })
   );
 }
