@@ -84,6 +84,22 @@ describe('saving', () => {
     ]);
   });
 
+  it('stores a local object if its group was left meanwhile', async () => {
+    await openEditor({ groupId: GROUP.id });
+    await enterText('Name', 'Hut');
+    await runAction(() =>
+      services.core.database.runTransaction((transaction) =>
+        services.objects.purgeGroupObjects(transaction, GROUP.id)
+      )
+    );
+
+    await pressControl('Save');
+
+    expect(listObjects(services)).toMatchObject([
+      { name: 'Hut', coords: [OSLO], groupId: null },
+    ]);
+  });
+
   it.each([
     ['Name', 41, 'Use at most 40 characters. This has 41.'],
     ['Note', 501, 'Use at most 500 characters. This has 501.'],

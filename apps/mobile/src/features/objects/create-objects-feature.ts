@@ -7,6 +7,7 @@ import type { RoutesFeature } from '@/features/routes/create-routes-feature';
 
 import { SqliteObjectRepository } from './data/sqlite-object-repository';
 import { followGuidanceTarget } from './domain/follow-guidance-target';
+import { detachFromGroup } from './domain/object-draft';
 import { createObjectEditor, type ObjectEditor } from './domain/object-editor';
 import {
   createObjectOperations,
@@ -61,5 +62,15 @@ export async function createObjectsFeature(
     }
   });
 
-  return { ...objectsStore, ...operations, editor };
+  return {
+    ...objectsStore,
+    ...operations,
+    editor,
+    purgeGroupObjects: async (transaction, groupId) => {
+      await objectsStore.purgeGroupObjects(transaction, groupId);
+      transaction.afterCommit(() =>
+        editor.updateDraft((draft) => detachFromGroup(draft, groupId))
+      );
+    },
+  };
 }

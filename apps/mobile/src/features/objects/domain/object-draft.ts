@@ -53,6 +53,18 @@ export function getDraftCoords({
   return kind === 'point' && coords.length > 1 ? coords.slice(0, 1) : coords;
 }
 
+/** Makes a draft of the group `groupId` local. Its original is gone by now. */
+export function detachFromGroup(
+  draft: ObjectDraft,
+  groupId: string
+): ObjectDraft {
+  return {
+    ...draft,
+    groupId: draft.groupId === groupId ? null : draft.groupId,
+    original: draft.original?.groupId === groupId ? null : draft.original,
+  };
+}
+
 export function selectDraftChanges(
   draft: ObjectDraft
 ): Partial<EditableFields> {
