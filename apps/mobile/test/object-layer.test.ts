@@ -155,11 +155,12 @@ describe('Go to', () => {
     expect(getGuidanceWaypoints()).toMatchObject([{ ...HUT, name: 'Hut' }]);
   });
 
-  it('follows the point when it is moved', async () => {
-    await runAction(() =>
-      services.objects.updateObject(hut, { coords: [BERGEN] })
-    );
+  it.each([
+    ['moved', { coords: [BERGEN] }, BERGEN],
+    ['renamed', { name: 'Cabin' }, { name: 'Cabin' }],
+  ])('follows the point when it is %s', async (_edit, changes, expected) => {
+    await runAction(() => services.objects.updateObject(hut, changes));
 
-    expect(getGuidanceWaypoints()).toMatchObject([BERGEN]);
+    expect(getGuidanceWaypoints()).toMatchObject([expected]);
   });
 });

@@ -4,7 +4,7 @@ import type { GuidanceController } from '@/features/routes/domain/guidance-contr
 
 import type { ObjectsStore } from './objects-store';
 
-/** Moves the target of "Go to" when the user or a teammate moves its object. */
+/** Updates the target of "Go to" when its object is moved or renamed. */
 export function followGuidanceTarget(
   { store }: ObjectsStore,
   guidanceController: GuidanceController
@@ -15,6 +15,7 @@ export function followGuidanceTarget(
     if (!object || object === previous.objectsById.get(object.id)) return;
 
     const position = calculateAnchor(object);
-    if (position) guidanceController.moveTarget({ targetId, position });
+    if (position === null) return;
+    guidanceController.moveTarget({ targetId, position, name: object.name });
   });
 }

@@ -30,6 +30,8 @@ interface TargetMove {
   readonly targetId: string;
   readonly position: LatLon;
   readonly timeMs?: number;
+  /** The default keeps the current name. */
+  readonly name?: string;
 }
 
 export interface GuidanceController {
@@ -153,7 +155,7 @@ export async function createGuidanceController({
     moveTarget: (move) =>
       updateGuidance((guidance) =>
         guidance.sourceId === move.targetId && isGuiding(guidance)
-          ? buildTargetGuidance({ ...move, name: guidance.name })
+          ? buildTargetGuidance({ name: guidance.name, ...move })
           : guidance
       ),
   };
