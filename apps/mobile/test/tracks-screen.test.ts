@@ -116,6 +116,12 @@ describe('a finished track', () => {
     await enterText('Name', ' ');
 
     expect(screen.getByText(/^Enter a name/)).toBeOnTheScreen();
+  });
+
+  it('keeps its name if the text is erased letter by letter', async () => {
+    await enterText('Name', 'R');
+    await enterText('Name', '');
+
     expect(await readStoredTracks(device)).toMatchObject([
       { name: 'Ridge walk' },
     ]);

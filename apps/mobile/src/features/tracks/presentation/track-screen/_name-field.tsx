@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@northing/protocol';
 import { type ReactNode, useState } from 'react';
 
 import { TextField } from '@/core/components/text-field';
@@ -15,15 +16,15 @@ export function NameField({
 }): ReactNode {
   const { toasts } = useCore();
   const { saveTrack } = useTracksFeature();
+  const [initialName] = useState(track.name);
   const [text, setText] = useState(track.name);
   const name = parseTrackName(text);
 
   function handleChange(newText: string): void {
     setText(newText);
-    const newName = parseTrackName(newText);
-    if (newName.isOk()) {
-      toasts.reportFailure(saveTrack({ ...track, name: newName.value }));
-    }
+    // Erasing the text must not leave its first letter as the stored name.
+    const newName = parseTrackName(newText).unwrapOr(initialName);
+    toasts.reportFailure(saveTrack({ ...track, name: newName }));
   }
 
   return (
@@ -31,6 +32,8 @@ export function NameField({
       label={t('tracks.details.name')}
       value={text}
       error={name.isErr() ? name.error : null}
+      maxLength={MAX_NAME_LENGTH}
+      selectTextOnFocus
       returnKeyType="done"
       onChangeText={handleChange}
     />
