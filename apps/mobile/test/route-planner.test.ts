@@ -44,6 +44,14 @@ describe('acceptance check 3: a new route on the free tier with 1 route', () => 
   });
 });
 
+it('deletes a swiped route', async () => {
+  await startApp({ routes: [buildRoute()] });
+
+  await pressControl('Delete Ridge');
+
+  expect(listStoredRoutes()).toEqual([]);
+});
+
 it('replaces an open object editor', async () => {
   await startApp();
   await runAction(() => services.objects.editor.openObject(null));

@@ -53,6 +53,14 @@ it('lists a track with its figures', async () => {
   expect(screen.getByText('2.00 km · 30:00 · 1 Jan 2027')).toBeOnTheScreen();
 });
 
+it('deletes a swiped track', async () => {
+  await addTrack(RIDGE_WALK);
+
+  await pressControl('Delete Ridge walk');
+
+  expect(screen.getByText('No tracks yet')).toBeOnTheScreen();
+});
+
 it('reads no points of finished tracks at the start', async () => {
   await addTrack(RIDGE_WALK);
   const getAllAsync = jest.spyOn(device.sqlConnection, 'getAllAsync');
@@ -82,7 +90,7 @@ it('says so when a track has no altitudes', async () => {
     points: [buildTrackPoint(0), buildTrackPoint(50)],
   });
 
-  await pressControl(/Flat/);
+  await pressControl(/^Flat/);
 
   expect(await screen.findByText(/too few altitudes/)).toBeOnTheScreen();
 });
@@ -90,7 +98,7 @@ it('says so when a track has no altitudes', async () => {
 describe('a finished track', () => {
   beforeEach(async () => {
     await addTrack(RIDGE_WALK);
-    await pressControl(/Ridge walk/);
+    await pressControl(/^Ridge walk/);
   });
 
   it('shows its average speed', () => {

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '@/core/components/badge';
 import { IconButton } from '@/core/components/icon-button';
 import { ListRow } from '@/core/components/list-row';
+import { SwipeToDelete } from '@/core/components/swipe-to-delete';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { formatRouteSummary } from '@/features/routes/presentation/route-text';
@@ -26,7 +27,6 @@ import { ObjectBadge } from '../object-badge';
 import { useObjectsFeature } from '../objects-context';
 import { useObjectDeletion } from '../use-object-deletion';
 import { useObjectSummary } from '../use-object-summary';
-import { SwipeToDelete } from './_swipe-to-delete';
 
 export function EntryRow({ entry }: { readonly entry: ListEntry }): ReactNode {
   if (entry.type === 'route') return <RouteRow route={entry.item} />;

@@ -10,18 +10,21 @@ import { Button } from '@/core/components/button';
 import { CardSegment } from '@/core/components/card';
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen, ScrollScreen } from '@/core/components/screen';
+import { SwipeToDelete } from '@/core/components/swipe-to-delete';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 
 import { useRoutesFeature, useRoutesState } from '../routes-context';
+import { useDeleteRoute } from '../use-delete-route';
 import { RouteRow } from './_route-row';
 
 export function RoutesScreen(): ReactNode {
   const { toasts } = useCore();
   const { openNewRoute } = useRoutesFeature().planner;
+  const deleteRoute = useDeleteRoute();
   const routesById = useRoutesState((state) => state.routesById);
   const routes = useMemo(
-    () => [...routesById.values()].reverse(),
+    () => [...routesById.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
     [routesById]
   );
   const newRouteAction = {
@@ -51,7 +54,7 @@ export function RoutesScreen(): ReactNode {
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
           <CardSegment index={index} rowCount={routes.length}>
-            <RouteRow route={item} />
+<SwipeToDelete item={item} onDelete={() => deleteRoute(item)}><RouteRow route={item} /></SwipeToDelete>
           </CardSegment>
         )}
       />

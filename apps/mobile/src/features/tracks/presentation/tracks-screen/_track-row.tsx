@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/core/components/badge';
 import { ListRow } from '@/core/components/list-row';
+import { SwipeToDelete } from '@/core/components/swipe-to-delete';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import { formatDuration } from '../domain/format-duration';
-import type { TrackSummary } from '../domain/track';
-import { openTrackScreen } from './open-track-screen';
+import { formatDuration } from '../../domain/format-duration';
+import type { TrackSummary } from '../../domain/track';
+import { openTrackScreen } from '../open-track-screen';
+import { useTrackActions } from '../use-track-actions';
 
 interface TrackRowProps {
   readonly track: TrackSummary;
@@ -19,11 +21,13 @@ interface TrackRowProps {
 /** Describes a finished track, and opens its screen. */
 export function TrackRow({ track }: TrackRowProps): ReactNode {
   const units = useSetting('units');
+  const { deleteTrackWithUndo } = useTrackActions();
   // An imported track may have no times.
   const textKey =
     track.durationSec > 0 ? 'tracks.row.timed' : 'tracks.row.untimed';
 
   return (
+<SwipeToDelete item={track} onDelete={() => deleteTrackWithUndo(track)}>
     <ListRow
       leading={<IconBadge icon={Footprints} color="track" />}
       title={track.name}
@@ -33,6 +37,6 @@ export function TrackRow({ track }: TrackRowProps): ReactNode {
         date: format(track.startedAt, 'd MMM yyyy'),
       })}
       onPress={() => openTrackScreen(track.id)}
-    />
+    /></SwipeToDelete>
   );
 }

@@ -11,11 +11,11 @@ import { Screen, ScrollScreen } from '@/core/components/screen';
 import { SectionLabel } from '@/core/components/section-label';
 import { formatCount, t } from '@/core/i18n/translate';
 
-import { RecordButton } from './record-button';
-import { RecordingRow } from './recording-row';
-import { TrackRow } from './track-row';
-import { useRecorderState, useTracksState } from './tracks-context';
-import { useRecorderActions } from './use-recorder-actions';
+import { RecordButton } from '../record-button';
+import { RecordingRow } from '../recording-row';
+import { TrackRow } from './_track-row';
+import { useRecorderState, useTracksState } from '../tracks-context';
+import { useRecorderActions } from '../use-recorder-actions';
 
 export function TracksScreen(): ReactNode {
   const { startRecording } = useRecorderActions();
