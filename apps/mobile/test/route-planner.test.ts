@@ -81,6 +81,22 @@ describe('a new route', () => {
     expect(screen.getByText('3 waypoints · 1.40 km')).toBeOnTheScreen();
   });
 
+  it('appends typed coordinates in order', async () => {
+    await pressControl('Route details');
+    await pressControl('Add by coordinate');
+
+    await enterText('Coordinate', `N 59° 30' E 10° 45'`);
+    await pressControl('Add and type next');
+    await enterText('Coordinate', `N 59° 15' E 10° 30'`);
+    await pressControl('Done');
+    await pressControl('Save');
+
+    expect(listStoredRoutes()[0].waypoints.slice(1)).toMatchObject([
+      { lat: 59.5, lon: 10.75 },
+      { lat: 59.25, lon: 10.5 },
+    ]);
+  });
+
   it('takes the own position from a press on its marker', async () => {
     await emitFix(device, buildPosition(0, 400));
 
@@ -187,6 +203,32 @@ describe('the one route of the free tier', () => {
     });
 
     expect(screen.getByText('500 m · 090° T')).toBeOnTheScreen();
+  });
+
+  it.each(['Done', 'Close'])(
+    'moves a waypoint to its typed coordinate on %s',
+    async (buttonLabel) => {
+      fireEvent.press(screen.getByText('Saddle'));
+      await enterText('Coordinate', '59.5, 10.75');
+
+      await pressControl(buttonLabel);
+      await pressControl('Save');
+
+      expect(listStoredRoutes()[0].waypoints[1]).toEqual({
+        lat: 59.5,
+        lon: 10.75,
+        name: 'Saddle',
+      });
+    }
+  );
+
+  it('names the cause for refusing a typed coordinate', async () => {
+    fireEvent.press(screen.getByText('Saddle'));
+    await enterText('Coordinate', '59.5');
+
+    await pressControl('Done');
+
+    expect(screen.getByText(/half a coordinate/)).toBeOnTheScreen();
   });
 
   it('stores a pasted waypoint name as one line', async () => {

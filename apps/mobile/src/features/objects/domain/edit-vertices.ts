@@ -1,7 +1,8 @@
-import { type LatLon, parseCoordinate } from '@northing/geo';
+import type { LatLon } from '@northing/geo';
 import { ok, type Result } from 'neverthrow';
 
 import type { AppError } from '@/core/errors/app-error';
+import { parseCoordinateText } from '@/core/parse-coordinate-text';
 
 import type { ObjectDraft } from './object-draft';
 
@@ -85,9 +86,7 @@ export function applyCoordinateText(
   if (draft.coordinateText.trim() === '') {
     return ok({ ...draft, coordinateText: null });
   }
-  return parseCoordinate(draft.coordinateText)
-    .map((position) => moveVertex(draft, position))
-    .mapErr(({ code }) => ({ textKey: `objects.coordinateError.${code}` }));
+  return parseCoordinateText(draft.coordinateText).map((position) => moveVertex(draft, position));
 }
 
 function applyValidCoordinateText(draft: ObjectDraft): ObjectDraft {

@@ -1,9 +1,11 @@
 import { convertToSingleLine } from '@northing/formats';
 import { isSamePosition, type LatLon } from '@northing/geo';
-import type { Route, Waypoint } from '@northing/protocol';
+import { MAX_WAYPOINT_COUNT, type Route, type Waypoint } from '@northing/protocol';
 import { buildNumberedName } from '@northing/text';
+import { err, ok, type Result } from 'neverthrow';
 
 import { createId } from '@/core/create-id';
+import type { AppError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 
 export interface DraftWaypoint extends Waypoint {
@@ -74,7 +76,7 @@ export function isDraftModified(draft: RouteDraft): boolean {
   );
 }
 
-export function setWaypoints(
+function setWaypoints(
   draft: RouteDraft,
   waypoints: readonly DraftWaypoint[]
 ): RouteDraft {
@@ -94,6 +96,17 @@ export function undoWaypointChange(draft: RouteDraft): RouteDraft {
     }
   );
   return { ...draft, waypoints, undoStack: draft.undoStack.slice(0, -1) };
+}
+
+export function appendWaypoint(
+  draft: RouteDraft,
+  { lat, lon, name }: Waypoint
+): Result<RouteDraft, AppError> {
+  if (draft.waypoints.length >= MAX_WAYPOINT_COUNT) {
+    return err({ textKey: 'routes.error.tooManyWaypoints' });
+  }
+  const waypoint = { key: createId(), lat, lon, name };
+  return ok(setWaypoints(draft, [...draft.waypoints, waypoint]));
 }
 
 export function removeWaypoint(draft: RouteDraft, key: string): RouteDraft {

@@ -1,36 +1,22 @@
 import type { LatLon } from '@northing/geo';
-import { MAX_WAYPOINT_COUNT, type Route } from '@northing/protocol';
+import type { Route } from '@northing/protocol';
 import { err, ok, type Result } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@/core/clock/clock';
-import { createId } from '@/core/create-id';
 import type { AppError, AppResult } from '@/core/errors/app-error';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
+import { applyCoordinateText, CLOSED_STATE, type PlannerPage, type PlannerState, setPage } from './planner-state';
 import {
+  appendWaypoint,
   buildDraft,
   buildEmptyRoute,
   convertToRoute,
   isDraftModified,
   type RouteDraft,
-  setWaypoints,
 } from './route-draft';
 import type { RoutesStore } from './routes-store';
-
-type PlannerPage =
-  | { readonly name: 'overview' | 'details' }
-  | { readonly name: 'waypoint'; readonly key: string };
-
-const OVERVIEW_PAGE: PlannerPage = { name: 'overview' };
-
-export interface PlannerState {
-  readonly page: PlannerPage;
-  /** The planner is open while it has a draft. */
-  readonly draft: RouteDraft | null;
-  /** Set while the user is asked whether to discard the changes to `draft`. */
-  readonly discardRequest: { readonly nextDraft: RouteDraft | null } | null;
-}
 
 export interface RoutePlanner {
   readonly store: StoreApi<PlannerState>;
@@ -40,6 +26,10 @@ export interface RoutePlanner {
   readonly showOverview: () => void;
   readonly showDetails: () => void;
   readonly showWaypoint: (key: string) => void;
+  readonly showNewWaypoint: () => void;
+  readonly setCoordinateText: (text: string) => void;
+  /** Applies the typed coordinate, or sets its error and returns `false`. */
+  readonly commitCoordinateText: () => boolean;
   /** Replaces the draft without a question. `null` closes the planner. */
   readonly setDraft: (draft: RouteDraft | null) => void;
   readonly updateDraft: (update: (draft: RouteDraft) => RouteDraft) => void;
@@ -55,14 +45,10 @@ export function createRoutePlanner(
   routes: RoutesStore,
   clock: Clock
 ): RoutePlanner {
-  const store = createStore<PlannerState>(() => ({
-    page: OVERVIEW_PAGE,
-    draft: null,
-    discardRequest: null,
-  }));
+  const store = createStore<PlannerState>(() => CLOSED_STATE);
 
   function setDraft(draft: RouteDraft | null): void {
-    store.setState({ page: OVERVIEW_PAGE, draft, discardRequest: null });
+    store.setState({ ...CLOSED_STATE, draft });
   }
 
   function requestDraft(nextDraft: RouteDraft | null): void {
@@ -77,6 +63,40 @@ export function createRoutePlanner(
     store.setState(({ draft }) => ({ draft: draft && update(draft) }));
   }
 
+  function showPage(page: PlannerPage): void {
+    store.setState((state) => setPage(state, page));
+  }
+
+  function openNewRoute(): Result<void, AppError> {
+    if (routes.getRemainingCapacity() === 0) {
+      return err(createLimitError('routeCount'));
+    }
+    const { routesById } = routes.store.getState();
+    requestDraft(buildDraft(buildEmptyRoute(routesById.values(), clock.now())));
+    return ok();
+  }
+
+  function addWaypoint(position: LatLon, name = ''): Result<void, AppError> {
+    const { draft } = store.getState();
+    if (draft === null) return ok();
+    return appendWaypoint(draft, { ...position, name }).map((nextDraft) =>
+      store.setState({ draft: nextDraft })
+    );
+  }
+
+  async function saveDraft(draft: RouteDraft): AppResult<Route> {
+    // An unchanged route can be navigated even when the storage is full.
+    const isStored = routes.store.getState().routesById.has(draft.original.id);
+    if (isStored && !isDraftModified(draft)) return ok(draft.original);
+
+    const result = await routes.saveRoute(convertToRoute(draft));
+    return result.andTee((original) =>
+      updateDraft((current) =>
+        current.original.id === original.id ? { ...current, original } : current
+      )
+    );
+  }
+
   routes.store.subscribe(({ routesById }, previous) => {
     const id = store.getState().draft?.original.id;
     if (id && previous.routesById.has(id) && !routesById.has(id)) {
@@ -88,48 +108,20 @@ export function createRoutePlanner(
     store,
     setDraft,
     updateDraft,
+    openNewRoute,
+    addWaypoint,
+    saveDraft,
     openRoute: (route) => requestDraft(buildDraft(route)),
     requestClose: () => requestDraft(null),
-    showOverview: () => store.setState({ page: OVERVIEW_PAGE }),
-    showDetails: () => store.setState({ page: { name: 'details' } }),
-    showWaypoint: (key) => store.setState({ page: { name: 'waypoint', key } }),
-    openNewRoute: () => {
-      if (routes.getRemainingCapacity() === 0) {
-        return err(createLimitError('routeCount'));
-      }
-      const { routesById } = routes.store.getState();
-      requestDraft(
-        buildDraft(buildEmptyRoute(routesById.values(), clock.now()))
-      );
-      return ok();
-    },
-    addWaypoint: ({ lat, lon }, name = '') => {
-      if (store.getState().draft?.waypoints.length === MAX_WAYPOINT_COUNT) {
-        return err({ textKey: 'routes.error.tooManyWaypoints' });
-      }
-      const waypoint = { key: createId(), lat, lon, name };
-      updateDraft((draft) =>
-        setWaypoints(draft, [...draft.waypoints, waypoint])
-      );
-      return ok();
-    },
-    saveDraft: async (draft) => {
-      // An unchanged route can be navigated even when the storage is full.
-      const isStored = routes.store
-        .getState()
-        .routesById.has(draft.original.id);
-      if (isStored && !isDraftModified(draft)) return ok(draft.original);
-
-      const result = await routes.saveRoute(convertToRoute(draft));
-      if (result.isOk()) {
-        const original = result.value;
-        updateDraft((current) =>
-          current.original.id === original.id
-            ? { ...current, original }
-            : current
-        );
-      }
-      return result;
+    showOverview: () => showPage({ name: 'overview' }),
+    showDetails: () => showPage({ name: 'details' }),
+    showWaypoint: (key) => showPage({ name: 'waypoint', key }),
+    showNewWaypoint: () => showPage({ name: 'newWaypoint' }),
+    setCoordinateText: (coordinateText) =>
+      store.setState({ coordinateText, coordinateError: null }),
+    commitCoordinateText: () => {
+      store.setState(applyCoordinateText);
+      return store.getState().coordinateError === null;
     },
   };
 }

@@ -5,7 +5,7 @@ import { useRequiredContext } from '@/core/use-required-context';
 
 import type { RoutesFeature } from '../create-routes-feature';
 import type { GuidanceState } from '../domain/guidance-controller';
-import type { PlannerState } from '../domain/route-planner';
+import type { PlannerState } from '../domain/planner-state';
 import type { RoutesState } from '../domain/routes-store';
 
 export const RoutesContext = createContext<RoutesFeature | null>(null);

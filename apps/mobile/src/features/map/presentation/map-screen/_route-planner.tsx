@@ -22,11 +22,10 @@ export function RoutePlanner(): ReactNode {
   const routeId = usePlannerState(({ draft }) => draft?.original.id);
   const { sheetHeight, handleHeight } = useSheetHeight();
 
-  const fitRoute = useEffectEvent(() => {
+  function fitDraft(): void {
     const { draft } = planner.store.getState();
     const bounds = draft && calculateBounds(draft.waypoints);
-    // A modified draft is returning from behind another sheet.
-    if (!bounds || isDraftModified(draft)) return;
+    if (!bounds) return;
 
     const { width, height } = cameraController.store.getState().viewportSize;
     const uncoveredHeight = height - sheetHeight - insets.top - sizes.mapButton;
@@ -37,15 +36,21 @@ export function RoutePlanner(): ReactNode {
         height: Math.max(sizes.mapButton, uncoveredHeight - sizes.mapButton),
       }
     );
+  }
+
+  const handleOpen = useEffectEvent(() => {
+    const { draft } = planner.store.getState();
+    // A modified draft is returning from behind another sheet.
+    if (draft && !isDraftModified(draft)) fitDraft();
   });
   const isLaidOut = sheetHeight > 0;
   useEffect(() => {
-    if (isLaidOut) fitRoute();
+    if (isLaidOut) handleOpen();
   }, [isLaidOut, routeId]);
 
   return (
     <SheetHeightContext value={handleHeight}>
-      <PlannerSheet />
+      <PlannerSheet onCoordinateEntered={fitDraft} />
     </SheetHeightContext>
   );
 }

@@ -9,7 +9,7 @@ import { setKind } from '../../domain/edit-vertices';
 import type { ObjectDraft } from '../../domain/object-draft';
 import { useEditorState, useObjectsFeature } from '../objects-context';
 import { ColorOptions } from './_color-options';
-import { CoordinateField } from './_coordinate-field';
+import { VertexField } from './_vertex-field';
 import { PublishSwitch } from './_publish-switch';
 import { SymbolShortcuts } from './_symbol-shortcuts';
 import { VertexStepper } from './_vertex-stepper';
@@ -49,7 +49,7 @@ export function EditorFields({
         returnKeyType="done"
         onChangeText={(name) => setFields({ name })}
       />
-      <CoordinateField
+      <VertexField
         draft={draft}
         onEntered={onCoordinateEntered}
         onOpenPicker={() => onOpenPicker('position')}

@@ -8,15 +8,15 @@ import { IconButton } from '@/core/components/icon-button';
 import { t } from '@/core/i18n/translate';
 import type { LabeledAction } from '@/core/toasts/toasts';
 
-import { useRoutesFeature } from '../routes-context';
+interface PageActionsProps {
+  readonly deleteAction?: LabeledAction;
+  readonly onDone: () => void;
+}
 
 /** The last row of a page that returns to the overview. */
 export function PageActions({
   deleteAction,
-}: {
-  readonly deleteAction?: LabeledAction;
-}): ReactNode {
-  const { showOverview } = useRoutesFeature().planner;
+onDone}: PageActionsProps): ReactNode {
   return (
     <View style={styles.row}>
       {deleteAction && (
@@ -30,7 +30,7 @@ export function PageActions({
       <Button
         label={t('routes.planner.done')}
         style={styles.doneButton}
-        onPress={showOverview}
+        onPress={onDone}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { MAX_NAME_LENGTH, MIN_WAYPOINT_COUNT } from '@northing/protocol';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
@@ -21,7 +22,7 @@ export function RouteDetails({
   readonly draft: RouteDraft;
 }): ReactNode {
   const { toasts } = useCore();
-  const { updateDraft, showOverview, saveDraft, setDraft } =
+  const { updateDraft, showOverview, showNewWaypoint, saveDraft, setDraft } =
     useRoutesFeature().planner;
   const deleteRoute = useDeleteRoute();
   const storedRoute = useRoutesState(({ routesById }) =>
@@ -49,6 +50,12 @@ export function RouteDetails({
       />
       <Button
         variant="secondary"
+        icon={MapPinPlus}
+        label={t('routes.planner.typeWaypoints')}
+        onPress={showNewWaypoint}
+      />
+      <Button
+        variant="secondary"
         icon={ArrowUpDown}
         label={t('routes.planner.reverse')}
         isDisabled={draft.waypoints.length < MIN_WAYPOINT_COUNT}
@@ -61,6 +68,7 @@ export function RouteDetails({
         <PublishButton id={draft.original.id} saveChanges={saveAndClose} />
       )}
       <PageActions
+        onDone={showOverview}
         deleteAction={
           storedRoute && {
             label: t('routes.planner.deleteRoute'),

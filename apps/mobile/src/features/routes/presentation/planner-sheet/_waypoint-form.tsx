@@ -1,11 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { formatCoordinate } from '@northing/geo';
 import { MAX_NAME_LENGTH } from '@northing/protocol';
 import type { ReactNode } from 'react';
 
 import { TextField } from '@/core/components/text-field';
 import { t } from '@/core/i18n/translate';
-import { useSetting } from '@/features/settings/presentation/settings-context';
+import { CoordinateField } from '@/features/settings/presentation/coordinate-field';
 
 import {
   type DraftWaypoint,
@@ -14,14 +13,18 @@ import {
 } from '../../domain/route-draft';
 import { useRoutesFeature } from '../routes-context';
 import { PageActions } from './_page-actions';
+import { useCoordinateInput } from './_use-coordinate-input';
+
+interface WaypointFormProps {
+  readonly waypoint: DraftWaypoint;
+  readonly onCoordinateEntered: () => void;
+}
 
 export function WaypointForm({
   waypoint,
-}: {
-  readonly waypoint: DraftWaypoint;
-}): ReactNode {
+onCoordinateEntered}: WaypointFormProps): ReactNode {
   const { updateDraft, showOverview } = useRoutesFeature().planner;
-  const coordFormat = useSetting('coordFormat');
+  const { fieldProps, commitText, commitAndClose } = useCoordinateInput(onCoordinateEntered);
   const { key } = waypoint;
 
   return (
@@ -29,7 +32,6 @@ export function WaypointForm({
       <TextField
         Input={BottomSheetTextInput}
         label={t('routes.planner.waypointName')}
-        hint={formatCoordinate(waypoint, coordFormat)}
         value={waypoint.name}
         placeholder={t('routes.planner.waypointNamePlaceholder')}
         maxLength={MAX_NAME_LENGTH}
@@ -37,9 +39,11 @@ export function WaypointForm({
         onChangeText={(name) =>
           updateDraft((draft) => renameWaypoint(draft, { key, name }))
         }
-        onSubmitEditing={showOverview}
+        onSubmitEditing={commitAndClose}
       />
+      <CoordinateField {...fieldProps} position={waypoint} onBlur={commitText} />
       <PageActions
+        onDone={commitAndClose}
         deleteAction={{
           label: t('routes.planner.removeWaypoint'),
           onPress: () => {

@@ -10,11 +10,17 @@ import {
   type RouteDraft,
 } from '../../domain/route-draft';
 import { usePlannerState, useRoutesFeature } from '../routes-context';
+import { NewWaypointForm } from './_new-waypoint-form';
 import { RouteDetails } from './_route-details';
 import { RouteOverview } from './_route-overview';
 import { WaypointForm } from './_waypoint-form';
 
-export function PlannerSheet(): ReactNode {
+interface PlannerSheetProps {
+  /** A typed coordinate was applied to the draft. */
+  readonly onCoordinateEntered: () => void;
+}
+
+export function PlannerSheet({ onCoordinateEntered }: PlannerSheetProps): ReactNode {
   const { requestClose, showOverview } = useRoutesFeature().planner;
   const draft = usePlannerState((state) => state.draft);
   const page = usePlannerState((state) => state.page);
@@ -23,12 +29,12 @@ export function PlannerSheet(): ReactNode {
   const waypoint = draft.waypoints.find(
     ({ key }) => page.name === 'waypoint' && key === page.key
   );
-  const number = waypoint ? draft.waypoints.indexOf(waypoint) + 1 : '';
+  const index = waypoint ? draft.waypoints.indexOf(waypoint) : draft.waypoints.length;
 
   return (
     <>
       <Sheet
-        title={t(`routes.planner.title.${page.name}`, { number })}
+        title={t(`routes.planner.title.${page.name}`, { number: index + 1 })}
         isSwipeToCloseEnabled={
           page.name === 'overview' && !isDraftModified(draft)
         }
@@ -41,7 +47,8 @@ export function PlannerSheet(): ReactNode {
           isVisible={page.name === 'overview'}
         />
         {page.name === 'details' && <RouteDetails draft={draft} />}
-        {waypoint && <WaypointForm key={waypoint.key} waypoint={waypoint} />}
+        {waypoint && <WaypointForm key={waypoint.key} waypoint={waypoint} onCoordinateEntered={onCoordinateEntered} />}
+{page.name === 'newWaypoint' && <NewWaypointForm onCoordinateEntered={onCoordinateEntered} />}
       </Sheet>
       <DiscardDialog draft={draft} />
     </>

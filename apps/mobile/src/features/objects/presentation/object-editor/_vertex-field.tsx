@@ -1,53 +1,36 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import {
-  type CoordinateFormat,
-  formatCoordinate,
-  parseCoordinate,
-} from '@northing/geo';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
-import { TextField } from '@/core/components/text-field';
 import { t } from '@/core/i18n/translate';
-import { useIsNarrowWindow } from '@/core/use-window-size';
-import { useSetting } from '@/features/settings/presentation/settings-context';
+import { CoordinateField } from '@/features/settings/presentation/coordinate-field';
 
 import type { ObjectDraft } from '../../domain/object-draft';
 import { useEditorState, useObjectsFeature } from '../objects-context';
 
-interface CoordinateFieldProps {
+interface VertexFieldProps {
   readonly draft: ObjectDraft;
   readonly onEntered: () => void;
   readonly onOpenPicker: () => void;
 }
 
 /** Edits the point, or the selected vertex of a shape. */
-export function CoordinateField({
+export function VertexField({
   draft,
   onEntered,
   onOpenPicker,
-}: CoordinateFieldProps): ReactNode {
+}: VertexFieldProps): ReactNode {
   const { setFields, commitCoordinateText } = useObjectsFeature().editor;
   const error = useEditorState((state) => state.errors.coordinate);
-  const format = useSetting('coordFormat');
-  const isNarrowWindow = useIsNarrowWindow();
   const { coordinateText } = draft;
-  const vertex = draft.coords[draft.vertexIndex];
 
   return (
-    <TextField
-      Input={BottomSheetTextInput}
+    <CoordinateField
       label={formatLabel(draft)}
-      value={coordinateText ?? (vertex ? formatCoordinate(vertex, format) : '')}
+      position={draft.coords[draft.vertexIndex] ?? null}
+      typedText={coordinateText}
       placeholder={t('objects.field.coordinatePlaceholder')}
-      hint={coordinateText ? formatReading(coordinateText, format) : undefined}
       error={error}
-      autoCapitalize="characters"
-      autoCorrect={false}
-      multiline={isNarrowWindow && format === 'degrees-minutes'}
-      returnKeyType="done"
-      submitBehavior="blurAndSubmit"
       onChangeText={(text) => setFields({ coordinateText: text })}
       onBlur={() => {
         if (coordinateText !== null && commitCoordinateText()) onEntered();
@@ -71,19 +54,4 @@ function formatLabel({ kind, coords, vertexIndex }: ObjectDraft): string {
     number: vertexIndex + 1,
     count: coords.length,
   });
-}
-
-/** Adds degrees to MGRS, in which a wrong hemisphere is hard to notice. */
-function formatReading(
-  text: string,
-  format: CoordinateFormat
-): string | undefined {
-  return parseCoordinate(text)
-    .map((position) =>
-      format === 'mgrs'
-        ? `${formatCoordinate(position, format)}\n${formatCoordinate(position, 'degrees-minutes')}`
-        : formatCoordinate(position, format)
-    )
-    .map((coordinate) => t('objects.field.reading', { coordinate }))
-    .unwrapOr(undefined);
 }
