@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { t } from '../i18n/translate';
+import { usePalette } from '../theme/theme-context';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { t } from '../i18n/translate';
-import { usePalette } from '../theme/theme-context';
 
 interface SwipeToDeleteProps {
   readonly item: { readonly id: string; readonly name: string };

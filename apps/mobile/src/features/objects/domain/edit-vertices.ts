@@ -86,7 +86,9 @@ export function applyCoordinateText(
   if (draft.coordinateText.trim() === '') {
     return ok({ ...draft, coordinateText: null });
   }
-  return parseCoordinateText(draft.coordinateText).map((position) => moveVertex(draft, position));
+  return parseCoordinateText(draft.coordinateText).map((position) =>
+    moveVertex(draft, position)
+  );
 }
 
 function applyValidCoordinateText(draft: ObjectDraft): ObjectDraft {

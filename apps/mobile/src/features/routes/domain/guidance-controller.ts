@@ -10,13 +10,13 @@ import type { LocationFeature } from '@/features/location/create-location-featur
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
 
 import { type AverageSpeed, updateAverageSpeed } from './arrival-estimate';
-import { type Guidance, isGuiding } from './guidance';
-import { type GuidanceHaptics, selectSignal } from './guidance-haptics';
 import {
   buildRouteGuidance,
   buildTargetGuidance,
   type GuidanceTarget,
 } from './build-guidance';
+import { type Guidance, isGuiding } from './guidance';
+import { type GuidanceHaptics, selectSignal } from './guidance-haptics';
 import { reduceFix } from './reduce-fix';
 import type { RoutesState } from './routes-store';
 import { synchronizeWithRoutes } from './synchronize-with-routes';

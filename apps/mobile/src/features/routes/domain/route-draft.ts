@@ -1,6 +1,10 @@
 import { convertToSingleLine } from '@northing/formats';
 import { isSamePosition, type LatLon } from '@northing/geo';
-import { MAX_WAYPOINT_COUNT, type Route, type Waypoint } from '@northing/protocol';
+import {
+  MAX_WAYPOINT_COUNT,
+  type Route,
+  type Waypoint,
+} from '@northing/protocol';
 import { buildNumberedName } from '@northing/text';
 import { err, ok, type Result } from 'neverthrow';
 
@@ -71,7 +75,10 @@ export function isDraftModified(draft: RouteDraft): boolean {
     waypoints.length !== original.waypoints.length ||
     waypoints.some((waypoint, index) => {
       const stored = original.waypoints[index];
-      return !isSamePosition(waypoint, stored) || convertToSingleLine(waypoint.name) !== stored?.name;
+      return (
+        !isSamePosition(waypoint, stored) ||
+        convertToSingleLine(waypoint.name) !== stored?.name
+      );
     })
   );
 }

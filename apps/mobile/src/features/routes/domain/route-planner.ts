@@ -7,7 +7,13 @@ import type { Clock } from '@/core/clock/clock';
 import type { AppError, AppResult } from '@/core/errors/app-error';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
-import { applyCoordinateText, CLOSED_STATE, type PlannerPage, type PlannerState, setPage } from './planner-state';
+import {
+  applyCoordinateText,
+  CLOSED_STATE,
+  type PlannerPage,
+  type PlannerState,
+  setPage,
+} from './planner-state';
 import {
   appendWaypoint,
   buildDraft,

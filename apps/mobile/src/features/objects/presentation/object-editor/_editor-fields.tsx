@@ -9,9 +9,9 @@ import { setKind } from '../../domain/edit-vertices';
 import type { ObjectDraft } from '../../domain/object-draft';
 import { useEditorState, useObjectsFeature } from '../objects-context';
 import { ColorOptions } from './_color-options';
-import { VertexField } from './_vertex-field';
 import { PublishSwitch } from './_publish-switch';
 import { SymbolShortcuts } from './_symbol-shortcuts';
+import { VertexField } from './_vertex-field';
 import { VertexStepper } from './_vertex-stepper';
 
 const KINDS = ['point', 'line', 'area'] as const;

@@ -16,7 +16,8 @@ interface PageActionsProps {
 /** The last row of a page that returns to the overview. */
 export function PageActions({
   deleteAction,
-onDone}: PageActionsProps): ReactNode {
+  onDone,
+}: PageActionsProps): ReactNode {
   return (
     <View style={styles.row}>
       {deleteAction && (

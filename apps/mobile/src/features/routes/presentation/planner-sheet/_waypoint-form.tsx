@@ -22,9 +22,11 @@ interface WaypointFormProps {
 
 export function WaypointForm({
   waypoint,
-onCoordinateEntered}: WaypointFormProps): ReactNode {
+  onCoordinateEntered,
+}: WaypointFormProps): ReactNode {
   const { updateDraft, showOverview } = useRoutesFeature().planner;
-  const { fieldProps, commitText, commitAndClose } = useCoordinateInput(onCoordinateEntered);
+  const { fieldProps, commitText, commitAndClose } =
+    useCoordinateInput(onCoordinateEntered);
   const { key } = waypoint;
 
   return (
@@ -41,7 +43,11 @@ onCoordinateEntered}: WaypointFormProps): ReactNode {
         }
         onSubmitEditing={commitAndClose}
       />
-      <CoordinateField {...fieldProps} position={waypoint} onBlur={commitText} />
+      <CoordinateField
+        {...fieldProps}
+        position={waypoint}
+        onBlur={commitText}
+      />
       <PageActions
         onDone={commitAndClose}
         deleteAction={{

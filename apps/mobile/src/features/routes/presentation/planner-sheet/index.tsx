@@ -20,7 +20,9 @@ interface PlannerSheetProps {
   readonly onCoordinateEntered: () => void;
 }
 
-export function PlannerSheet({ onCoordinateEntered }: PlannerSheetProps): ReactNode {
+export function PlannerSheet({
+  onCoordinateEntered,
+}: PlannerSheetProps): ReactNode {
   const { requestClose, showOverview } = useRoutesFeature().planner;
   const draft = usePlannerState((state) => state.draft);
   const page = usePlannerState((state) => state.page);
@@ -29,7 +31,9 @@ export function PlannerSheet({ onCoordinateEntered }: PlannerSheetProps): ReactN
   const waypoint = draft.waypoints.find(
     ({ key }) => page.name === 'waypoint' && key === page.key
   );
-  const index = waypoint ? draft.waypoints.indexOf(waypoint) : draft.waypoints.length;
+  const index = waypoint
+    ? draft.waypoints.indexOf(waypoint)
+    : draft.waypoints.length;
 
   return (
     <>
@@ -47,8 +51,16 @@ export function PlannerSheet({ onCoordinateEntered }: PlannerSheetProps): ReactN
           isVisible={page.name === 'overview'}
         />
         {page.name === 'details' && <RouteDetails draft={draft} />}
-        {waypoint && <WaypointForm key={waypoint.key} waypoint={waypoint} onCoordinateEntered={onCoordinateEntered} />}
-{page.name === 'newWaypoint' && <NewWaypointForm onCoordinateEntered={onCoordinateEntered} />}
+        {waypoint && (
+          <WaypointForm
+            key={waypoint.key}
+            waypoint={waypoint}
+            onCoordinateEntered={onCoordinateEntered}
+          />
+        )}
+        {page.name === 'newWaypoint' && (
+          <NewWaypointForm onCoordinateEntered={onCoordinateEntered} />
+        )}
       </Sheet>
       <DiscardDialog draft={draft} />
     </>

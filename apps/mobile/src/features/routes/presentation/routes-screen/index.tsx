@@ -24,7 +24,10 @@ export function RoutesScreen(): ReactNode {
   const deleteRoute = useDeleteRoute();
   const routesById = useRoutesState((state) => state.routesById);
   const routes = useMemo(
-    () => [...routesById.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+    () =>
+      [...routesById.values()].sort(
+        (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)
+      ),
     [routesById]
   );
   const newRouteAction = {
@@ -54,7 +57,9 @@ export function RoutesScreen(): ReactNode {
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
           <CardSegment index={index} rowCount={routes.length}>
-<SwipeToDelete item={item} onDelete={() => deleteRoute(item)}><RouteRow route={item} /></SwipeToDelete>
+            <SwipeToDelete item={item} onDelete={() => deleteRoute(item)}>
+              <RouteRow route={item} />
+            </SwipeToDelete>
           </CardSegment>
         )}
       />

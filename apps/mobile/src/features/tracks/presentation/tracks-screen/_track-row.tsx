@@ -27,16 +27,17 @@ export function TrackRow({ track }: TrackRowProps): ReactNode {
     track.durationSec > 0 ? 'tracks.row.timed' : 'tracks.row.untimed';
 
   return (
-<SwipeToDelete item={track} onDelete={() => deleteTrackWithUndo(track)}>
-    <ListRow
-      leading={<IconBadge icon={Footprints} color="track" />}
-      title={track.name}
-      subtitle={t(textKey, {
-        distance: formatDistance(track.distanceM, units),
-        duration: formatDuration(track.durationSec),
-        date: format(track.startedAt, 'd MMM yyyy'),
-      })}
-      onPress={() => openTrackScreen(track.id)}
-    /></SwipeToDelete>
+    <SwipeToDelete item={track} onDelete={() => deleteTrackWithUndo(track)}>
+      <ListRow
+        leading={<IconBadge icon={Footprints} color="track" />}
+        title={track.name}
+        subtitle={t(textKey, {
+          distance: formatDistance(track.distanceM, units),
+          duration: formatDuration(track.durationSec),
+          date: format(track.startedAt, 'd MMM yyyy'),
+        })}
+        onPress={() => openTrackScreen(track.id)}
+      />
+    </SwipeToDelete>
   );
 }

@@ -13,9 +13,9 @@ import { formatCount, t } from '@/core/i18n/translate';
 
 import { RecordButton } from '../record-button';
 import { RecordingRow } from '../recording-row';
-import { TrackRow } from './_track-row';
 import { useRecorderState, useTracksState } from '../tracks-context';
 import { useRecorderActions } from '../use-recorder-actions';
+import { TrackRow } from './_track-row';
 
 export function TracksScreen(): ReactNode {
   const { startRecording } = useRecorderActions();
