@@ -60,7 +60,7 @@ describe.each([
     });
   });
 
-  it('makes no parser throw once damaged', () => {
+  it('does not throw after arbitrary corruption', () => {
     fc.assert(
       fc.property(
         fc.nat(text.length),

@@ -6,7 +6,7 @@ import {
   type SourceFeature,
   type SourceGeometry,
 } from './convert-feature';
-import { convertHtmlToText } from './html-text';
+import { convertHtmlToText } from '../content/html-text';
 import { indexKmlStyles, type KmlStyleIndex, readKmlStyle } from './kml-styles';
 import { type ParseSteps, visitInSteps } from './parse-steps';
 import { parseNumber, parseTime } from './parse-values';

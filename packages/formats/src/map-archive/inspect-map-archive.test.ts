@@ -69,6 +69,21 @@ describe('inspectMapArchive', () => {
     expect(layout).toMatchObject({ name: 'Tromsø', rowOrder: 'tms' });
   });
 
+  it.each([
+    [{ name: 'North\nsheet\u0000' }, { name: 'North sheet' }],
+    [
+      { attribution: '&copy; <a href="/">USGS</a><br>&ndash; 1998' },
+      { attribution: '© USGS – 1998' },
+    ],
+  ])('converts the metadata %j to one line of text', async (json, expected) => {
+    const layout = await readLayout({
+      'metadata.json': strToU8(JSON.stringify(json)),
+      '2/1/0.png': TILE,
+    });
+
+    expect(layout).toMatchObject(expected);
+  });
+
   it('gives a complete zoom level the longitudes of the world', async () => {
     const layout = await readLayout({ '1/0/0.png': TILE, '1/1/0.png': TILE });
 
@@ -116,6 +131,10 @@ describe('inspectMapArchive', () => {
     [
       'invalid-metadata',
       { '1/0/0.png': TILE, 'metadata.json': strToU8('{"scheme":"zyx"}') },
+    ],
+    [
+      'invalid-metadata',
+      { '1/0/0.png': TILE, 'metadata.json': Buffer.from('{"name":"Tromsø"}', 'latin1') },
     ],
     ['invalid-tile', { '1/0/0.png': strToU8('404 Not Found') }],
   ])('rejects an archive as %s', async (code, files) => {

@@ -2,6 +2,8 @@ import { strFromU8 } from 'fflate';
 import { err, fromThrowable, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
 
+import { convertToSingleLine } from '../content/text-fields';
+import { convertHtmlToText } from '../content/html-text';
 import type { MapArchiveError } from './map-archive-error';
 import type { RowOrder } from './tile-bounds';
 
@@ -12,7 +14,7 @@ export interface TileMetadata {
   readonly rowOrder?: RowOrder;
 }
 
-const optionalTextSchema = z.string().trim().min(1).optional().catch(undefined);
+const optionalTextSchema = z.string().overwrite(convertToSingleLine).min(1).optional().catch(undefined);
 
 const metadataJsonSchema = z.object({
   name: optionalTextSchema,
@@ -33,8 +35,9 @@ const PROJECTION_ERROR: MapArchiveError = {
 export function parseMetadataJson(
   bytes: Uint8Array
 ): Result<TileMetadata, MapArchiveError> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const parseJson = fromThrowable(
-    () => metadataJsonSchema.parse(JSON.parse(strFromU8(bytes))),
+    () => metadataJsonSchema.parse(JSON.parse(decoder.decode(bytes))),
     (): MapArchiveError => ({
       code: 'invalid-metadata',
       message:
@@ -46,7 +49,8 @@ export function parseMetadataJson(
     isMercatorProfile(profile)
       ? ok({
           name,
-          attribution: attribution && stripHtml(attribution),
+          // TileJSON permits HTML in `attribution`.
+          attribution: attribution && convertToSingleLine(convertHtmlToText(attribution)),
           rowOrder: scheme,
         })
       : err(PROJECTION_ERROR)
@@ -65,12 +69,4 @@ export function parseTileMapResource(
 
 function isMercatorProfile(profile: string | undefined): boolean {
   return profile === undefined || /mercator/i.test(profile);
-}
-
-/** TileJSON permits HTML in `attribution`, which is displayed as text. */
-function stripHtml(html: string): string {
-  return html
-    .replace(/<[^<>]*>/g, '')
-    .replaceAll('&copy;', '©')
-    .replaceAll('&amp;', '&');
 }

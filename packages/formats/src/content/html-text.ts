@@ -4,7 +4,7 @@ const TAG_PATTERN = /<(?:\/?[a-z]|!--)[^<>]*>/gi;
 const LINE_END_TAG_PATTERN = /<(?:br|\/p|\/div|\/tr|\/li|\/h\d)\b[^<>]*>/gi;
 const HIDDEN_ELEMENT_PATTERN = /<(script|style)\b[^]*?(?:<\/\1>|$)/gi;
 
-/** Converts a KML description, which is HTML, to the plain text of a note. */
+/** Converts HTML, such as a KML description, to plain text. */
 export function convertHtmlToText(html: string): string {
   const hasTags = html.search(TAG_PATTERN) >= 0;
   return decodeHTMLStrict(hasTags ? removeMarkup(html) : html).trim();
