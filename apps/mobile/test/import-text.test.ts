@@ -114,6 +114,7 @@ describe('typed text', () => {
       /1 name is shortened to 40/,
     ],
     ['more than 1 MB', 'x'.repeat(1024 * 1024 + 1), /over the limit of 1 MB/],
+    ['a wrong tag', `(1/1) #0000\n${CAMP_LINE}`, /cut or changed on the way/],
     ['only a comment', '# hello', /no objects, routes or tracks/],
   ])('gets a message for %s', async (_, text, message) => {
     await previewText(text);

@@ -182,7 +182,7 @@ it('attaches a GPX file with full detail to an e-mail', async () => {
   expect(device.composedMessages).toMatchObject([
     {
       subject: 'Northing: 1 object, 1 route, 1 track',
-      text: expect.stringContaining('T1|line|Ascent|route|'),
+      text: expect.stringMatching(/# check \w{4}\nT1\|line\|Ascent\|route\|/),
       file: {
         fileName: 'Northing.gpx',
         text: expect.stringContaining('<ele>125</ele>'),

@@ -37,6 +37,7 @@ export {
   type Tile,
 } from './map-archive/tile-listing';
 export {
+  formatCheckedShareText,
   formatPositionComment,
   formatPositionText,
   formatShareText,

@@ -1,6 +1,6 @@
+import { calculateChecksum } from './checksums';
 import type { SmsPart } from './read-sms-parts';
-import { calculateMessageTag } from './split-sms-parts';
-import { isDataLine, isVertexList, joinText, type TextLine } from './t1-syntax';
+import { findSeparator, isComment, isDataLine, isVertexList, joinText, type TextLine } from './t1-syntax';
 
 export interface JoinedLine extends TextLine {
   /** The next part continues the line, but the end of this part was lost. */
@@ -10,6 +10,7 @@ export interface JoinedLine extends TextLine {
 export interface JoinedParts {
   readonly lines: readonly JoinedLine[];
   readonly missingParts: number[];
+  readonly hasTagMismatch: boolean;
 }
 
 interface Message {
@@ -24,6 +25,7 @@ export function joinSmsParts(parts: readonly SmsPart[]): JoinedParts {
   return {
     lines: messages.flatMap((message) => joinLines(message.parts)),
     missingParts: findMissingParts(messages),
+    hasTagMismatch: messages.some(hasTagMismatch),
   };
 }
 
@@ -40,12 +42,7 @@ function removeRepeatedParts(parts: readonly SmsPart[]): SmsPart[] {
 }
 
 function groupMessages(parts: readonly SmsPart[]): Message[] {
-  // A part without a tag joins tagged parts only if the checksum proves it.
-  const commonTag = calculateMessageTag(joinText(joinLines(parts)));
-  const defaultTag = parts.some(({ tag }) => tag === commonTag)
-    ? commonTag
-    : null;
-
+  const defaultTag = findDefaultTag(parts);
   const messagesByKey = new Map<string, Message>();
   for (const part of parts) {
     const { partCount } = part;
@@ -56,6 +53,27 @@ function groupMessages(parts: readonly SmsPart[]): Message[] {
     messagesByKey.set(key, message);
   }
   return [...messagesByKey.values()];
+}
+
+/** A part without a tag joins tagged parts only if the checksum proves it. */
+function findDefaultTag(parts: readonly SmsPart[]): string | null {
+  if (parts.every(({ tag }) => tag !== null)) return null;
+
+  const commonTag = calculateTag(parts);
+  return parts.some(({ tag }) => tag === commonTag) ? commonTag : null;
+}
+
+function hasTagMismatch({ tag, partCount, parts }: Message): boolean {
+  const isVerifiable = tag !== null && parts.length >= partCount;
+  return isVerifiable && calculateTag(parts) !== tag;
+}
+
+/** Ignores text around the parts, and a replaced separator. */
+function calculateTag(parts: readonly SmsPart[]): string {
+  const sentLines = joinLines(parts)
+    .filter((line) => isDataLine(line) || isComment(line.text))
+    .map(({ text }) => text.replaceAll(findSeparator(text) ?? '|', '|'));
+  return calculateChecksum(sentLines.join('\n'));
 }
 
 function joinLines(parts: readonly SmsPart[]): JoinedLine[] {

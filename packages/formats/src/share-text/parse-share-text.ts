@@ -1,5 +1,8 @@
+import { err, type Result } from 'neverthrow';
+
 import type { ParsedShareObject } from '../content/exchange-content';
-import type { SharedPosition } from './format-share-text';
+import { findStatedChecksum } from './checksums';
+import { calculateVertexChecksum, type SharedPosition } from './format-share-text';
 import { type JoinedLine, joinSmsParts } from './join-sms-parts';
 import { findLinks, parsePlainPoints } from './parse-plain-points';
 import { parseT1Line, type SkipReason } from './parse-t1-line';
@@ -10,7 +13,7 @@ import { isComment, isT1Line, joinText, type TextLine } from './t1-syntax';
 export const MAX_SHARE_TEXT_LENGTH = 1024 * 1024;
 
 export interface SkippedLine extends TextLine {
-  readonly reason: SkipReason | 'link-without-coordinate';
+  readonly reason: SkipReason | 'checksum-mismatch' | 'link-without-coordinate';
 }
 
 interface ParsedLines {
@@ -22,6 +25,8 @@ interface ParsedLines {
 export interface ParsedShareText extends ParsedLines {
   /** The 1-based numbers of the SMS parts that the text lacks. */
   readonly missingParts: number[];
+  /** A complete message differs from the one that was sent, if only in a name. */
+  readonly hasTagMismatch?: true;
 }
 
 /**
@@ -36,8 +41,12 @@ export function parseShareText(text: string): ParsedShareText {
     return { ...parsePlainLines(unnumberedLines), missingParts: [] };
   }
 
-  const { lines, missingParts } = joinSmsParts(parts);
-  return { ...parseT1Lines([...unnumberedLines, ...lines]), missingParts };
+  const { lines, missingParts, hasTagMismatch } = joinSmsParts(parts);
+  return {
+    ...parseT1Lines([...unnumberedLines, ...lines]),
+    missingParts,
+    ...(hasTagMismatch && { hasTagMismatch }),
+  };
 }
 
 function parseT1Lines(lines: readonly JoinedLine[]): ParsedLines {
@@ -45,13 +54,13 @@ function parseT1Lines(lines: readonly JoinedLine[]): ParsedLines {
   const positions: SharedPosition[] = [];
   const skippedLines: SkippedLine[] = [];
 
-  for (const { lineNumber, text, isCutOff } of lines) {
+  for (const [index, line] of lines.entries()) {
+    const { lineNumber, text } = line;
     if (isComment(text)) continue;
 
-    const result = parseT1Line(text);
-    if (isCutOff) {
-      skippedLines.push({ lineNumber, text, reason: 'cut-off' });
-    } else if (result.isErr()) {
+    const checksum = findStatedChecksum(lines[index - 1]?.text ?? '');
+    const result = parseCheckedLine(line, checksum);
+    if (result.isErr()) {
       skippedLines.push({ lineNumber, text, reason: result.error });
     } else if ('at' in result.value) {
       positions.push(result.value);
@@ -60,6 +69,21 @@ function parseT1Lines(lines: readonly JoinedLine[]): ParsedLines {
     }
   }
   return { objects, positions, skippedLines };
+}
+
+function parseCheckedLine(
+  { text, isCutOff }: JoinedLine,
+  expectedChecksum: string | null
+): Result<ParsedShareObject | SharedPosition, SkippedLine['reason']> {
+  if (isCutOff) return err('cut-off');
+
+  const result = parseT1Line(text);
+  if (result.isErr() || expectedChecksum === null) return result;
+  if ('at' in result.value || result.value.kind === 'point') return result;
+
+  return calculateVertexChecksum(result.value.coords) === expectedChecksum
+    ? result
+    : err('checksum-mismatch');
 }
 
 function parsePlainLines(lines: readonly TextLine[]): ParsedLines {

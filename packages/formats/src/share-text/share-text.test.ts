@@ -133,7 +133,7 @@ describe('parseShareText', () => {
     );
   });
 
-  it('throws for no text', () => {
+  it('does not throw for arbitrary text', () => {
     const unit = fc.oneof(
       fc.string({ unit: 'binary', maxLength: 2 }),
       fc.constantFrom(

@@ -1,3 +1,4 @@
+import { CHECKSUM_PREFIX } from './checksums';
 import {
   DECIMAL_COUNT,
   FIELD_COUNT,
@@ -35,7 +36,7 @@ const TERMINATED_COORDINATES_PATTERN = new RegExp(
  * remove line breaks, and chat apps add the sender's name and signature.
  */
 export function splitRecords(line: string): string[] {
-  if (isComment(line)) return [line];
+  if (isComment(line) && !line.startsWith(CHECKSUM_PREFIX)) return [line];
 
   const records: string[] = [];
   let startIndex = 0;

@@ -1,4 +1,4 @@
-import crc32 from 'crc-32';
+import { calculateChecksum, findStatedChecksum } from './checksums';
 
 const MAX_PART_LENGTH = 1000;
 const MAX_BODY_LENGTH = MAX_PART_LENGTH - '(9999/9999) #ffff\n'.length;
@@ -18,15 +18,10 @@ export function splitSmsParts(text: string): string[] {
     startIndex = text[endIndex] === '\n' ? endIndex + 1 : endIndex;
   }
 
-  const tag = calculateMessageTag(text);
+  const tag = calculateChecksum(text);
   return bodies.map(
     (body, index) => `(${index + 1}/${bodies.length}) #${tag}\n${body}`
   );
-}
-
-/** Returns the low 16 bits of the CRC-32 of `text`, in hexadecimal. */
-export function calculateMessageTag(text: string): string {
-  return (crc32.str(text) & 0xffff).toString(16).padStart(4, '0');
 }
 
 /** A body ends at a line break or, within an overlong line, after a `;`. */
@@ -34,11 +29,18 @@ function findBodyEndIndex(text: string, startIndex: number): number {
   const candidate = text.slice(startIndex, startIndex + MAX_BODY_LENGTH + 1);
   if (candidate.length <= MAX_BODY_LENGTH) return text.length;
 
-  const lineBreakIndex = candidate.lastIndexOf('\n');
+  const lineBreakIndex = findLastLineBreakIndex(candidate);
   if (lineBreakIndex > 0) return startIndex + lineBreakIndex;
 
   const semicolonIndex = candidate.lastIndexOf(';', MAX_BODY_LENGTH - 1);
   return (
     startIndex + (semicolonIndex < 0 ? MAX_BODY_LENGTH : semicolonIndex + 1)
   );
+}
+
+/** Skips the break between a checksum comment and its line. */
+function findLastLineBreakIndex(text: string): number {
+  const index = text.lastIndexOf('\n');
+  const isAfterChecksum = findStatedChecksum(text.slice(0, index)) !== null;
+  return isAfterChecksum ? text.lastIndexOf('\n', index - 1) : index;
 }

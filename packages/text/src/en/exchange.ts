@@ -10,6 +10,8 @@ export const exchange = {
   'import.missingPart': 'Part {numbers} of the message is missing.',
   'import.missingParts':
     'Parts {numbers} are missing. The parts of one message start with the same # code.',
+  'import.tagMismatch':
+    'This message was cut or changed on the way. Check the list with the sender, or ask for it again.',
   'import.position.note': 'Position of {name} on {time}',
   'import.skipped': 'Line {lineNumber}: {reason}',
   'import.skipped.unrecognized': 'not an object or a coordinate',
@@ -22,6 +24,7 @@ export const exchange = {
   'import.skipped.out-of-range': 'a coordinate is out of range',
   'import.skipped.wrong-vertex-count': 'wrong number of coordinates',
   'import.skipped.cut-off': 'it was cut off',
+  'import.skipped.checksum-mismatch': 'it was cut off or changed',
   'import.warning.image-overlay.one': '{count} image overlay is left out.',
   'import.warning.image-overlay.other': '{count} image overlays are left out.',
   'import.warning.network-link.one':

@@ -51,7 +51,7 @@ export function readImportText(text: string): Result<ImportCandidates, string> {
   if (text.length > MAX_SHARE_TEXT_LENGTH)
     return err(t('import.error.textTooLarge'));
 
-  const { objects, positions, skippedLines, missingParts } =
+  const { objects, positions, skippedLines, missingParts, hasTagMismatch } =
     parseShareText(text);
   const shortenedCount = objects.filter(
     (object) => object.isNameShortened
@@ -64,6 +64,7 @@ export function readImportText(text: string): Result<ImportCandidates, string> {
           : 'import.missingParts',
         { numbers: missingParts.join(', ') }
       ),
+    hasTagMismatch === true && t('import.tagMismatch'),
     shortenedCount > 0 &&
       formatCount('import.warning.name-shortened', shortenedCount),
     ...skippedLines.map(({ lineNumber, reason }) =>

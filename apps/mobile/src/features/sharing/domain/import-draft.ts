@@ -27,6 +27,7 @@ export interface ImportDraft extends ImportedContent {
   readonly positions: readonly SharedPosition[];
   readonly skippedLines: readonly SkippedLine[];
   readonly missingParts: readonly number[];
+  readonly hasTagMismatch?: true;
 }
 
 export const EMPTY_DRAFT: ImportDraft = {
@@ -45,7 +46,8 @@ interface ReadOptions {
 }
 
 export function isDraftEmpty(draft: ImportDraft): boolean {
-  return Object.values(draft).every(({ length }) => length === 0);
+  const { hasTagMismatch, ...lists } = draft;
+  return !hasTagMismatch && Object.values(lists).every(({ length }) => length === 0);
 }
 
 export function parseTextDraft(text: string): Result<ImportDraft, AppError> {

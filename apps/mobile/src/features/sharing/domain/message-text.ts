@@ -2,9 +2,9 @@ import {
   convertContentToObjects,
   type ExchangeContent,
   type ExchangeObject,
+  formatCheckedShareText,
   formatPositionComment,
   formatPositionText,
-  formatShareText,
 } from '@northing/formats';
 
 import { t } from '@/core/i18n/translate';
@@ -18,7 +18,7 @@ export function buildContentText(content: ExchangeContent): string {
     ({ symbol }) => symbol === 'emergency'
   );
   return [
-    formatShareText(convertContentToObjects(content)),
+    formatCheckedShareText(convertContentToObjects(content)),
     ...emergencies.flatMap(buildEmergencyComments),
   ].join('\n');
 }
@@ -56,6 +56,7 @@ function buildEmergencyComments({ coords, note }: ExchangeObject): string[] {
       .map((position) => formatPositionComment(position, null)),
     ...note
       .split(/[\r\n]+/)
+      .map((line) => line.trim())
       .filter(Boolean)
       .map((line) => `# ${line}`),
   ];

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactNode } from 'react';
 
 import { IconBadge } from '@/core/components/badge';
@@ -53,6 +54,12 @@ export function PreviewSummary({
         <>
           <Divider />
           <MissingPartsNotice missingParts={draft.missingParts} />
+        </>
+      )}
+      {draft.hasTagMismatch && (
+        <>
+          <Divider />
+          <Notice icon={TriangleAlert} color="warning" message={t('import.tagMismatch')} />
         </>
       )}
       {countItems(omitted) > 0 && (

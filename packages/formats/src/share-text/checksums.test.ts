@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { objectArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';
+import { buildLine, buildVertices, CAMP, CAMP_LINE } from '../../test/builders';
+import { formatCheckedShareText, formatShareText } from './format-share-text';
+import { parseShareText } from './parse-share-text';
+import { splitSmsParts } from './split-sms-parts';
+
+const VERTEX_LENGTH = '59.00000,10.00000;'.length;
+const RIDGE = buildLine(5, { name: 'Blåbær' });
+const RIDGE_TEXT = formatCheckedShareText([RIDGE]);
+
+const splitObjects = (objects) =>
+  splitSmsParts(formatCheckedShareText(objects));
+const parseParts = (parts) => parseShareText(parts.join('\n'));
+
+describe('the checksum comment', () => {
+  it('precedes a line', () => {
+    expect(formatCheckedShareText([buildLine(2)]).split('\n')).toEqual([
+      '# check a8de',
+      'T1|line|Ridge|pin|59.00000,10.00000;59.00100,10.50000',
+    ]);
+  });
+
+  it('is not written for a point', () => {
+    expect(formatCheckedShareText([CAMP])).toBe(CAMP_LINE);
+  });
+
+  it('stays in the SMS part of its line', () => {
+    const [, secondPart] = splitObjects([CAMP, buildLine(130)]);
+
+    expect(secondPart).toMatch(/^\(2\/4\) #\w{4}\n# check \w{4}\nT1\|line/);
+  });
+
+  it('accepts any objects in any number of parts', () => {
+    fc.assert(
+      fc.property(fc.array(objectArbitrary), (objects) => {
+        expect(parseParts(splitObjects(objects))).toEqual({
+          objects,
+          positions: [],
+          skippedLines: [],
+          missingParts: [],
+        });
+      }),
+      PROPERTY_OPTIONS
+    );
+  });
+
+  it.each([
+    ['another separator', RIDGE_TEXT.replaceAll('|', '@')],
+    ['a transliterated name', RIDGE_TEXT.replace('Blåbær', 'Blabaer')],
+    ['upper case', RIDGE_TEXT.toUpperCase()],
+    ['no line break', RIDGE_TEXT.replace('\n', '')],
+    ['wrapped lines', RIDGE_TEXT.replace(/.{72}/g, '$&\n')],
+  ])('accepts a line with %s', (_, text) => {
+    expect(parseShareText(text).objects).toMatchObject([
+      { coords: RIDGE.coords },
+    ]);
+  });
+
+  it.each([
+    ['its last vertex', RIDGE_TEXT.slice(0, -VERTEX_LENGTH)],
+    ['a vertex in the middle', RIDGE_TEXT.replace('59.00200,10.00000;', '')],
+    ['a digit', RIDGE_TEXT.replace('59.00200', '9.00200')],
+    [
+      'its line break and last vertex',
+      RIDGE_TEXT.replace('\n', ' ').slice(0, -VERTEX_LENGTH),
+    ],
+  ])('rejects a line that lost %s', (_, text) => {
+    expect(parseShareText(text)).toMatchObject({
+      objects: [],
+      skippedLines: [{ reason: 'checksum-mismatch' }],
+    });
+  });
+
+  it('rejects a line that is truncated at any index', () => {
+    const truncatedTexts = [...RIDGE_TEXT].map((_, index) =>
+      RIDGE_TEXT.slice(0, index)
+    );
+
+    expect(
+      truncatedTexts.flatMap((text) => parseShareText(text).objects)
+    ).toEqual([]);
+  });
+
+  it('rejects a line whose first part is truncated after a semicolon', () => {
+    const [first, ...others] = splitObjects([buildLine(130)]);
+
+    const { objects } = parseParts([first.slice(0, -VERTEX_LENGTH), ...others]);
+
+    expect(objects).toEqual([]);
+  });
+
+  it('rejects a line that joins untagged parts of two messages', () => {
+    const [first, , third] = splitObjects([buildLine(130)]);
+    const [, otherSecond] = splitObjects([
+      buildLine(130, { coords: buildVertices(130, 40) }),
+    ]);
+
+    const { objects } = parseParts(
+      [first, otherSecond, third].map((part) => part.replace(/ #\w{4}/, ''))
+    );
+
+    expect(objects).toEqual([]);
+  });
+});
+
+describe('the tag of SMS parts', () => {
+  const objects = Array(30).fill({ ...CAMP, name: 'Café' });
+  const [first, second] = splitSmsParts(formatShareText(objects));
+  const transliteratedParts = [first.replaceAll('é', 'e'), second];
+
+  it.each([
+    ['another separator', [first.replaceAll('|', '@'), second]],
+    ['other text between the parts', [first, 'Alex, 10:32', second]],
+    ['a missing part', [first]],
+  ])('reports no mismatch for %s', (_, parts) => {
+    expect(parseParts(parts).hasTagMismatch).toBeUndefined();
+  });
+
+  it.each([
+    ['a lost line', [first.replace(/\n.*$/, ''), second]],
+    ['a changed digit', [first.replace('59.9', '58.9'), second]],
+    ['a transliterated name', transliteratedParts],
+  ])('reports a mismatch for %s', (_, parts) => {
+    expect(parseParts(parts).hasTagMismatch).toBe(true);
+  });
+
+  it('rejects no line because of a mismatch', () => {
+    expect(parseParts(transliteratedParts).objects).toHaveLength(30);
+  });
+});
