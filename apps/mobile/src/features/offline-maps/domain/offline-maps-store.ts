@@ -52,10 +52,14 @@ export async function createOfflineMapsStore(
   ]);
   let importController: AbortController | null = null;
 
-  function writeAndReload(write?: () => Promise<void>): AppResult {
+  async function reloadMaps(): Promise<void> {
+    store.setState({ maps: await repository.listMaps() });
+  }
+
+  function writeAndReload(write: () => Promise<void>): AppResult {
     return catchAsError('error.saveFailed', async () => {
-      await write?.();
-      store.setState({ maps: await repository.listMaps() });
+      await write();
+      await reloadMaps();
     });
   }
 
@@ -86,7 +90,7 @@ export async function createOfflineMapsStore(
       signal: importController.signal,
       onProgress: setProgress,
     });
-    const reloadResult = await writeAndReload();
+    const reloadResult = await catchAsError('error.saveFailed', reloadMaps);
 
     importController = null;
     store.setState({ mapImport: { status: 'idle' } });

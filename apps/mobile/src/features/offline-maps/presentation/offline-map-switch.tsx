@@ -6,6 +6,7 @@ import { IconBadge } from '@/core/components/badge';
 import { SwitchRow } from '@/core/components/switch-row';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 
 import type { OfflineMap } from '../domain/offline-map';
 import { useOfflineMapsFeature } from './offline-maps-context';
@@ -18,14 +19,17 @@ export function OfflineMapSwitch({
 }): ReactNode {
   const { toasts } = useCore();
   const { saveMap } = useOfflineMapsFeature();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <SwitchRow
       leading={
-        <IconBadge
-          icon={MapIcon}
-          color={map.active ? 'primary' : 'secondaryText'}
-        />
+        !isNarrow && (
+          <IconBadge
+            icon={MapIcon}
+            color={map.active ? 'primary' : 'secondaryText'}
+          />
+        )
       }
       title={map.name}
       subtitle={t('offlineMaps.summary', {

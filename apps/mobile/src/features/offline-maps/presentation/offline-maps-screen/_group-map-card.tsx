@@ -9,6 +9,7 @@ import { Card } from '@/core/components/card';
 import { IconButton } from '@/core/components/icon-button';
 import { ListRow } from '@/core/components/list-row';
 import { t } from '@/core/i18n/translate';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 
 interface GroupMapCardProps {
   readonly map: GroupMap;
@@ -19,10 +20,12 @@ export function GroupMapCard({
   map,
   onDownload,
 }: GroupMapCardProps): ReactNode {
+  const isNarrow = useIsNarrowWindow();
+
   return (
     <Card>
       <ListRow
-        leading={<IconBadge icon={Users} color="team" />}
+        leading={!isNarrow && <IconBadge icon={Users} color="team" />}
         title={map.name}
         subtitle={t('offlineMaps.summary', {
           size: formatByteSize(map.sizeBytes),

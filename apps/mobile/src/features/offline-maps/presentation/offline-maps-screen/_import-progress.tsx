@@ -1,9 +1,7 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/core/components/button';
-import { Card } from '@/core/components/card';
-import { ProgressBar } from '@/core/components/progress-bar';
-import { Text } from '@/core/components/text';
+import { ProgressCard } from '@/core/components/progress-card';
 import { t } from '@/core/i18n/translate';
 
 import type { RunningImport } from '../../domain/offline-maps-store';
@@ -16,22 +14,16 @@ export function ImportProgress({
 }): ReactNode {
   const { cancelImport } = useOfflineMapsFeature();
   const { status, fileName, percent } = mapImport;
+  // A large map takes minutes, and iOS suspends the app when the screen locks.
+  useKeepAwake('map-import', { suppressDeactivateWarnings: true });
 
   return (
-    <Card isPadded>
-      <Text variant="heading" numberOfLines={2}>
-        {fileName}
-      </Text>
-      <ProgressBar label={fileName} percent={percent} />
-      <Text variant="secondary" color="secondaryText" isTabular>
-        {t(`offlineMaps.${status}`, { percent })}
-      </Text>
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        isPending={status === 'cancelling'}
-        onPress={cancelImport}
-      />
-    </Card>
+    <ProgressCard
+      title={fileName}
+      statusText={t(`offlineMaps.${status}`, { percent })}
+      percent={percent}
+      isCancelling={status === 'cancelling'}
+      onCancel={cancelImport}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { spacing } from '@northing/design';
-import { formatCoordinate } from '@northing/geo';
+import { formatCoordinate, type LatLon } from '@northing/geo';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Divider } from '@/core/components/divider';
 import { LabeledValue } from '@/core/components/labeled-value';
 import { Notice } from '@/core/components/notice';
 import { useCore } from '@/core/core-context';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
@@ -28,6 +29,8 @@ export function OfflineMapCard({
   const { toasts } = useCore();
   const { saveMap, flipRows } = useOfflineMapsFeature();
   const coordFormat = useSetting('coordFormat');
+  const formatCorner = (corner: LatLon) =>
+    preventAngleWrapping(formatCoordinate(corner, coordFormat));
   const { n, s, e, w } = map.bounds;
   const { submit: activateAndShow } = useResultMutation({
     run: () => saveMap({ ...map, active: true }),
@@ -42,11 +45,11 @@ export function OfflineMapCard({
         <View style={styles.corners}>
           <LabeledValue
             label={t('offlineMaps.northWest')}
-            value={formatCoordinate({ lat: n, lon: w }, coordFormat)}
+            value={formatCorner({ lat: n, lon: w })}
           />
           <LabeledValue
             label={t('offlineMaps.southEast')}
-            value={formatCoordinate({ lat: s, lon: e }, coordFormat)}
+            value={formatCorner({ lat: s, lon: e })}
           />
         </View>
         <View style={styles.actions}>
