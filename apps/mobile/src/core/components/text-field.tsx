@@ -1,5 +1,11 @@
 import { applyAlpha, radius, sizes, spacing } from '@northing/design';
-import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useState,
+} from 'react';
 import {
   AccessibilityInfo,
   Platform,
@@ -19,6 +25,7 @@ import { Text } from './text';
 const SELECTION_ALPHA = Platform.OS === 'ios' ? 1 : 0.3;
 
 export interface TextFieldProps extends TextInputProps {
+  readonly ref?: Ref<TextInput>;
   readonly label: string;
   /** Shown below the field while there is no `error`. */
   readonly hint?: string;

@@ -67,6 +67,7 @@ export async function createRangeFinderFeature(
     connectionStatus: 'disconnected',
     reading: null,
     hasMeasurementError: false,
+    lastMarkedTarget: null,
     inputMode: 'device',
     typedFields: {},
   }));

@@ -12,7 +12,7 @@ export const rangeFinder = {
 
   'rangeFinder.bluetooth.denied.title': 'Bluetooth access is denied',
   'rangeFinder.bluetooth.denied.message':
-    'It needs Bluetooth to find your range finder and receive its readings. Allow Bluetooth or “Nearby devices” for Northing.',
+    'Northing needs it to find your range finder and receive its readings. Allow Bluetooth or “Nearby devices”.',
   'rangeFinder.bluetooth.off.title': 'Bluetooth is off',
   'rangeFinder.bluetooth.off.message':
     'Switch it on to receive readings from your range finder.',
@@ -63,6 +63,7 @@ export const rangeFinder = {
   'rangeFinder.target': 'Target',
   'rangeFinder.markTarget': 'Mark target',
   'rangeFinder.marked': '{name} marked',
+  'rangeFinder.showTarget': 'Show {name}',
   'rangeFinder.showOnMap': 'Show on map',
 
   'rangeFinder.typed.unit': 'Unit of the distance',
@@ -91,6 +92,8 @@ export const rangeFinder = {
     'The reading has no azimuth. Point the top of the phone at the target and use its compass, or type the reading in.',
   'rangeFinder.error.noInclination':
     'The reading has no inclination. Measure again, or type the reading in.',
+  'rangeFinder.error.noLocationAccess':
+    'Marking needs your precise location. Tap Mark target to turn it on.',
   'rangeFinder.error.noFix': 'No GPS fix. Move to open sky.',
   'rangeFinder.error.inaccurateFix':
     'GPS accuracy is worse than {limit}. Move to open sky.',

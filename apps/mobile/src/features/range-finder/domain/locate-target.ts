@@ -11,7 +11,7 @@ import { err, ok, type Result } from 'neverthrow';
 import type { AppError } from '@/core/errors/app-error';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
 
-import type { LrfReading } from './reading';
+import type { LrfReading, RawReading } from './reading';
 
 const MAX_ACCURACY_M = 50;
 
@@ -27,10 +27,10 @@ interface ObserverState {
 
 /** Returns the position that `reading` points at, or why it is unknown. */
 export function locateTarget(
-  reading: LrfReading,
+  reading: RawReading,
   observer: ObserverState
 ): Result<LatLon, AppError> {
-  const { distanceM, azimuthDeg, inclinationDeg } = reading;
+  const { distanceM, azimuthDeg, inclinationDeg, at } = reading;
   if (distanceM === null)
     return err({ textKey: 'rangeFinder.error.noDistance' });
   if (azimuthDeg === null)
@@ -44,16 +44,25 @@ export function locateTarget(
       reading.northReference === 'magnetic'
         ? calculateDeclinationDeg({ position: start, timeMs: start.timeMs })
         : 0;
-    return calculateDestination(start, {
-      bearingDeg: azimuthDeg + declinationDeg,
-      distanceM: distanceM * Math.cos(toRadians(inclinationDeg)),
+    return calculateTargetPosition(start, {
+      distanceM,
+      azimuthDeg: azimuthDeg + declinationDeg,
+      inclinationDeg,
+      at,
     });
+  });
+}
+
+function calculateTargetPosition(start: LatLon, reading: LrfReading): LatLon {
+  return calculateDestination(start, {
+    bearingDeg: reading.azimuthDeg,
+    distanceM: reading.distanceM * Math.cos(toRadians(reading.inclinationDeg)),
   });
 }
 
 /** Prefers the fix at the time of the shot: the observer may have moved since. */
 function selectStartFix(
-  reading: LrfReading,
+  reading: RawReading,
   observer: ObserverState
 ): Result<Fix, AppError> {
   const currentFix = validateFix(observer);

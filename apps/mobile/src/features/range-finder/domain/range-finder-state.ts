@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { BluetoothStatus } from './ble-transport';
 import type { DeviceIdentity } from './range-finder-driver';
-import type { LrfReading } from './reading';
+import type { RawReading } from './reading';
 import type { TypedReading } from './typed-reading';
 
 export const rangeDeviceSchema = z.object({
@@ -20,6 +20,11 @@ export interface NearbyDevice extends DeviceIdentity {
   readonly isRangeFinder: boolean;
 }
 
+interface MarkedTarget {
+  readonly reading: RawReading;
+  readonly objectId: string;
+}
+
 export interface RangeFinderState {
   /** `null` until Bluetooth is first needed. */
   readonly bluetoothStatus: BluetoothStatus | null;
@@ -27,8 +32,9 @@ export interface RangeFinderState {
   readonly nearbyDevices: readonly NearbyDevice[];
   readonly pairedDevice: RangeDevice | null;
   readonly connectionStatus: 'disconnected' | 'connecting' | 'connected';
-  readonly reading: LrfReading | null;
+  readonly reading: RawReading | null;
   readonly hasMeasurementError: boolean;
+  readonly lastMarkedTarget: MarkedTarget | null;
   readonly inputMode: 'device' | 'typed';
   /** The fields that the user has changed. They outlive the screen. */
   readonly typedFields: Partial<TypedReading>;

@@ -13,20 +13,20 @@ import type { SettingsFeature } from '@/features/settings/create-settings-featur
 
 import { locateTarget } from './locate-target';
 import type { RangeFinderStore } from './range-finder-state';
-import type { LrfReading, Measurement } from './reading';
+import type { Measurement, RawReading } from './reading';
 
 export interface ReadingOperations {
   /** Adds the current time and fix to `measurement`. */
   readonly buildReading: (
     measurement: Measurement,
     northReference: NorthReference
-  ) => LrfReading;
+  ) => RawReading;
   readonly receiveMeasurement: (measurement: Measurement) => void;
   /** Sets the azimuth of the current reading to the phone's true heading. */
   readonly applyPhoneHeading: (headingDeg: number) => void;
   /** Resolves with `null` if the location prompt opens instead. */
   readonly markTarget: (
-    reading: LrfReading | null
+    reading: RawReading | null
   ) => AppResult<MapObject | null>;
 }
 
@@ -44,7 +44,7 @@ export function createReadingOperations(
   function buildReading(
     measurement: Measurement,
     northReference: NorthReference
-  ): LrfReading {
+  ): RawReading {
     return {
       ...measurement,
       northReference,
@@ -75,7 +75,7 @@ export function createReadingOperations(
   }
 
   async function markTarget(
-    reading: LrfReading | null
+    reading: RawReading | null
   ): AppResult<MapObject | null> {
     if (!(await location.ensureAccess('marking'))) return ok(null);
     if (reading === null)
@@ -87,12 +87,18 @@ export function createReadingOperations(
     if (target.isErr()) return err(target.error);
 
     const existingObjects = objects.store.getState().objectsById.values();
-    return objects.addPoint(target.value, {
+    const point = await objects.addPoint(target.value, {
       name: buildNumberedName(t('rangeFinder.target'), existingObjects),
       symbol: 'target',
       colour: OBJECT_COLORS.red,
       source: 'lrf',
     });
+    if (point.isOk()) {
+      store.setState({
+        lastMarkedTarget: { reading, objectId: point.value.id },
+      });
+    }
+    return point;
   }
 
   return { buildReading, receiveMeasurement, applyPhoneHeading, markTarget };

@@ -17,13 +17,23 @@ export interface Measurement {
   readonly isLowQuality?: boolean;
 }
 
-export interface LrfReading extends Measurement {
+/** Kept as sent, because the declination is unknown until there is a fix. */
+export interface RawReading extends Measurement {
   /** The north from which `azimuthDeg` counts. */
   readonly northReference: NorthReference;
   readonly isAzimuthFromPhone?: boolean;
   readonly at: string;
   /** The phone's latest fix when the reading arrived. */
   readonly observerFix: Fix | null;
+}
+
+/** A complete reading. */
+export interface LrfReading {
+  readonly distanceM: number;
+  /** From true north. */
+  readonly azimuthDeg: number;
+  readonly inclinationDeg: number;
+  readonly at: string;
 }
 
 export function isPossibleDistance(distanceM: number): boolean {

@@ -11,17 +11,22 @@ export function createPacketAssembler({
 }: PacketLayout): (bytes: Uint8Array) => Uint8Array[] {
   let pendingBytes: number[] = [];
 
+  function discardMisalignedBytes(): void {
+    const [firstByte] = pendingBytes;
+    if (firstByte === undefined || startBytes === undefined) return;
+    if (!startBytes.includes(firstByte)) pendingBytes = [];
+  }
+
   return (bytes) => {
     // A whole packet discards the fragment of one whose end was lost.
     pendingBytes =
       bytes.length === byteCount ? [...bytes] : [...pendingBytes, ...bytes];
 
     const packets: Uint8Array[] = [];
-    while (pendingBytes[0] !== undefined) {
-      if (startBytes && !startBytes.includes(pendingBytes[0]))
-        pendingBytes = [];
-      if (pendingBytes.length < byteCount) break;
+    discardMisalignedBytes();
+    while (pendingBytes.length >= byteCount) {
       packets.push(Uint8Array.from(pendingBytes.splice(0, byteCount)));
+      discardMisalignedBytes();
     }
     return packets;
   };

@@ -9,6 +9,7 @@ import {
 } from '../range-finder-context';
 import { BluetoothProblem } from './_bluetooth-problem';
 import { DeviceCard } from './_device-card';
+import { NorthReferenceCard } from './_north-reference-card';
 import { ReadingCard } from './_reading-card';
 
 export function DeviceSection({
@@ -30,8 +31,9 @@ export function DeviceSection({
       {status !== null && status !== 'ready' && (
         <BluetoothProblem status={status} />
       )}
-      <ReadingCard />
       <DeviceCard device={device} />
+      <ReadingCard />
+      <NorthReferenceCard northReference={device.northReference} />
     </>
   );
 }

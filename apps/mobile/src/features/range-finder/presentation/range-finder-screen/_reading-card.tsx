@@ -1,32 +1,28 @@
-import { formatAge } from '@northing/client';
-import { formatCoordinate } from '@northing/geo';
+import Check from 'lucide-react-native/icons/check';
 import Compass from 'lucide-react-native/icons/compass';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
 
-import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
 import { Divider } from '@/core/components/divider';
-import { LabeledValue } from '@/core/components/labeled-value';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { useLocationState } from '@/features/location/presentation/location-context';
-import { useSetting } from '@/features/settings/presentation/settings-context';
+import { useObjectsState } from '@/features/objects/presentation/objects-context';
 
-import { locateTarget } from '../../domain/locate-target';
-import type { LrfReading } from '../../domain/reading';
+import type { RawReading } from '../../domain/reading';
 import {
   useRangeFinderFeature,
   useRangeFinderState,
 } from '../range-finder-context';
 import { ReadingValues } from './_reading-values';
-import { useMarkTarget } from './_use-mark-target';
+import { TargetPreview } from './_target-preview';
+import { showTarget, useMarkTarget } from './_use-mark-target';
 
 export function ReadingCard(): ReactNode {
   const reading = useRangeFinderState((state) => state.reading);
   const hasError = useRangeFinderState((state) => state.hasMeasurementError);
-  const { submit, isPending } = useMarkTarget();
 
   return (
     <Card isPadded>
@@ -50,51 +46,42 @@ export function ReadingCard(): ReactNode {
       {(reading?.azimuthDeg === null || reading?.isAzimuthFromPhone) && (
         <CompassButton />
       )}
-      <Button
-        icon={Crosshair}
-        label={t('rangeFinder.markTarget')}
-        isPending={isPending}
-        onPress={() => submit(reading)}
-      />
+      <MarkButton reading={reading} />
     </Card>
   );
 }
 
-function TargetPreview({
+/** Marks a reading once, so that a shot that never arrived is noticed. */
+function MarkButton({
   reading,
 }: {
-  readonly reading: LrfReading;
+  readonly reading: RawReading | null;
 }): ReactNode {
-  const coordFormat = useSetting('coordFormat');
-  const units = useSetting('units');
-  const fix = useLocationState((state) => state.fix);
-  const nowMs = useTimeSelector((timeMs) => timeMs);
-  const target = locateTarget(reading, { fix, timeMs: nowMs, units });
+  const { submit, isPending } = useMarkTarget();
+  const lastTarget = useRangeFinderState((state) => state.lastMarkedTarget);
+  const markedPoint = useObjectsState(({ objectsById }) =>
+    lastTarget?.reading === reading
+      ? objectsById.get(lastTarget.objectId)
+      : undefined
+  );
 
-  if (target.isErr()) {
+  if (markedPoint !== undefined) {
     return (
-      <Text role="status" variant="secondary" color="warning">
-        {t(target.error.textKey, target.error.values)}
-      </Text>
+      <Button
+        variant="secondary"
+        icon={Check}
+        label={t('rangeFinder.showTarget', { name: markedPoint.name })}
+        onPress={() => showTarget(markedPoint)}
+      />
     );
   }
   return (
-    <>
-      <LabeledValue
-        label={t('rangeFinder.target')}
-        value={formatCoordinate(target.value, coordFormat)}
-      />
-      <Text variant="secondary" color="secondaryText" isTabular>
-        {t(
-          reading.isLowQuality
-            ? 'rangeFinder.reading.lowQuality'
-            : 'rangeFinder.reading.age',
-          {
-            age: formatAge(nowMs - Date.parse(reading.at)),
-          }
-        )}
-      </Text>
-    </>
+    <Button
+      icon={Crosshair}
+      label={t('rangeFinder.markTarget')}
+      isPending={isPending}
+      onPress={() => submit(reading)}
+    />
   );
 }
 

@@ -11,7 +11,7 @@ import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import type { LrfReading } from '../../domain/reading';
+import type { RawReading } from '../../domain/reading';
 
 /** Shorter distances are shown with one decimal. */
 const WHOLE_NUMBER_DISTANCE_M = 100;
@@ -20,7 +20,7 @@ const WHOLE_NUMBER_DISTANCE_M = 100;
 export function ReadingValues({
   reading,
 }: {
-  readonly reading: LrfReading | null;
+  readonly reading: RawReading | null;
 }): ReactNode {
   const units = useSetting('units');
   const northLetter = reading?.northReference === 'true' ? 'T' : 'M';

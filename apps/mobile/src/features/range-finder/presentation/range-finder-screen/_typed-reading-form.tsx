@@ -1,6 +1,6 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { type ReactNode, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
@@ -32,6 +32,8 @@ export function TypedReadingForm(): ReactNode {
   const typedReading = useTypedReading();
   const [errors, setErrors] = useState<TypedFieldErrors>({});
   const { submit, isPending } = useMarkTarget();
+  const distanceRef = useRef<TextInput>(null);
+  const azimuthRef = useRef<TextInput>(null);
 
   function getFieldProps(field: TypedField): TextFieldProps {
     return {
@@ -46,18 +48,30 @@ export function TypedReadingForm(): ReactNode {
     };
   }
 
+  /** Focusing scrolls to a field that is too far above the button to be seen. */
+  function showErrors(fieldErrors: TypedFieldErrors): void {
+    setErrors(fieldErrors);
+    if (fieldErrors.distance) distanceRef.current?.focus();
+    else if (fieldErrors.azimuth) azimuthRef.current?.focus();
+  }
+
   function handleSubmit(): void {
-    parseTypedReading(typedReading).match((measurement) => {
-      setErrors({});
-      Keyboard.dismiss();
-      submit(buildReading(measurement, typedReading.northReference));
-    }, setErrors);
+    const measurement = parseTypedReading(typedReading);
+    if (measurement.isErr()) return showErrors(measurement.error);
+
+    setErrors({});
+    Keyboard.dismiss();
+    submit(buildReading(measurement.value, typedReading.northReference));
   }
 
   return (
     <>
       <Card isPadded>
-        <TextField keyboardType="decimal-pad" {...getFieldProps('distance')} />
+        <TextField
+          keyboardType="decimal-pad"
+          ref={distanceRef}
+          {...getFieldProps('distance')}
+        />
         <SegmentedControl
           label={t('rangeFinder.typed.unit')}
           values={DISTANCE_UNITS}
@@ -68,6 +82,7 @@ export function TypedReadingForm(): ReactNode {
         <TextField
           keyboardType="decimal-pad"
           placeholder={t('rangeFinder.typed.azimuthPlaceholder')}
+          ref={azimuthRef}
           {...getFieldProps('azimuth')}
         />
         <NorthReferenceControl

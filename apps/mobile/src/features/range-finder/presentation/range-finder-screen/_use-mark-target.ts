@@ -1,4 +1,5 @@
 import { calculateBounds } from '@northing/geo';
+import type { MapObject } from '@northing/protocol';
 import { impactAsync } from 'expo-haptics';
 
 import { useCore } from '@/core/core-context';
@@ -6,11 +7,11 @@ import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 
-import type { LrfReading } from '../../domain/reading';
+import type { RawReading } from '../../domain/reading';
 import { useRangeFinderFeature } from '../range-finder-context';
 
 interface MarkTargetMutation {
-  readonly submit: (reading: LrfReading | null) => void;
+  readonly submit: (reading: RawReading | null) => void;
   readonly isPending: boolean;
 }
 
@@ -22,18 +23,18 @@ export function useMarkTarget(): MarkTargetMutation {
   return useResultMutation({
     run: markTarget,
     onSuccess: (point) => {
-      const bounds = point && calculateBounds(point.coords);
-      if (!bounds) return;
+      if (point === null) return;
 
       void impactAsync();
       toasts.showMessage(t('rangeFinder.marked', { name: point.name }), {
         label: t('rangeFinder.showOnMap'),
-        onPress: () =>
-          showOnMap({
-            bounds,
-            selection: { type: 'object', id: point.id },
-          }),
+        onPress: () => showTarget(point),
       });
     },
   });
+}
+
+export function showTarget({ id, coords }: MapObject): void {
+  const bounds = calculateBounds(coords);
+  if (bounds !== null) showOnMap({ bounds, selection: { type: 'object', id } });
 }
