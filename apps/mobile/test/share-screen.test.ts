@@ -258,6 +258,15 @@ describe('Send my position on the free tier', () => {
     expect(listMessageTexts()[0]).toContain('# Last known position, 2 min old');
   });
 
+  it('warns that an approximate position is not precise', async () => {
+    device.locationProvider.access = 'approximate';
+    await runAction(services.location.refreshAccess);
+
+    await emitFix(device);
+
+    expect(screen.getByText(/only approximate/)).toBeVisible();
+  });
+
   it('remembers the name after a restart', async () => {
     await emitFix(device);
     await enterText('Your name', 'Alex');

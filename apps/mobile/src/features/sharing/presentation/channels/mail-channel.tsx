@@ -8,9 +8,8 @@ import { t } from '@/core/i18n/translate';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 
 import { buildMailBody } from '../../domain/message-text';
-import { ScrollBody } from '../action-layout';
 import { useSharingFeature } from '../sharing-context';
-import { ComposerFooter } from './composer-footer';
+import { ComposerLayout } from './composer-layout';
 import { MessageCard } from './message-card';
 
 interface MailChannelProps {
@@ -41,19 +40,20 @@ export function MailChannel({
   });
 
   return (
-    <>
-      <ScrollBody>
-        {children}
-        <MessageCard title={subject} text={body} hint={hint} />
-      </ScrollBody>
-      <ComposerFooter channel="mail" text={text}>
+    <ComposerLayout
+      channel="mail"
+      text={text}
+      composerButton={
         <Button
           icon={Mail}
           label={t('share.mail.open')}
           isPending={isPending}
           onPress={openComposer}
         />
-      </ComposerFooter>
-    </>
+      }
+    >
+      {children}
+      <MessageCard title={subject} text={body} hint={hint} />
+    </ComposerLayout>
   );
 }

@@ -1,8 +1,7 @@
-import { splitSmsParts } from '@northing/formats';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
@@ -11,10 +10,10 @@ import { catchAsError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 
-import { ScrollBody } from '../action-layout';
 import { useSharingFeature } from '../sharing-context';
-import { ComposerFooter } from './composer-footer';
+import { ComposerLayout } from './composer-layout';
 import { MessageCard } from './message-card';
+import { usePartCursor } from './use-part-cursor';
 
 interface SmsChannelProps {
   readonly text: string;
@@ -31,18 +30,8 @@ export function SmsChannel({
 }: SmsChannelProps): ReactNode {
   const { toasts } = useCore();
   const { composer } = useSharingFeature();
-  const parts = useMemo(() => splitSmsParts(text), [text]);
-  // The parts of a changed text have another tag, so it starts at part 1.
-  const [cursor, setCursor] = useState({ text, index: 0 });
-  const index = cursor.text === text ? cursor.index : 0;
-  const part = parts[index] ?? text;
-  const isSplit = parts.length > 1;
-  const numbering = { number: index + 1, count: parts.length };
-
-  function moveCursor(offset: number): void {
-    setCursor({ text, index: (index + offset + parts.length) % parts.length });
-  }
-
+  const { part, numbering, moveCursor } = usePartCursor(text);
+  const isSplit = numbering.count > 1;
   const { submit: openComposer, isPending } = useResultMutation({
     run: () =>
       catchAsError('share.error.composerFailed', () =>
@@ -50,41 +39,16 @@ export function SmsChannel({
       ),
     onSuccess: ({ isCancelled }) => {
       if (isCancelled) return;
-      if (index < parts.length - 1) moveCursor(1);
+      if (numbering.number < numbering.count) moveCursor(1);
       else toasts.showMessage(t('share.sms.finished'));
     },
   });
 
   return (
-    <>
-      <ScrollBody>
-        {children}
-        <MessageCard
-          title={t(
-            isSplit ? 'share.sms.part' : 'share.sms.singlePart',
-            numbering
-          )}
-          text={part}
-          hint={hint}
-          trailing={
-            isSplit && (
-              <>
-                <IconButton
-                  icon={ChevronLeft}
-                  label={t('share.sms.previousPart')}
-                  onPress={() => moveCursor(-1)}
-                />
-                <IconButton
-                  icon={ChevronRight}
-                  label={t('share.sms.nextPart')}
-                  onPress={() => moveCursor(1)}
-                />
-              </>
-            )
-          }
-        />
-      </ScrollBody>
-      <ComposerFooter channel="sms" text={text}>
+    <ComposerLayout
+      channel="sms"
+      text={text}
+      composerButton={
         <Button
           icon={MessageSquare}
           label={t(
@@ -94,7 +58,39 @@ export function SmsChannel({
           isPending={isPending}
           onPress={openComposer}
         />
-      </ComposerFooter>
+      }
+    >
+      {children}
+      <MessageCard
+        title={t(
+          isSplit ? 'share.sms.part' : 'share.sms.singlePart',
+          numbering
+        )}
+        text={part}
+        hint={hint}
+        trailing={isSplit && <PartButtons onMove={moveCursor} />}
+      />
+    </ComposerLayout>
+  );
+}
+
+function PartButtons({
+  onMove,
+}: {
+  readonly onMove: (offset: number) => void;
+}): ReactNode {
+  return (
+    <>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('share.sms.previousPart')}
+        onPress={() => onMove(-1)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('share.sms.nextPart')}
+        onPress={() => onMove(1)}
+      />
     </>
   );
 }

@@ -11,6 +11,8 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 import { type Fix, isFixFresh } from '@/features/location/domain/fix';
+import { LocationAccessNotice } from '@/features/location/presentation/location-access-notice';
+import { useLocationState } from '@/features/location/presentation/location-context';
 
 import { buildPositionText } from '../../domain/message-text';
 import { type Channel, ChannelControl } from '../channels/channel-control';
@@ -23,6 +25,7 @@ export function PositionChannels({ fix }: { readonly fix: Fix }): ReactNode {
   const { setSenderName } = useSharingFeature();
   const senderName = useSharingState((state) => state.senderName);
   const accountName = useAccount()?.name;
+  const access = useLocationState((state) => state.access);
   const [channel, setChannel] = useState<Channel>('sms');
   const oldFixAge = useTimeSelector((nowMs) =>
     isFixFresh(fix, nowMs) ? null : formatAge(nowMs - fix.timeMs)
@@ -34,6 +37,11 @@ export function PositionChannels({ fix }: { readonly fix: Fix }): ReactNode {
   const hint = t('sendPosition.hint');
   const fields = (
     <>
+      {access !== null && access !== 'granted' && (
+        <Card>
+          <LocationAccessNotice access={access} />
+        </Card>
+      )}
       {oldFixAge !== null && (
         <Card>
           <Notice

@@ -7,7 +7,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '@/core/components/button';
 import { CardSegment } from '@/core/components/card';
 import { EmptyState } from '@/core/components/empty-state';
-import { TextField } from '@/core/components/text-field';
+import { SearchField } from '@/core/components/search-field';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { filterListEntries } from '@/features/objects/domain/list-entries';
@@ -37,13 +37,10 @@ export function ItemPicker(): ReactNode {
   if (entries.length === 0) return <NothingToShare />;
   return (
     <>
-      <TextField
-        label={t('share.search')}
+      <SearchField
+        text={query}
         placeholder={t('share.search.placeholder')}
-        value={query}
-        autoCorrect={false}
-        returnKeyType="search"
-        onChangeText={setQuery}
+        onChange={setQuery}
       />
       <SelectionBar
         selection={selection}
