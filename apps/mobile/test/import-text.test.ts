@@ -153,13 +153,33 @@ describe('a message in three parts', () => {
     expect(screen.queryByText(/missing/)).toBeNull();
   });
 
-  it('is forgotten after Reject', async () => {
+  it('is discarded by Reject', async () => {
     await pressControl('Reject');
 
-    await previewText(CAMP_LINE);
-
-    expect(screen.getByText('1 object will be added')).toBeVisible();
+    expect(screen.queryByText(/missing/)).toBeNull();
   });
+
+  it('is discarded by Start over', async () => {
+    await pressControl('Add next part');
+
+    await pressControl('Start over');
+
+    expect(screen.queryByText(/missing/)).toBeNull();
+  });
+
+  it.each(['Accept', 'Reject'])(
+    'is kept after %s of other text',
+    async (label) => {
+      await pressControl('Add next part');
+      await previewText('59.9, 10.7');
+
+      await pressControl(label);
+
+      expect(
+        services.sharing.importer.store.getState().incompleteMessage
+      ).toMatchObject({ text: third });
+    }
+  );
 });
 
 describe('on the free tier with eight objects', () => {

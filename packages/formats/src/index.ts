@@ -44,4 +44,5 @@ export {
   type SharedPosition,
 } from './share-text/format-share-text';
 export * from './share-text/parse-share-text';
+export { containsSmsPart } from './share-text/read-sms-parts';
 export { splitSmsParts } from './share-text/split-sms-parts';

@@ -1,12 +1,12 @@
 import type { ContentBuilder } from '../content/content-builder';
 import type { ImportWarning } from '../content/exchange-content';
+import { convertHtmlToText } from '../content/html-text';
 import type { SourceVertex } from '../content/source-item';
 import {
   convertFeature,
   type SourceFeature,
   type SourceGeometry,
 } from './convert-feature';
-import { convertHtmlToText } from '../content/html-text';
 import { indexKmlStyles, type KmlStyleIndex, readKmlStyle } from './kml-styles';
 import { type ParseSteps, visitInSteps } from './parse-steps';
 import { parseNumber, parseTime } from './parse-values';

@@ -134,7 +134,10 @@ describe('inspectMapArchive', () => {
     ],
     [
       'invalid-metadata',
-      { '1/0/0.png': TILE, 'metadata.json': Buffer.from('{"name":"Tromsø"}', 'latin1') },
+      {
+        '1/0/0.png': TILE,
+        'metadata.json': Buffer.from('{"name":"Tromsø"}', 'latin1'),
+      },
     ],
     ['invalid-tile', { '1/0/0.png': strToU8('404 Not Found') }],
   ])('rejects an archive as %s', async (code, files) => {

@@ -2,8 +2,8 @@ import { strFromU8 } from 'fflate';
 import { err, fromThrowable, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
 
-import { convertToSingleLine } from '../content/text-fields';
 import { convertHtmlToText } from '../content/html-text';
+import { convertToSingleLine } from '../content/text-fields';
 import type { MapArchiveError } from './map-archive-error';
 import type { RowOrder } from './tile-bounds';
 
@@ -14,7 +14,12 @@ export interface TileMetadata {
   readonly rowOrder?: RowOrder;
 }
 
-const optionalTextSchema = z.string().overwrite(convertToSingleLine).min(1).optional().catch(undefined);
+const optionalTextSchema = z
+  .string()
+  .overwrite(convertToSingleLine)
+  .min(1)
+  .optional()
+  .catch(undefined);
 
 const metadataJsonSchema = z.object({
   name: optionalTextSchema,
@@ -50,7 +55,8 @@ export function parseMetadataJson(
       ? ok({
           name,
           // TileJSON permits HTML in `attribution`.
-          attribution: attribution && convertToSingleLine(convertHtmlToText(attribution)),
+          attribution:
+            attribution && convertToSingleLine(convertHtmlToText(attribution)),
           rowOrder: scheme,
         })
       : err(PROJECTION_ERROR)

@@ -1,6 +1,13 @@
 import { calculateChecksum } from './checksums';
 import type { SmsPart } from './read-sms-parts';
-import { findSeparator, isComment, isDataLine, isVertexList, joinText, type TextLine } from './t1-syntax';
+import {
+  findSeparator,
+  isComment,
+  isDataLine,
+  isVertexList,
+  joinText,
+  type TextLine,
+} from './t1-syntax';
 
 export interface JoinedLine extends TextLine {
   /** The next part continues the line, but the end of this part was lost. */

@@ -2,7 +2,10 @@ import { err, type Result } from 'neverthrow';
 
 import type { ParsedShareObject } from '../content/exchange-content';
 import { findStatedChecksum } from './checksums';
-import { calculateVertexChecksum, type SharedPosition } from './format-share-text';
+import {
+  calculateVertexChecksum,
+  type SharedPosition,
+} from './format-share-text';
 import { type JoinedLine, joinSmsParts } from './join-sms-parts';
 import { findLinks, parsePlainPoints } from './parse-plain-points';
 import { parseT1Line, type SkipReason } from './parse-t1-line';

@@ -33,6 +33,10 @@ export function readSmsParts(text: string): TextSections {
   return { unnumberedLines, parts };
 }
 
+export function containsSmsPart(text: string): boolean {
+  return readSmsParts(text).parts.length > 0;
+}
+
 function parseHeader(text: string): SmsPart | null {
   const match = HEADER_PATTERN.exec(text);
   if (match === null) return null;

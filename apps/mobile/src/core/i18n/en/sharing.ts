@@ -19,7 +19,6 @@ export const sharing = {
   'share.empty.message':
     'Press and hold the map to add a point. Your objects, routes and tracks appear here.',
   'share.empty.action': 'Open the map',
-  'share.search': 'Search',
   'share.search.placeholder': 'Name, note or symbol',
   'share.noMatch.title': 'Nothing found',
   'share.noMatch.message': 'Try another name.',
@@ -41,7 +40,7 @@ export const sharing = {
   'share.copied': 'Text copied',
   'share.otherApp': 'Other app',
 
-  'share.sms.singlePart': 'Message in 1 part',
+  'share.sms.singlePart': 'Your message',
   'share.sms.part': 'Part {number} of {count}',
   'share.sms.previousPart': 'Previous part',
   'share.sms.nextPart': 'Next part',
@@ -114,6 +113,7 @@ export const sharing = {
   'import.overLimit': 'The free version has no room for {summary}.',
   'import.upgrade': 'Upgrade',
   'import.addNextPart': 'Add next part',
+  'import.importAnother': 'Import something else',
   'import.startOver': 'Start over',
 
   'import.position.age': '{time} · {age} ago',

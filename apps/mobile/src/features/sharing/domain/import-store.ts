@@ -1,20 +1,18 @@
-import { normalizeText } from '@northing/formats';
-import { err, ok, type Result } from 'neverthrow';
+import { containsSmsPart } from '@northing/formats';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError, AppResult } from '@/core/errors/app-error';
 
 import {
   EMPTY_DRAFT,
-  type ImportDraft,
   isDraftEmpty,
+  isMessageIncomplete,
   parseTextDraft,
-  readFileDraft,
 } from './import-draft';
+import { buildPreview, type ImportPreview } from './import-preview';
 import type { IncomingFile } from './import-reader';
-import { loadTracks } from './load-tracks';
+import { readFileDraft } from './read-file-draft';
 import {
-  type ImportPreview,
   type ImportTargets,
   writeImport,
   type WrittenImport,
@@ -30,7 +28,7 @@ type ImportStep =
   | { readonly status: 'preview'; readonly preview: ImportPreview }
   | { readonly status: 'saving' };
 
-/** The SMS parts so far, to which the next text is added. */
+/** The SMS parts so far, to which the next part is added. */
 interface IncompleteMessage {
   readonly text: string;
   readonly missingParts: readonly number[];
@@ -50,21 +48,24 @@ export interface ImportStore {
   readonly previewFile: (file: IncomingFile) => Promise<void>;
   readonly showError: (error: AppError) => void;
   readonly requestNextPart: () => void;
+  readonly discardIncompleteMessage: () => void;
   /** Stops reading or drops the preview. Keeps the text of the field. */
   readonly rejectImport: () => void;
   readonly acceptImport: (preview: ImportPreview) => AppResult<WrittenImport>;
 }
 
 const INPUT_STEP: ImportStep = { status: 'input', error: null };
-const INITIAL_STATE = {
-  step: INPUT_STEP,
-  fieldText: '',
-  incompleteMessage: null,
-};
 
 export function createImportStore(targets: ImportTargets): ImportStore {
-  const store = createStore<ImportState>(() => INITIAL_STATE);
+  const store = createStore<ImportState>(() => ({
+    step: INPUT_STEP,
+    fieldText: '',
+    incompleteMessage: null,
+  }));
   const setStep = (step: ImportStep) => store.setState({ step });
+  const showError = (error: AppError) => setStep({ status: 'input', error });
+  const discardIncompleteMessage = () =>
+    store.setState({ incompleteMessage: null });
   let readController = new AbortController();
 
   /** Aborts the running read, and returns the signal for the next one. */
@@ -74,38 +75,29 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     return readController.signal;
   }
 
-  async function buildStep(
-    result: Result<ImportDraft, AppError>,
-    fileName: string | null
-  ): Promise<ImportStep> {
-    if (result.isErr()) return { status: 'input', error: result.error };
-
-    const preview = await buildPreview(
-      { draft: result.value, fileName },
-      targets
-    );
-    return preview.isOk()
-      ? { status: 'preview', preview: preview.value }
-      : { status: 'input', error: preview.error };
-  }
-
   async function previewText(newText: string): Promise<void> {
     const signal = restartRead();
     const { incompleteMessage } = store.getState();
-    const text = incompleteMessage
-      ? `${newText}\n${incompleteMessage.text}`
-      : newText;
+    const isNextPart = incompleteMessage !== null && containsSmsPart(newText);
+    // `newText` is first, so that the numbers of its skipped lines are right.
+    const text = isNextPart ? `${newText}\n${incompleteMessage.text}` : newText;
 
-    const step = await buildStep(parseTextDraft(text), null);
+    const draft = parseTextDraft(text);
+    if (draft.isErr()) return showError(draft.error);
+
+    const step = await buildPreviewStep(
+      { draft: draft.value, fileName: null },
+      targets
+    );
     if (signal.aborted) return;
     setStep(step);
-    if (step.status !== 'preview') return;
 
-    const { missingParts } = step.preview.draft;
-    store.setState({
-      incompleteMessage:
-        missingParts.length > 0 ? { text, missingParts } : null,
-    });
+    const { missingParts } = draft.value;
+    if (missingParts.length > 0) {
+      store.setState({ incompleteMessage: { text, missingParts } });
+    } else if (isNextPart) {
+      discardIncompleteMessage();
+    }
   }
 
   async function previewFile(file: IncomingFile): Promise<void> {
@@ -121,11 +113,14 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     if (signal.aborted) return;
 
     if (result.isErr()) {
-      setStep({ status: 'input', error: result.error });
+      showError(result.error);
     } else if (typeof result.value === 'string') {
       await previewText(result.value);
     } else if (result.value !== null) {
-      const step = await buildStep(ok(result.value), file.name);
+      const step = await buildPreviewStep(
+        { draft: result.value, fileName: file.name },
+        targets
+      );
       if (!signal.aborted) setStep(step);
     }
   }
@@ -139,14 +134,24 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     // Another app may have opened a file during the write.
     if (signal.aborted) return result;
 
-    if (result.isOk() && preview.fileName === null)
-      store.setState(INITIAL_STATE);
-    setStep(
-      result.isOk()
-        ? buildAcceptedStep(preview)
-        : { status: 'preview', preview }
-    );
+    if (result.isErr()) {
+      setStep({ status: 'preview', preview });
+      return result;
+    }
+
+    if (isMessageIncomplete(preview.draft)) discardIncompleteMessage();
+    if (preview.fileName === null) store.setState({ fieldText: '' });
+    setStep(buildAcceptedStep(preview));
     return result;
+  }
+
+  function rejectImport(): void {
+    readController.abort();
+    const { step } = store.getState();
+    if (step.status === 'preview' && isMessageIncomplete(step.preview.draft)) {
+      discardIncompleteMessage();
+    }
+    setStep(INPUT_STEP);
   }
 
   return {
@@ -154,15 +159,23 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     previewText,
     previewFile,
     acceptImport,
+    showError,
+    rejectImport,
+    discardIncompleteMessage,
     setFieldText: (fieldText) =>
       store.setState({ fieldText, step: INPUT_STEP }),
-    showError: (error) => setStep({ status: 'input', error }),
     requestNextPart: () => store.setState({ fieldText: '', step: INPUT_STEP }),
-    rejectImport: () => {
-      readController.abort();
-      store.setState({ step: INPUT_STEP, incompleteMessage: null });
-    },
   };
+}
+
+async function buildPreviewStep(
+  source: Omit<ImportPreview, 'sameNameTracks'>,
+  { tracks }: ImportTargets
+): Promise<ImportStep> {
+  const preview = await buildPreview(source, tracks);
+  return preview.isOk()
+    ? { status: 'preview', preview: preview.value }
+    : { status: 'input', error: preview.error };
 }
 
 /** Accepting writes no position, so positions remain to be saved or relayed. */
@@ -171,18 +184,4 @@ function buildAcceptedStep(preview: ImportPreview): ImportStep {
   return isDraftEmpty(draft)
     ? INPUT_STEP
     : { status: 'preview', preview: { ...preview, draft } };
-}
-
-async function buildPreview(
-  { draft, fileName }: Omit<ImportPreview, 'sameNameTracks'>,
-  { tracks }: ImportTargets
-): AppResult<ImportPreview> {
-  if (isDraftEmpty(draft)) return err({ textKey: 'import.error.nothingFound' });
-
-  const names = new Set(draft.tracks.map(({ name }) => normalizeText(name)));
-  const summaries = [...tracks.store.getState().tracksById.values()].filter(
-    ({ name }) => names.has(normalizeText(name))
-  );
-  const loaded = await loadTracks(summaries, tracks);
-  return loaded.map((sameNameTracks) => ({ draft, fileName, sameNameTracks }));
 }

@@ -1,4 +1,4 @@
-import type { ExchangeObject, ExchangeTrack } from '@northing/formats';
+import type { ExchangeObject } from '@northing/formats';
 import type { MapObject, Route } from '@northing/protocol';
 
 import type { Clock } from '@/core/clock/clock';
@@ -11,15 +11,8 @@ import type { RoutesStore } from '@/features/routes/domain/routes-store';
 import type { TrackSummary } from '@/features/tracks/domain/track';
 import type { TracksStore } from '@/features/tracks/domain/tracks-store';
 
-import type { ImportDraft } from './import-draft';
 import { type ImportPlan, planImport } from './import-plan';
-
-export interface ImportPreview {
-  /** `null` for text. */
-  readonly fileName: string | null;
-  readonly draft: ImportDraft;
-  readonly sameNameTracks: readonly ExchangeTrack[];
-}
+import type { ImportPreview } from './import-preview';
 
 export interface ImportTargets {
   readonly database: Database;

@@ -45,6 +45,12 @@ export function ImportInput({
         {incompleteMessage && (
           <Card>
             <MissingPartsNotice missingParts={incompleteMessage.missingParts} />
+            <Divider />
+            <Button
+              variant="plain"
+              label={t('import.startOver')}
+              onPress={importer.discardIncompleteMessage}
+            />
           </Card>
         )}
         <Card>
@@ -70,13 +76,6 @@ export function ImportInput({
           isDisabled={fieldText.trim() === ''}
           onPress={() => importer.previewText(fieldText)}
         />
-        {incompleteMessage && (
-          <Button
-            variant="secondary"
-            label={t('import.startOver')}
-            onPress={importer.rejectImport}
-          />
-        )}
       </ActionFooter>
     </>
   );

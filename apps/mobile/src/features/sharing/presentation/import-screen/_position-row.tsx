@@ -11,6 +11,7 @@ import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { IconBadge } from '@/core/components/badge';
 import { Button } from '@/core/components/button';
 import { ListRow } from '@/core/components/list-row';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
@@ -45,7 +46,7 @@ export function PositionRow({ position }: PositionProps): ReactNode {
     <>
       <ListRow
         title={position.name}
-        subtitle={`${formatCoordinate(position, coordFormat)}\n${timeText}`}
+        subtitle={`${preventAngleWrapping(formatCoordinate(position, coordFormat))}\n${timeText}`}
         leading={<IconBadge icon={Navigation} color="team" />}
       />
       <PositionActions position={position} />

@@ -12,9 +12,9 @@ import { ListRow } from '@/core/components/list-row';
 import { Notice } from '@/core/components/notice';
 import { formatCount, t } from '@/core/i18n/translate';
 
-import { isDraftEmpty } from '../../domain/import-draft';
+import { isDraftEmpty, isMessageIncomplete } from '../../domain/import-draft';
 import { countItems, type ImportPlan } from '../../domain/import-plan';
-import type { ImportPreview } from '../../domain/write-import';
+import type { ImportPreview } from '../../domain/import-preview';
 import { summarizeContent } from '../summarize-content';
 import { MissingPartsNotice } from './_missing-parts-notice';
 
@@ -50,7 +50,7 @@ export function PreviewSummary({
           <IconBadge icon={Download} color={summary ? 'primary' : 'stale'} />
         }
       />
-      {draft.missingParts.length > 0 && (
+      {isMessageIncomplete(draft) && (
         <>
           <Divider />
           <MissingPartsNotice missingParts={draft.missingParts} />
@@ -59,7 +59,11 @@ export function PreviewSummary({
       {draft.hasTagMismatch && (
         <>
           <Divider />
-          <Notice icon={TriangleAlert} color="warning" message={t('import.tagMismatch')} />
+          <Notice
+            icon={TriangleAlert}
+            color="warning"
+            message={t('import.tagMismatch')}
+          />
         </>
       )}
       {countItems(omitted) > 0 && (

@@ -12,12 +12,13 @@ import {
   useRoutesState,
 } from '@/features/routes/presentation/routes-context';
 
+import { isMessageIncomplete } from '../../domain/import-draft';
 import {
   countItems,
   type ImportPlan,
   planImport,
 } from '../../domain/import-plan';
-import type { ImportPreview } from '../../domain/write-import';
+import type { ImportPreview } from '../../domain/import-preview';
 import { ActionFooter, ButtonRow } from '../action-layout';
 import { useSharingFeature } from '../sharing-context';
 import { PreviewList } from './_preview-list';
@@ -31,7 +32,7 @@ interface PreviewProps {
 export function Preview({ preview, onAccept }: PreviewProps): ReactNode {
   const { rejectImport, requestNextPart } = useSharingFeature().importer;
   const plan = useImportPlan(preview);
-  const isIncomplete = preview.draft.missingParts.length > 0;
+  const isIncomplete = isMessageIncomplete(preview.draft);
 
   return (
     <>
@@ -62,7 +63,7 @@ export function Preview({ preview, onAccept }: PreviewProps): ReactNode {
         ) : (
           <Button
             variant="secondary"
-            label={t(isIncomplete ? 'import.reject' : 'common.close')}
+            label={t(isIncomplete ? 'import.reject' : 'import.importAnother')}
             onPress={rejectImport}
           />
         )}

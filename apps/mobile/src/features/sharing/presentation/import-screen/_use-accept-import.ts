@@ -8,7 +8,7 @@ import { useRoutesFeature } from '@/features/routes/presentation/routes-context'
 import { useTracksFeature } from '@/features/tracks/presentation/tracks-context';
 
 import { calculateContentBounds, countItems } from '../../domain/import-plan';
-import type { ImportPreview } from '../../domain/write-import';
+import type { ImportPreview } from '../../domain/import-preview';
 import { useSharingFeature } from '../sharing-context';
 import { summarizeContent } from '../summarize-content';
 

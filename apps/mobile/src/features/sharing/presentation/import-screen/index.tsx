@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
 import { LoadingIndicator } from '@/core/components/loading-indicator';
-import { ProgressBar } from '@/core/components/progress-bar';
+import { ProgressCard } from '@/core/components/progress-card';
 import { Screen } from '@/core/components/screen';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
@@ -16,13 +15,21 @@ import { useImportRequests } from './_use-import-requests';
 
 export function ImportScreen(): ReactNode {
   const step = useImportState((state) => state.step);
+  const { rejectImport } = useSharingFeature().importer;
   const acceptImport = useAcceptImport();
   useImportRequests();
 
   return (
     <Screen title={t('import.title')}>
       {step.status === 'input' && <ImportInput error={step.error} />}
-      {step.status === 'reading' && <ReadProgress {...step} />}
+      {step.status === 'reading' && (
+        <ProgressCard
+          title={step.fileName || t('import.unnamedFile')}
+          statusText={t('import.reading', { percent: step.percent })}
+          percent={step.percent}
+          onCancel={rejectImport}
+        />
+      )}
       {step.status === 'preview' && (
         <Preview
           preview={step.preview}
@@ -36,32 +43,5 @@ export function ImportScreen(): ReactNode {
         </Card>
       )}
     </Screen>
-  );
-}
-
-interface ReadProgressProps {
-  readonly fileName: string;
-  readonly percent: number;
-}
-
-function ReadProgress({ fileName, percent }: ReadProgressProps): ReactNode {
-  const { rejectImport } = useSharingFeature().importer;
-  const title = fileName || t('import.unnamedFile');
-
-  return (
-    <Card isPadded>
-      <Text variant="heading" numberOfLines={2}>
-        {title}
-      </Text>
-      <ProgressBar label={title} percent={percent} />
-      <Text variant="secondary" color="secondaryText" isTabular>
-        {t('import.reading', { percent })}
-      </Text>
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={rejectImport}
-      />
-    </Card>
   );
 }
