@@ -1,6 +1,5 @@
 export const location = {
-  'location.undetermined.message':
-    'Northing needs your location to show where you are.',
+  'location.undetermined.message': 'Use location to see where you are.',
   'location.denied.message':
     'Location is off for Northing. You can still look at the map.',
   'location.services-off.message': 'Location is switched off on this phone.',
@@ -12,13 +11,13 @@ export const location = {
   'location.prompt.title.marking': 'Marking needs your location',
   'location.prompt.title.position-sharing': 'Sharing needs your location',
   'location.prompt.reason.recording':
-    'Northing uses your precise location to record the track, also with the screen off. The track stays on this phone.',
+    'Northing saves your precise position as a track, also with the screen off.',
   'location.prompt.reason.guidance':
-    'Northing uses your precise location to show the distance and the bearing, and to guide you with the screen off.',
+    'Northing guides you from your precise position, also with the screen off.',
   'location.prompt.reason.marking':
-    'Northing works out where the target is from your precise location.',
+    'Northing works out where the target is from your precise position.',
   'location.prompt.reason.position-sharing':
-    'Northing sends your precise location to your group, also with the screen off, until you turn sharing off.',
+    'Northing sends your precise position to your group, also with the screen off.',
   'location.prompt.denied':
     'Northing is not allowed to use your location. Allow it in the settings, then try again.',
   'location.prompt.services-off':

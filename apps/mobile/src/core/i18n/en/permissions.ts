@@ -4,6 +4,6 @@ export const permissions = {
 
   'notifications.prompt.title': 'Get alerts with the screen off?',
   'notifications.prompt.message':
-    'Northing keeps working in your pocket. It needs notifications to tell you that a recording has stopped or a teammate needs help.',
+    'Notifications tell you when a recording stops or a teammate needs help.',
   'notifications.prompt.decline': 'Not now',
 };
