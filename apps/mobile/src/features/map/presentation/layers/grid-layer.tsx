@@ -1,12 +1,9 @@
-import { applyAlpha, palettes, spacing } from '@northing/design';
+import { applyAlpha, spacing } from '@northing/design';
 import { calculateMgrsGrid } from '@northing/geo';
 import { memo, type ReactNode } from 'react';
 
-import { usePalette, useThemeName } from '@/core/theme/theme-context';
-import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
-import { useSetting } from '@/features/settings/presentation/settings-context';
-
 import { useCameraState, useMapFeature } from '../map-context';
+import { useMapPalette } from '../use-map-palette';
 import { GridLabelMarker } from './grid-label-marker';
 
 /** Each label is a native marker, which is costly to draw. */
@@ -27,7 +24,7 @@ export const GridLayer = memo(function GridLayer({
   labelAreaHeight,
 }: GridLayerProps): ReactNode {
   const { Line } = useMapFeature().engine;
-  const color = useLineColor();
+  const color = useMapPalette().mapLine;
   const camera = useCameraState((state) => state.idleCamera);
   const viewport = useCameraState((state) => state.viewportSize);
   const { lines, labels } = calculateMgrsGrid({
@@ -53,12 +50,3 @@ export const GridLayer = memo(function GridLayer({
     </>
   );
 });
-
-/** Dark lines would vanish on satellite imagery. */
-function useLineColor(): string {
-  const { mapLine } = usePalette();
-  const isNight = useThemeName() === 'night';
-  const isSatellite = useSetting('baseLayer') === 'satellite';
-  const offlineMap = useActiveOfflineMap();
-  return isSatellite && !isNight && !offlineMap ? palettes.light.card : mapLine;
-}

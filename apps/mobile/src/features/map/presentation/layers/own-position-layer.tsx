@@ -3,7 +3,6 @@ import { type ReactNode, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { t } from '@/core/i18n/translate';
-import { usePalette } from '@/core/theme/theme-context';
 import {
   useFreshFix,
   useLocationState,
@@ -11,6 +10,7 @@ import {
 
 import { useMapFeature } from '../map-context';
 import { useSheetPositionHandler } from '../use-active-sheet';
+import { useMapPalette } from '../use-map-palette';
 import { MARKER_Z_INDEX } from './marker-order';
 
 // Both are drawn in a 44 by 44 box whose centre is the position.
@@ -19,7 +19,7 @@ const DOT_PATH = 'M22 12 a10 10 0 1 0 0.01 0 Z';
 
 export function OwnPositionLayer(): ReactNode {
   const { Marker, Circle } = useMapFeature().engine;
-  const { team, secondaryText, onAccent } = usePalette();
+  const { team, secondaryText, onAccent } = useMapPalette();
   const fix = useLocationState((state) => state.fix);
   const compassHeadingDeg = useLocationState((state) => state.headingDeg);
   const freshFix = useFreshFix();

@@ -3,9 +3,9 @@ import { applyAlpha } from '@northing/design';
 import { memo, type ReactNode, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { usePalette } from '@/core/theme/theme-context';
 import { useGroupFeature } from '@/features/group/presentation/group-context';
 
+import { useMapPalette } from '../use-map-palette';
 import { CulledLine } from './culled-shapes';
 
 const LINE_WIDTH_DP = 3;
@@ -18,7 +18,7 @@ export const PositionHistoryLines = memo(function PositionHistoryLines({
   readonly entityId: string;
 }): ReactNode {
   const { positionHistory } = useGroupFeature();
-  const { team } = usePalette();
+  const { team } = useMapPalette();
   const { positions } = useStore(positionHistory.getStore(entityId));
   const segments = useMemo(
     () => splitPositionHistory(positions).filter(({ length }) => length > 1),

@@ -1,8 +1,7 @@
-import { palettes, sizes } from '@northing/design';
+import { sizes } from '@northing/design';
 import type { LatLon } from '@northing/geo';
 import { type ReactNode, useMemo } from 'react';
 
-import { useThemeName } from '@/core/theme/theme-context';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 import {
   getPreviousWaypoint,
@@ -24,6 +23,7 @@ import {
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useMapFeature } from '../map-context';
+import { useMapPalette } from '../use-map-palette';
 import { CulledLine } from './culled-shapes';
 import { WaypointMarkers } from './waypoint-markers';
 
@@ -51,14 +51,9 @@ export function RouteLayer(): ReactNode {
   );
 }
 
-/** Map tiles are light in the dark theme too. */
-function useRouteColor(): string {
-  return palettes[useThemeName() === 'night' ? 'night' : 'light'].route;
-}
-
 function BearingLine({ target }: { readonly target: LatLon }): ReactNode {
   const { Line } = useMapFeature().engine;
-  const color = useRouteColor();
+  const color = useMapPalette().route;
   const fix = useFreshFix();
   if (fix === null) return null;
 
@@ -67,7 +62,7 @@ function BearingLine({ target }: { readonly target: LatLon }): ReactNode {
 
 /** The current leg and those after it. */
 function GuidedRoute({ guidance }: { readonly guidance: Guidance }): ReactNode {
-  const color = useRouteColor();
+  const color = useMapPalette().route;
   const positions = useMemo(() => {
     const previous = getPreviousWaypoint(guidance);
     const remaining = listRemainingWaypoints(guidance);
@@ -98,7 +93,7 @@ function DraftRoute({
 }: {
   readonly waypoints: readonly DraftWaypoint[];
 }): ReactNode {
-  const color = useRouteColor();
+  const color = useMapPalette().route;
   const { showWaypoint, updateDraft } = useRoutesFeature().planner;
   const page = usePlannerState((state) => state.page);
 

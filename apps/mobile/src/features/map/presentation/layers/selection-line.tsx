@@ -1,16 +1,16 @@
 import { sizes } from '@northing/design';
 import type { ReactNode } from 'react';
 
-import { usePalette } from '@/core/theme/theme-context';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 
 import { useMapFeature } from '../map-context';
+import { useMapPalette } from '../use-map-palette';
 import { useSelectedItem } from '../use-selected-item';
 
 /** Joins the own position to the selection. */
 export function SelectionLine(): ReactNode {
   const { Line } = useMapFeature().engine;
-  const { mapLine } = usePalette();
+  const { mapLine } = useMapPalette();
   const fix = useFreshFix();
   const item = useSelectedItem();
   if (fix === null || item === null) return null;

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 
-import { usePalette } from '@/core/theme/theme-context';
 import type { TrackLine } from '@/features/tracks/domain/track-line';
 import {
   useRecordingLine,
   useShownTrack,
 } from '@/features/tracks/presentation/tracks-context';
 
+import { useMapPalette } from '../use-map-palette';
 import { CulledLine } from './culled-shapes';
 
 const RECORDING_WIDTH_DP = 4;
@@ -35,7 +35,7 @@ interface ChunkedLineProps {
 }
 
 function ChunkedLine({ line, width }: ChunkedLineProps): ReactNode {
-  const color = usePalette().track;
+  const color = useMapPalette().track;
   return (
     <>
       <ClosedChunks chunks={line.closedChunks} color={color} width={width} />
