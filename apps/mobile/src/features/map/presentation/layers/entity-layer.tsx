@@ -11,6 +11,7 @@ import {
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useMapFeature } from '../map-context';
+import { useSheetPositionHandler } from '../use-active-sheet';
 import { ClusterMarker } from './cluster-marker';
 import { LabeledMarker } from './labeled-marker';
 import { MARKER_Z_INDEX } from './marker-order';
@@ -59,6 +60,7 @@ function ReportMarker({
   readonly report: PositionReport;
 }): ReactNode {
   const { setSelection } = useMapFeature();
+  const pickPosition = useSheetPositionHandler();
   const freshness = useReportFreshness(report.at);
   const ageLabel = useAgeLabel(report.at);
 
@@ -72,7 +74,11 @@ function ReportMarker({
       }
       detail={ageLabel}
       zIndex={MARKER_Z_INDEX.entity}
-      onPress={() => setSelection({ type: 'entity', id: report.entityId })}
+      onPress={() => {
+        if (pickPosition)
+          pickPosition({ lat: report.lat, lon: report.lon }, report.name);
+        else setSelection({ type: 'entity', id: report.entityId });
+      }}
     >
       <EntityBadge
         name={report.name}
