@@ -141,7 +141,7 @@ describe('with the camera on a fix', () => {
 
   it('resumes on Android an animation that new padding cancelled', async () => {
     await runAction(() =>
-      fireEvent(screen.getByText(/^MY POSITION/), 'layout', {
+      fireEvent(screen.getByLabelText('Send my position'), 'layout', {
         nativeEvent: { layout: { height: 200 } },
       })
     );

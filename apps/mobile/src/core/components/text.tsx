@@ -22,6 +22,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   isTabular = false,
+  maxFontSizeMultiplier,
   style,
   ...nativeProps
 }: TextProps): ReactNode {
@@ -29,6 +30,7 @@ export function Text({
   const { lineHeight, ...font } = getTextStyle(variant);
   const maxFontScale = Math.min(
     maxFontScales[variant],
+    maxFontSizeMultiplier ?? Infinity,
     useContext(MaxFontScaleContext)
   );
   const isScaleLimited =

@@ -1,14 +1,21 @@
 import { spacing } from '@northing/design';
-import type { MapObject } from '@northing/protocol';
+import type { MapObject, PositionReport } from '@northing/protocol';
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RouteIcon from 'lucide-react-native/icons/route';
+import ShareIcon from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
+import { openShareScreen } from '@/core/navigation/open-share-screen';
+import { useBackButton } from '@/core/navigation/use-back-button';
 import { useObjectsFeature } from '@/features/objects/presentation/objects-context';
 import { useRoutesFeature } from '@/features/routes/presentation/routes-context';
 import { useOpenRoute } from '@/features/routes/presentation/use-open-route';
@@ -21,26 +28,65 @@ interface ItemProps {
 }
 
 export function SelectionActions({ item }: ItemProps): ReactNode {
-  const { openObject } = useObjectsFeature().editor;
-  const object = item.type === 'object' ? item.object : null;
+  const { setSelection } = useMapFeature();
+  const clearSelection = (): void => setSelection(null);
+  useBackButton(clearSelection);
 
   return (
     <View style={styles.row}>
-      {object?.kind === 'line' ? (
-        <SaveAsRouteButton line={object} />
+      {item.type === 'object' && item.object.kind === 'line' ? (
+        <SaveAsRouteButton line={item.object} />
       ) : (
         <GoToButton item={item} />
       )}
-      {object !== null && (
-        <Button
+      {item.type === 'object' ? (
+        <ObjectButtons object={item.object} />
+      ) : (
+        <IconButton
           variant="plain"
-          icon={Pencil}
-          label={t('objects.action.edit')}
-          onPress={() => openObject(object)}
-          style={styles.button}
+          color="primary"
+          icon={Info}
+          label={t('map.entity.details')}
+          onPress={() => openEntityScreen(item.report)}
         />
       )}
+      <IconButton
+        variant="plain"
+        icon={X}
+        label={t('map.clearSelection')}
+        onPress={clearSelection}
+      />
     </View>
+  );
+}
+
+function openEntityScreen({ entityType, entityId }: PositionReport): void {
+  router.navigate(
+    entityType === 'member'
+      ? { pathname: '/member', params: { userId: entityId } }
+      : { pathname: '/tracker', params: { id: entityId } }
+  );
+}
+
+function ObjectButtons({ object }: { readonly object: MapObject }): ReactNode {
+  const { openObject } = useObjectsFeature().editor;
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        color="primary"
+        icon={Pencil}
+        label={t('objects.action.edit')}
+        onPress={() => openObject(object)}
+      />
+      <IconButton
+        variant="plain"
+        color="primary"
+        icon={ShareIcon}
+        label={t('map.shareSelection', { name: object.name })}
+        onPress={() => openShareScreen(object.id)}
+      />
+    </>
   );
 }
 
@@ -102,6 +148,10 @@ function SaveAsRouteButton({ line }: { readonly line: MapObject }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -spacing.xs },
-  button: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  button: { flex: 1, justifyContent: 'flex-start' },
 });

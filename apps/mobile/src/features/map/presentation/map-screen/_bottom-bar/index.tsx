@@ -1,5 +1,6 @@
 import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Divider } from '@/core/components/divider';
 import { Notice } from '@/core/components/notice';
@@ -12,12 +13,22 @@ import { CoordinateRow } from './_coordinate-row';
 import { SelectionRow } from './_selection-row';
 import { TrackRows } from './_track-rows';
 
+/** Beyond this part of the window, the rows above the coordinate scroll. */
+const MAX_ROWS_HEIGHT_FRACTION = 0.35;
+
 export function BottomBar(): ReactNode {
+  const maxHeight = useWindowDimensions().height * MAX_ROWS_HEIGHT_FRACTION;
   return (
     <Panel>
-      <SelectionRow />
-      <TrackRows />
-      <LocationStatusRow />
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        style={{ maxHeight }}
+      >
+        <SelectionRow />
+        <TrackRows />
+        <LocationStatusRow />
+      </ScrollView>
       <CoordinateRow />
     </Panel>
   );
