@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { buildPositionEvent } from './support/builders';
 import { getMapCenter, longPressMap, panMap } from './support/map-actions';
 import {
   advanceTime,
@@ -10,6 +11,7 @@ import {
   restartApp,
   runAction,
 } from './support/render-app';
+import { renderGroupApp } from './support/render-group-app';
 import { createTestDevice } from './support/test-device';
 
 const OSLO = { lat: 59.91273, lon: 10.74609 };
@@ -111,6 +113,67 @@ describe('long-press', () => {
     expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Point 1')).toBeNull();
   });
+});
+
+describe('a selected object', () => {
+  beforeEach(async () => {
+    await renderApp(device);
+    await longPressMap(OSLO);
+  });
+
+  it('is shared from the bottom bar', async () => {
+    await pressControl('Share Point 1');
+
+    expect(screen).toHavePathname('/share');
+  });
+
+  it('leaves the bottom bar when the selection is cleared', async () => {
+    await pressControl('Clear the selection');
+
+    expect(screen.queryByRole('button', { name: 'Go to' })).toBeNull();
+  });
+});
+
+describe("a teammate's marker", () => {
+  let services;
+
+  beforeEach(async () => {
+    const app = await renderGroupApp();
+    services = app.services;
+    await app.emitEvents(buildPositionEvent(ONE_KM_EAST));
+  });
+
+  function pressMarker() {
+    return runAction(() => fireEvent.press(screen.getByLabelText(/^Alex/)));
+  }
+
+  it("leads to the member's screen", async () => {
+    await pressMarker();
+
+    await pressControl('Details');
+
+    expect(screen).toHavePathnameWithParams('/member?userId=alex-id');
+  });
+
+  it('becomes a waypoint while a route is planned', async () => {
+    const { planner } = services.routes;
+    await runAction(planner.openNewRoute);
+
+    await pressMarker();
+
+    expect(planner.store.getState().draft.waypoints).toMatchObject([
+      { ...ONE_KM_EAST, name: 'Alex' },
+    ]);
+  });
+});
+
+it('offers the layers when no map is turned on', async () => {
+  const { settings } = await renderApp(device);
+  await runAction(() => settings.updateSettings({ baseLayer: 'none' }));
+
+  await pressControl('Choose');
+
+  expect(screen.getByRole('radio', { name: 'Terrain' })).toBeOnTheScreen();
 });
 
 describe('location access', () => {

@@ -27,6 +27,8 @@ export const sizes = {
   touchTarget: 48,
   mapButton: 52,
   listRow: 64,
+  /** The first row of every screen, with its margins. */
+  topBar: 72,
   illustration: 72,
   drawerWidth: 320,
   mapPanelWidth: 440,

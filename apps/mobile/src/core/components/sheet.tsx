@@ -3,9 +3,18 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { radius, sizes, spacing } from '@northing/design';
-import { createContext, type ReactNode, useContext, useEffect } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { useBackButton } from '../navigation/use-back-button';
 import { usePalette } from '../theme/theme-context';
@@ -38,9 +47,14 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const reportHeight = useContext(SheetHeightContext);
+  const frame = useSafeAreaFrame();
+  const [contentHeight, setContentHeight] = useState(0);
+  // The SOS button, at the right end of the map's top bar, stays uncovered.
+  const isBesideSosButton =
+    frame.width - insets.left - insets.right >= sizes.sheetWidth + sizes.topBar;
+  const topInset = insets.top + (isBesideSosButton ? spacing.md : sizes.topBar);
+  useHeightReport(Math.min(contentHeight, frame.height - topInset));
   useBackButton(onClose);
-  useEffect(() => () => reportHeight?.(0), [reportHeight]);
 
   return (
     <View
@@ -54,7 +68,7 @@ export function Sheet({
         enableContentPanningGesture={!hasNestedScroll}
         keyboardBlurBehavior="restore"
         onClose={onClose}
-        topInset={insets.top + spacing.md}
+        topInset={topInset}
         // The library's own two are announced as sliders that do nothing.
         backgroundComponent={Background}
         handleComponent={Handle}
@@ -62,7 +76,7 @@ export function Sheet({
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             onLayout={({ nativeEvent }) =>
-              reportHeight?.(nativeEvent.layout.height + HANDLE_AREA_HEIGHT)
+              setContentHeight(nativeEvent.layout.height + HANDLE_AREA_HEIGHT)
             }
             style={[
               styles.content,
@@ -76,6 +90,14 @@ export function Sheet({
       </BottomSheet>
     </View>
   );
+}
+
+function useHeightReport(height: number): void {
+  const reportHeight = useContext(SheetHeightContext);
+  useEffect(() => {
+    reportHeight?.(height);
+    return () => reportHeight?.(0);
+  }, [reportHeight, height]);
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {

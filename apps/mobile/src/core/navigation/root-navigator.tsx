@@ -1,11 +1,12 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { usePalette, useThemeName } from '../theme/theme-context';
-import { ToastHost } from '../toasts/toast-host';
+import { ToastPanel } from '../toasts/toast-panel';
+import { useToastLifecycle } from '../toasts/use-toast-lifecycle';
 
 export function RootNavigator(): ReactNode {
   const themeName = useThemeName();
@@ -28,4 +29,10 @@ export function RootNavigator(): ReactNode {
       <ToastHost />
     </GestureHandlerRootView>
   );
+}
+
+function ToastHost(): ReactNode {
+  useToastLifecycle();
+  // The map screen places the toast beneath its own panels.
+  return usePathname() !== '/' && <ToastPanel />;
 }

@@ -32,7 +32,7 @@ export function EmergencyButton(): ReactNode {
   if (!useAccount()?.group) return null;
 
   return (
-    <Panel style={styles.buttonPanel}>
+    <Panel>
       <Touchable
         aria-label={t('emergency.title')}
         style={styles.button}
@@ -165,18 +165,13 @@ function Banner({
 }
 
 const styles = StyleSheet.create({
-  buttonPanel: { position: 'absolute', top: spacing.sm, left: 0 },
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.mapButton,
     minHeight: sizes.mapButton,
   },
-  banner: {
-    flexDirection: 'row',
-    maxWidth: sizes.mapPanelWidth,
-    marginBottom: spacing.sm,
-  },
+  banner: { flexDirection: 'row' },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -9,6 +9,7 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
+import { useIsStackedLayout } from '@/core/use-window-size';
 import {
   LAYER_SETTING_NAMES,
   type LayerSettingName,
@@ -32,6 +33,7 @@ function LayerToggle({ name }: { readonly name: LayerSettingName }): ReactNode {
   const { primary, fieldFill } = usePalette();
   const isOn = useSetting(name);
   const updateSettings = useUpdateSettings();
+  const width = useIsStackedLayout() ? '100%' : '47%';
   const color = isOn ? 'onAccent' : 'text';
 
   return (
@@ -39,7 +41,10 @@ function LayerToggle({ name }: { readonly name: LayerSettingName }): ReactNode {
       role="switch"
       aria-checked={isOn}
       onPress={() => updateSettings({ [name]: !isOn })}
-      style={[styles.toggle, { backgroundColor: isOn ? primary : fieldFill }]}
+      style={[
+        styles.toggle,
+        { width, backgroundColor: isOn ? primary : fieldFill },
+      ]}
     >
       <Icon icon={isOn ? Eye : EyeOff} color={color} size={sizes.smallIcon} />
       <Text variant="secondaryStrong" color={color} style={styles.label}>
@@ -57,7 +62,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    width: '47%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,

@@ -1,6 +1,6 @@
-import { sizes, spacing } from '@northing/design';
+import { sizes } from '@northing/design';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
@@ -12,25 +12,36 @@ import { RecordButton } from '@/features/tracks/presentation/record-button';
 import type { CameraState } from '../../domain/camera-controller';
 import { useCameraState, useMapFeature } from '../map-context';
 import { FollowButton } from './_follow-button';
+import { LayersButton, useIsLayersButtonInTopBar } from './_layers-button';
 
 interface MapButtonsProps {
-  /** The height between the top controls and the bottom bar. */
-  readonly availableHeight: number;
+  /** An open sheet leaves room for the layers button alone. */
+  readonly hasSheet: boolean;
 }
 
-/** A column, or a row where a column would cover the top controls. */
-export function MapButtons({ availableHeight }: MapButtonsProps): ReactNode {
+/** A column, a row where a column does not fit, or nothing where neither does. */
+export function MapButtons({ hasSheet }: MapButtonsProps): ReactNode {
+  const [areaHeight, setAreaHeight] = useState(Infinity);
   const isRotated = useCameraState((state) => selectHeadingDeg(state) !== 0);
-  const buttonCount = isRotated ? 4 : 3;
-  const columnHeight = buttonCount * sizes.mapButton + spacing.md + spacing.sm;
+  const isLayersButtonInTopBar = useIsLayersButtonInTopBar();
+  const buttons = [
+    !hasSheet && isRotated && <NorthButton key="north" />,
+    !isLayersButtonInTopBar && <LayersButton key="layers" />,
+    !hasSheet && <RangeFinderButton key="range-finder" />,
+    !hasSheet && <RecordButton key="record" />,
+    !hasSheet && <FollowButton key="follow" />,
+  ].filter(Boolean);
+  const rowCount = Math.floor(areaHeight / sizes.mapButton);
 
   return (
-    <Panel style={columnHeight > availableHeight && styles.row}>
-      {isRotated && <NorthButton />}
-      <RangeFinderButton />
-      <RecordButton />
-      <FollowButton />
-    </Panel>
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+    >
+      {rowCount > 0 && buttons.length > 0 && (
+        <Panel style={rowCount < buttons.length && styles.row}>{buttons}</Panel>
+      )}
+    </View>
   );
 }
 
@@ -56,5 +67,6 @@ function NorthButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  area: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   row: { flexDirection: 'row' },
 });

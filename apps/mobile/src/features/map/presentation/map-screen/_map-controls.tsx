@@ -1,95 +1,100 @@
-import { sizes, spacing } from '@northing/design';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  MAX_OVERLAY_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@northing/design';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   SafeAreaView,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import {
-  EmergencyBanner,
-  EmergencyButton,
-} from '@/features/group/presentation/emergency-controls';
+import { MaxFontScaleContext } from '@/core/theme/font-scale';
+import { EmergencyBanner } from '@/features/group/presentation/emergency-controls';
 import { GuidancePanel } from '@/features/routes/presentation/guidance-panel';
 
 import { useCameraState } from '../map-context';
 import { useSheetPositionHandler } from '../use-active-sheet';
+import { Attribution } from './_attribution';
+import { BlankMapNotice } from './_blank-map-notice';
 import { BottomBar } from './_bottom-bar';
 import { MapButtons } from './_map-buttons';
 import { ScaleBar } from './_scale-bar';
 import { TopBar } from './_top-bar';
 
-// In a lower area, these would cover the controls above or beside them.
-const MIN_BUTTON_AREA_HEIGHT = sizes.mapButton + spacing.lg;
-const MIN_SCALE_BAR_AREA_HEIGHT = 3 * sizes.mapButton + spacing.md + spacing.sm;
-
-/** From this width, the map buttons stand beside the bottom bar. */
-const MIN_WIDE_VIEWPORT_WIDTH = sizes.contentWidth;
+/** From this width, the map buttons stand beside the panels and any sheet. */
+const MIN_WIDE_VIEWPORT_WIDTH = 560;
 
 interface MapControlsProps {
-  /** An open sheet replaces the bottom bar and the map buttons. */
+  /** An open sheet replaces the bottom bar. */
   readonly sheetHeight: number;
-  readonly onTopControlsHeight: (height: number) => void;
+  /** Receives the height of the panels between the top bar and the map area. */
+  readonly onTopPanelsHeight: (height: number) => void;
   readonly onBottomBarHeight: (height: number) => void;
 }
 
+/**
+ * The top bar never moves and is never covered, because it holds the SOS
+ * button. The panels beneath it scroll when they do not fit.
+ */
 export function MapControls({
   sheetHeight,
-  onTopControlsHeight,
+  onTopPanelsHeight,
   onBottomBarHeight,
 }: MapControlsProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width, height } = useCameraState((state) => state.viewportSize);
+  const isWide = useCameraState(
+    ({ viewportSize }) => viewportSize.width >= MIN_WIDE_VIEWPORT_WIDTH
+  );
   const isPickingPositions = useSheetPositionHandler() !== null;
-  const [mapArea, setMapArea] = useState({ y: 0, height });
-  const isWide = width >= MIN_WIDE_VIEWPORT_WIDTH;
-  const hasButtonsAboveBar =
-    !isWide && sheetHeight === 0 && mapArea.height >= MIN_BUTTON_AREA_HEIGHT;
+  const hasSheet = sheetHeight > 0;
+  const buttons = <MapButtons hasSheet={hasSheet} />;
 
   return (
-    <SafeAreaView style={styles.controls}>
-      <EmergencyBanner />
-      {!isPickingPositions && <GuidancePanel />}
-      <TopBar />
-      <View
-        style={styles.mapArea}
-        onLayout={({ nativeEvent: { layout } }) => {
-          setMapArea(layout);
-          onTopControlsHeight(layout.y);
-        }}
-      >
-        <EmergencyButton />
-        {mapArea.height >= MIN_SCALE_BAR_AREA_HEIGHT && <ScaleBar />}
-        {hasButtonsAboveBar && <MapButtons availableHeight={mapArea.height} />}
-      </View>
-      {sheetHeight > 0 ? (
-        <View
-          style={{
-            height: sheetHeight - insets.bottom - spacing.md,
-            pointerEvents: 'none',
-          }}
-        />
-      ) : (
-        <View
-          style={[styles.bottomBar, isWide && styles.wideBottomBar]}
-          onLayout={({ nativeEvent }) =>
-            onBottomBarHeight(nativeEvent.layout.height)
-          }
-        >
-          <BottomBar />
+    <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+      <SafeAreaView style={styles.controls}>
+        <TopBar />
+        <View style={styles.columns}>
+          <View
+            style={[
+              styles.column,
+              isWide ? styles.sideColumn : styles.fullColumn,
+              hasSheet && { marginBottom: sheetHeight - insets.bottom },
+            ]}
+          >
+            <ScrollView
+              persistentScrollbar
+              alwaysBounceVertical={false}
+              style={styles.topPanels}
+              contentContainerStyle={styles.topPanelsContent}
+              onLayout={({ nativeEvent }) =>
+                onTopPanelsHeight(nativeEvent.layout.height)
+              }
+            >
+              <EmergencyBanner />
+              {!isPickingPositions && <GuidancePanel />}
+              {!hasSheet && <BlankMapNotice />}
+            </ScrollView>
+            <View style={styles.mapArea}>
+              <ScaleBar />
+              {!isWide && buttons}
+            </View>
+            <View
+              style={styles.column}
+              onLayout={({ nativeEvent }) =>
+                onBottomBarHeight(nativeEvent.layout.height)
+              }
+            >
+              {!hasSheet && <BottomBar />}
+              <Attribution />
+            </View>
+          </View>
+          {isWide && buttons}
         </View>
-      )}
-      {isWide && sheetHeight === 0 && (
-        <View
-          style={[
-            styles.corner,
-            { right: insets.right, bottom: insets.bottom },
-          ]}
-        >
-          <MapButtons availableHeight={height - mapArea.y - insets.bottom} />
-        </View>
-      )}
-    </SafeAreaView>
+      </SafeAreaView>
+    </MaxFontScaleContext>
   );
 }
 
@@ -97,20 +102,30 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     inset: 0,
+    gap: spacing.sm,
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  column: { pointerEvents: 'box-none' },
+  fullColumn: { flex: 1 },
+  // Ends left of the own position, on a phone in landscape.
+  sideColumn: {
+    width: '46%',
+    minWidth: sizes.drawerWidth + spacing.xxl,
+    maxWidth: sizes.mapPanelWidth,
+  },
+  topPanels: { flexGrow: 0, borderRadius: radius.panel },
+  topPanelsContent: { gap: spacing.sm },
   mapArea: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: spacing.md,
-    paddingBottom: spacing.md,
+    marginVertical: spacing.sm,
     pointerEvents: 'box-none',
   },
-  bottomBar: { maxWidth: sizes.mapPanelWidth },
-  // Ends left of the own position, on a phone in landscape.
-  wideBottomBar: { width: '46%', minWidth: sizes.drawerWidth + spacing.xxl },
-  corner: { position: 'absolute', margin: spacing.md },
 });

@@ -1,61 +1,69 @@
 import { sizes, spacing } from '@northing/design';
 import { calculateScaleBar } from '@northing/geo';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
-import { useActiveOfflineMap } from '@/features/offline-maps/presentation/offline-maps-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { useCameraState } from '../map-context';
 
 const MAX_BAR_WIDTH_DP = 110;
+const GOOGLE_LOGO_HEIGHT_DP = 24;
 
-/** The scale bar, above the offline map's attribution. */
+/** In a smaller area, the bar would cover the controls above or beside it. */
+const MIN_AREA_SIZE_DP = GOOGLE_LOGO_HEIGHT_DP + spacing.xxl;
+
+/** Takes the free part of the map area, and draws the bar above Google's logo. */
 export function ScaleBar(): ReactNode {
-  const { mapLine, mapHalo } = usePalette();
-  const units = useSetting('units');
-  const attribution = useActiveOfflineMap()?.attribution;
-  const camera = useCameraState((state) => state.camera);
-  const { label, widthDp } = calculateScaleBar(camera, {
-    maxWidthDp: MAX_BAR_WIDTH_DP,
-    units,
-  });
-  const backing = [styles.backing, { backgroundColor: mapHalo }];
+  const [area, setArea] = useState({ width: Infinity, height: Infinity });
 
   return (
-    <View style={styles.container}>
-      <View
-        accessible
-        aria-label={t('map.scale', { length: label })}
-        style={backing}
-      >
-        <Text variant="label" color="mapLine">
-          {label}
-        </Text>
-        <View style={[styles.bar, { width: widthDp, borderColor: mapLine }]} />
-      </View>
-      {attribution ? (
-        <Text variant="fine" color="mapLine" numberOfLines={2} style={backing}>
-          {attribution}
-        </Text>
-      ) : null}
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+    >
+      {Math.min(area.width, area.height) >= MIN_AREA_SIZE_DP && (
+        <Bar maxWidthDp={Math.min(MAX_BAR_WIDTH_DP, area.width - spacing.lg)} />
+      )}
+    </View>
+  );
+}
+
+function Bar({ maxWidthDp }: { readonly maxWidthDp: number }): ReactNode {
+  const { mapLine, mapHalo } = usePalette();
+  const units = useSetting('units');
+  const camera = useCameraState((state) => state.camera);
+  const { label, widthDp } = calculateScaleBar(camera, { maxWidthDp, units });
+
+  return (
+    <View
+      accessible
+      aria-label={t('map.scale', { length: label })}
+      style={[styles.backing, { backgroundColor: mapHalo }]}
+    >
+      <Text variant="label" color="mapLine">
+        {label}
+      </Text>
+      <View style={[styles.bar, { width: widthDp, borderColor: mapLine }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The bottom margin keeps Google's logo uncovered.
-  container: {
+  area: {
     flex: 1,
     alignItems: 'flex-start',
-    gap: spacing.xs,
-    marginBottom: spacing.xl,
+    justifyContent: 'flex-end',
     pointerEvents: 'none',
   },
-  backing: { paddingHorizontal: spacing.xs, borderRadius: spacing.xs },
+  backing: {
+    marginBottom: GOOGLE_LOGO_HEIGHT_DP,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+  },
   bar: {
     height: spacing.sm,
     marginTop: -spacing.xs,

@@ -1,5 +1,4 @@
 import { spacing } from '@northing/design';
-import Layers from 'lucide-react-native/icons/layers';
 import MenuIcon from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +7,15 @@ import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
 import { t } from '@/core/i18n/translate';
 import { ConnectionChip } from '@/features/group/presentation/connection-chip';
+import { EmergencyButton } from '@/features/group/presentation/emergency-controls';
 
 import { useMapFeature } from '../map-context';
+import { LayersButton, useIsLayersButtonInTopBar } from './_layers-button';
 
 export function TopBar(): ReactNode {
   const { setOverlay } = useMapFeature();
+  const hasLayersButton = useIsLayersButtonInTopBar();
+
   return (
     <View style={styles.bar}>
       <Panel>
@@ -24,14 +27,14 @@ export function TopBar(): ReactNode {
         />
       </Panel>
       <ConnectionChip />
-      <Panel style={styles.trailing}>
-        <IconButton
-          variant="map"
-          icon={Layers}
-          label={t('map.layers')}
-          onPress={() => setOverlay('layers')}
-        />
-      </Panel>
+      <View style={[styles.bar, styles.trailing]}>
+        {hasLayersButton && (
+          <Panel>
+            <LayersButton />
+          </Panel>
+        )}
+        <EmergencyButton />
+      </View>
     </View>
   );
 }

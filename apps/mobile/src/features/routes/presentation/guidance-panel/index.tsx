@@ -1,4 +1,4 @@
-import { sizes, spacing } from '@northing/design';
+import { spacing } from '@northing/design';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
@@ -69,12 +69,6 @@ function ActiveGuidance({
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.md,
-    maxWidth: sizes.mapPanelWidth,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    zIndex: 1,
-  },
+  panel: { gap: spacing.md, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

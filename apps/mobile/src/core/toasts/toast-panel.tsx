@@ -1,10 +1,9 @@
-import { durationsMs, sizes, spacing } from '@northing/design';
-import { usePathname } from 'expo-router';
+import { sizes, spacing } from '@northing/design';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -14,25 +13,19 @@ import { Panel } from '../components/panel';
 import { useCore } from '../core-context';
 import { t } from '../i18n/translate';
 
-export function ToastHost(): ReactNode {
+interface ToastPanelProps {
+  /** The height of what must stay uncovered beneath the top bar. */
+  readonly topOffset?: number;
+}
+
+/** Shows the current toast below the top bar, whose buttons stay usable. */
+export function ToastPanel({ topOffset = 0 }: ToastPanelProps): ReactNode {
   const { store, dismissToast } = useCore().toasts;
   const toast = useStore(store, (state) => state.toast);
   const insets = useSafeAreaInsets();
-  // The map's second row holds the SOS button or the guidance figures.
-  const controlRowCount = usePathname() === '/' ? 2 : 1;
-  const top = insets.top + controlRowCount * (sizes.mapButton + spacing.md);
-
-  useEffect(() => {
-    if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(
-      dismissToast,
-      toast.tone === 'error' ? durationsMs.errorToast : durationsMs.toast
-    );
-    return () => clearTimeout(timer);
-  }, [toast, dismissToast]);
-
+  const top = insets.top + sizes.topBar + topOffset;
   if (toast === null) return null;
+
   const { text, tone, action } = toast;
   return (
     <View style={[styles.container, { top }]}>
@@ -66,12 +59,11 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Starts below the controls, so that the menu and back buttons stay usable.
   container: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    marginTop: spacing.lg,
+    marginTop: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
