@@ -10,6 +10,11 @@ export default defineConfig({
     alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) },
   },
   test: {
+    // Test files share a worker's modules, so none may mock a module.
+    isolate: false,
+    // Server tests mostly wait for I/O, so this exceeds a small core count.
+    // Many more workers would exhaust PostgreSQL's default of 100 connections.
+    maxWorkers: 4,
     testTimeout: INTEGRATION_TIMEOUT_MS,
     hookTimeout: INTEGRATION_TIMEOUT_MS,
     expect: { poll: { timeout: 10_000 } },

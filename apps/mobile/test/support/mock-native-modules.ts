@@ -18,3 +18,4 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
     'react-native-gesture-handler/src/components/ReanimatedSwipeable'
   )
 );
+jest.mock('react-native-svg', () => jest.requireActual('./native-svg-mock'));
