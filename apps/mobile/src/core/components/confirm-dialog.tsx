@@ -46,13 +46,17 @@ export function ConfirmDialog({
         <View style={styles.container} onAccessibilityEscape={onClose}>
           <Scrim onPress={onClose} />
           <Card style={styles.dialog}>
-            <ScrollView contentContainerStyle={styles.content}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
               <Text role="heading" variant="readout">
                 {title}
               </Text>
-              <Text color="secondaryText" style={styles.message}>
-                {message}
-              </Text>
+              <Text color="secondaryText">{message}</Text>
+            </ScrollView>
+            <View style={styles.buttons}>
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'destructive' : 'primary'}
@@ -68,7 +72,7 @@ export function ConfirmDialog({
                   onPress={onClose}
                 />
               )}
-            </ScrollView>
+            </View>
           </Card>
         </View>
       </MaxFontScaleContext>
@@ -89,6 +93,8 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: radius.sheet,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  message: { marginBottom: spacing.md },
+  // Yoga, unlike a browser, would grow it and the dialog to `maxHeight`.
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
 });

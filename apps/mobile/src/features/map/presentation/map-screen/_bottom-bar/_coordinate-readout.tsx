@@ -24,7 +24,7 @@ export function CoordinateReadout({
   isOld = false,
 }: CoordinateReadoutProps): ReactNode {
   const coordFormat = useSetting('coordFormat');
-  const [width, setWidth] = useState(Infinity);
+  const [width, setWidth] = useState(0);
   const maxFontSize = width / COORDINATE_WIDTH_EM;
   const getMaxFontScale = (variant: TextVariant): number =>
     Math.max(1, maxFontSize / typeScale[variant].fontSize);

@@ -23,7 +23,8 @@ export function BottomBar(): ReactNode {
       <ScrollView
         persistentScrollbar
         alwaysBounceVertical={false}
-        style={{ maxHeight }}
+        // Yoga, unlike a browser, would grow the scroll view to `maxHeight`.
+        style={{ flexGrow: 0, maxHeight }}
       >
         <SelectionRow />
         <TrackRows />
