@@ -2,7 +2,8 @@ import boundaries from 'eslint-plugin-boundaries';
 
 /** A phone feature imports only features of an earlier row. */
 const FEATURE_ROWS = [
-  ['location', 'licence', 'settings'],
+  ['location', 'licence'],
+  ['settings'],
   ['account', 'notifications'],
   ['routes', 'tracks', 'offline-maps'],
   ['objects'],

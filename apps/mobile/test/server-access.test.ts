@@ -57,6 +57,17 @@ describe('the free tier', () => {
     expect(device.socketServer.latestSocket).toBeDefined();
   });
 
+  it('returns to the locked screen once the licence is bought', async () => {
+    await renderApp(device, '/server');
+    await pressControl('See the full version');
+    await enterText('Licence key', 'N1.key');
+    await pressControl('Unlock');
+
+    await pressControl('Continue');
+
+    expect(screen).toHavePathname('/server');
+  });
+
   it('stays when the store refuses the purchase', async () => {
     device.licenceStore.isRefusing = true;
     const { licence } = await renderApp(device, '/buy-features');

@@ -49,7 +49,7 @@ export const licence = {
   'licence.order.discard': 'Start over',
   'licence.order.discard.title': 'Remove this order from the phone?',
   'licence.order.discard.message':
-    'If you have already paid, you still get your key by e-mail.',
+    'If you have already paid, your key is still sent to {email}. If that address is wrong, give the seller your reference, {reference}.',
   'licence.order.discard.confirm': 'Remove order',
 
   'licence.restore.title': 'Already have a key?',
@@ -69,7 +69,7 @@ export const licence = {
   'licence.full.title': 'You have the full version',
   'licence.full.message':
     'Objects, routes and tracks have no limit, and you can connect to a server. The licence needs no network.',
-  'licence.full.openMap': 'Open the map',
+  'licence.full.continue': 'Continue',
 
   'licence.error.emptyClipboard':
     'There is nothing to paste. Copy the key, and allow pasting if asked.',

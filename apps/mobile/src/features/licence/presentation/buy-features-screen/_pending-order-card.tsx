@@ -2,13 +2,12 @@ import { spacing } from '@northing/design';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/core/components/badge';
-import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
-import { ConfirmDialog } from '@/core/components/confirm-dialog';
+import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { Divider } from '@/core/components/divider';
 import { IconButton } from '@/core/components/icon-button';
 import { LabeledValue } from '@/core/components/labeled-value';
@@ -27,6 +26,7 @@ export function PendingOrderCard({
   readonly order: PendingOrder;
 }): ReactNode {
   const { toasts } = useCore();
+  const { discardOrder } = useLicenceFeature();
   const { submit: copyReference } = useResultMutation({
     run: () =>
       catchAsError('error.unexpected', () => setStringAsync(order.reference)),
@@ -60,33 +60,16 @@ export function PendingOrderCard({
       <Text variant="secondary" color="secondaryText">
         {t('licence.order.delivery', { email: order.email })}
       </Text>
-      <DiscardOrderButton />
-    </Card>
-  );
-}
-
-function DiscardOrderButton(): ReactNode {
-  const { toasts } = useCore();
-  const { discardOrder } = useLicenceFeature();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  return (
-    <>
-      <Button
-        variant="secondary"
-        label={t('licence.order.discard')}
-        onPress={() => setIsConfirming(true)}
+      <ConfirmedAction
+        button={{ label: t('licence.order.discard') }}
+        dialog={{
+          title: t('licence.order.discard.title'),
+          message: t('licence.order.discard.message', order),
+          confirmLabel: t('licence.order.discard.confirm'),
+        }}
+        run={discardOrder}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('licence.order.discard.title')}
-          message={t('licence.order.discard.message')}
-          confirmLabel={t('licence.order.discard.confirm')}
-          onConfirm={() => toasts.reportFailure(discardOrder())}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    </Card>
   );
 }
 

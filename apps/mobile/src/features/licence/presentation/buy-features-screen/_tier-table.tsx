@@ -6,17 +6,21 @@ import { Card } from '@/core/components/card';
 import { Divider } from '@/core/components/divider';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
+import { useIsStackedLayout } from '@/core/use-window-size';
 
 const ROW_NAMES = ['objects', 'routes', 'tracks', 'server'] as const;
 
 /** Compares the free version with the full one. */
 export function TierTable(): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
     <Card>
       <View aria-hidden style={styles.row}>
-        <Text variant="heading" style={styles.feature}>
-          {t('licence.tiers.title')}
-        </Text>
+        {!isStacked && (
+          <Text variant="heading" style={styles.feature}>
+            {t('licence.tiers.title')}
+          </Text>
+        )}
         <Text variant="heading" color="secondaryText" style={styles.value}>
           {t('licence.tiers.free')}
         </Text>
@@ -39,6 +43,7 @@ function TierRow({
 }: {
   readonly name: (typeof ROW_NAMES)[number];
 }): ReactNode {
+  const isStacked = useIsStackedLayout();
   const feature = t(`licence.tiers.${name}`);
   const free = t(`licence.tiers.${name}.free`);
   const full = t(
@@ -51,7 +56,10 @@ function TierRow({
       aria-label={t('licence.tiers.row', { feature, free, full })}
       style={styles.row}
     >
-      <Text variant="secondary" style={styles.feature}>
+      <Text
+        variant="secondary"
+        style={isStacked ? styles.stackedFeature : styles.feature}
+      >
         {feature}
       </Text>
       <Text variant="secondary" color="secondaryText" style={styles.value}>
@@ -67,11 +75,13 @@ function TierRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  feature: { flex: 2 },
+  feature: { flex: 1.5 },
+  stackedFeature: { width: '100%' },
   value: { flex: 1, textAlign: 'right' },
 });

@@ -29,10 +29,7 @@ export function BuyFeaturesScreen(): ReactNode {
           icon={BadgeCheck}
           title={t('licence.full.title')}
           message={t('licence.full.message')}
-          action={{
-            label: t('licence.full.openMap'),
-            onPress: () => router.dismissTo('/'),
-          }}
+          action={{ label: t('licence.full.continue'), onPress: router.back }}
         />
       ) : (
         <FreeTierSections />

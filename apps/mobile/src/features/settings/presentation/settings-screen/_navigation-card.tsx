@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/core/components/card';
 import { Divider } from '@/core/components/divider';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 
 import { ChoiceSetting } from './_choice-setting';
@@ -24,7 +25,9 @@ export function NavigationCard(): ReactNode {
         getLabel={(format) => t(`settings.coordFormat.${format}`)}
         getHint={(format) =>
           t('settings.example', {
-            text: formatCoordinate(EXAMPLE_POSITION, format),
+            text: preventAngleWrapping(
+              formatCoordinate(EXAMPLE_POSITION, format)
+            ),
           })
         }
       />

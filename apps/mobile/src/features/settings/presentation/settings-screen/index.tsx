@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/core/components/screen';
 import { SectionLabel } from '@/core/components/section-label';
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
+import { useIsLicensed } from '@/features/licence/presentation/licence-context';
 
 import { DisplayCard } from './_display-card';
 import { NavigationCard } from './_navigation-card';
@@ -17,6 +18,7 @@ import { PrivacyPolicyLink } from './_privacy-policy-link';
 import { SendIntervalSetting } from './_send-interval-setting';
 
 export function SettingsScreen(): ReactNode {
+  const isLicensed = useIsLicensed();
   return (
     <ScrollScreen title={t('settings.title')}>
       <SectionLabel text={t('settings.section.navigation')} />
@@ -32,7 +34,9 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           leading={<IconBadge icon={KeyRound} />}
           title={t('licence.title')}
-          subtitle={t('settings.licenceHint')}
+          subtitle={t(
+            isLicensed ? 'licence.full.title' : 'settings.licenceHint'
+          )}
           onPress={() => router.navigate('/buy-features')}
         />
       </Card>
