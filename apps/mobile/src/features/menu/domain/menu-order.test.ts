@@ -5,11 +5,11 @@ function sortIds(ids, savedOrder) {
   return sortMenuItems(items, savedOrder).map(({ id }) => id);
 }
 
-it('uses the default order when none is saved', () => {
+it('keeps the given order when none is saved', () => {
   expect(sortIds(['settings', 'group', 'objects'], [])).toEqual([
-    'objects',
-    'group',
     'settings',
+    'group',
+    'objects',
   ]);
 });
 
@@ -20,7 +20,7 @@ it('ignores unknown and repeated saved ids', () => {
 });
 
 it('appends the items that the saved order omits', () => {
-  expect(sortIds(['weather', 'objects', 'settings'], ['settings'])).toEqual([
+  expect(sortIds(['objects', 'weather', 'settings'], ['settings'])).toEqual([
     'settings',
     'objects',
     'weather',

@@ -1,31 +1,12 @@
-const DEFAULT_MENU_ORDER = [
-  'objects',
-  'routes',
-  'tracks',
-  'offline-maps',
-  'group',
-  'range-finder',
-  'share',
-  'import',
-  'server',
-  'readiness',
-  'settings',
-  'buy-features',
-];
-
 /**
  * Sorts `items` by `savedOrder`, whose unknown ids are ignored. Items that it
- * omits follow in the default order.
+ * omits follow in their given order.
  */
 export function sortMenuItems<Item extends { readonly id: string }>(
   items: readonly Item[],
   savedOrder: readonly string[]
 ): Item[] {
-  const order = [
-    ...savedOrder,
-    ...DEFAULT_MENU_ORDER,
-    ...items.map(({ id }) => id),
-  ];
+  const order = [...savedOrder, ...items.map(({ id }) => id)];
   return [...items].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 }
 

@@ -1,18 +1,19 @@
-import { radius, sizes, spacing } from '@northing/design';
+import { radius, spacing } from '@northing/design';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/core/components/badge';
 import { Sheet } from '@/core/components/sheet';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
+import { useFontScale } from '@/core/theme/font-scale';
 import { usePalette } from '@/core/theme/theme-context';
 
 import type { MenuLayoutProps } from './menu-item';
 
-/** The sheet's width per column, at the default font size. */
-const MIN_COLUMN_WIDTH = 106;
+/** Gives three columns at 320 dp, at the default font size. */
+const MIN_TILE_WIDTH = 90;
 
 export function MenuGrid({
   items,
@@ -20,7 +21,7 @@ export function MenuGrid({
   onClose,
 }: MenuLayoutProps): ReactNode {
   const { fieldFill } = usePalette();
-  const width = useTileWidth();
+  const flexBasis = MIN_TILE_WIDTH * Math.max(1, useFontScale());
 
   return (
     <Sheet title={t('menu.title')} onClose={onClose}>
@@ -29,13 +30,18 @@ export function MenuGrid({
           <Touchable
             key={item.id}
             onPress={() => onSelect(item)}
-            style={[styles.tile, { width, backgroundColor: fieldFill }]}
+            style={[styles.tile, { flexBasis, backgroundColor: fieldFill }]}
           >
             <IconBadge icon={item.icon} />
             <Text variant="secondaryStrong" style={styles.title}>
               {item.title}
             </Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={2}
+              style={styles.status}
+            >
               {item.status}
             </Text>
           </Touchable>
@@ -45,23 +51,16 @@ export function MenuGrid({
   );
 }
 
-function useTileWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const sheetWidth = Math.min(width, sizes.sheetWidth);
-  const columnCount = Math.max(
-    1,
-    Math.floor(sheetWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)))
-  );
-  const gapWidth = 2 * spacing.lg + (columnCount - 1) * spacing.sm;
-  return Math.floor((sheetWidth - gapWidth) / columnCount);
-}
-
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    padding: spacing.md,
-    paddingRight: spacing.xs,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.panel,
   },
-  title: { marginTop: spacing.sm },
+  title: { marginTop: spacing.sm, textAlign: 'center' },
+  status: { textAlign: 'center' },
 });

@@ -25,6 +25,7 @@ import { useTracksStatus } from '@/features/tracks/presentation/use-tracks-statu
 
 import type { MenuItem } from './menu-item';
 
+/** Returns the items in their default order. */
 export function useMenuItems(): MenuItem[] {
   const objectCount = useObjectsState((state) => state.objectsById.size);
   const routesStatus = useRoutesStatus();
@@ -70,6 +71,12 @@ export function useMenuItems(): MenuItem[] {
       status: lockedStatus ?? group?.name ?? t('group.none'),
     },
     {
+      id: 'range-finder',
+      icon: Binoculars,
+      title: t('rangeFinder.title'),
+      status: rangeDevice?.name ?? t('rangeFinder.notPaired'),
+    },
+    {
       id: 'share',
       icon: ShareIcon,
       title: t('share.title'),
@@ -80,12 +87,6 @@ export function useMenuItems(): MenuItem[] {
       icon: Download,
       title: t('import.title'),
       status: t('import.menuStatus'),
-    },
-    {
-      id: 'range-finder',
-      icon: Binoculars,
-      title: t('rangeFinder.title'),
-      status: rangeDevice?.name ?? t('rangeFinder.notPaired'),
     },
     {
       id: 'server',
