@@ -62,7 +62,7 @@ export interface CameraController {
 /** Decides where the camera goes. The map engine only executes and reports. */
 export function createCameraController(
   initialCamera: Camera,
-  location: LocationFeature
+  location: Pick<LocationFeature, 'store'>
 ): CameraController {
   const store = createStore<CameraState>(() => ({
     camera: initialCamera,
@@ -99,8 +99,10 @@ export function createCameraController(
     if (gestureOrigin === null) return;
 
     targetCamera = camera;
+    // Measured from the fix, so that short pans add up.
+    const panOrigin = location.store.getState().fix ?? gestureOrigin.center;
     const panDistanceDp =
-      calculateDistanceM(gestureOrigin.center, camera.center) /
+      calculateDistanceM(panOrigin, camera.center) /
       calculateMetersPerDp(camera);
     const rotationDeg = calculateTurnDeg(
       gestureOrigin.headingDeg,
