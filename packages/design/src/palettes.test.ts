@@ -1,21 +1,7 @@
+import { getContrast, mix, parseToRgba } from 'color2k';
 import { describe, expect, it } from 'vitest';
 
-import { palettes } from './palettes';
-
-/** WCAG 2 relative luminance of a `#RRGGBB` colour. */
-function calculateLuminance(color) {
-  const [red, green, blue] = [1, 3, 5]
-    .map((index) => parseInt(color.slice(index, index + 2), 16) / 255)
-    .map((value) =>
-      value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4
-    );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function calculateContrast(...colors) {
-  const luminances = colors.map((color) => calculateLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
-}
+import { applyAlpha, palettes } from './palettes';
 
 describe.each(Object.entries(palettes))('%s palette', (_name, palette) => {
   it.each([
@@ -31,11 +17,16 @@ describe.each(Object.entries(palettes))('%s palette', (_name, palette) => {
     ['onStale', 'stale'],
     ['onAccent', 'danger'],
   ])('gives %s on %s a contrast of 4.5', (foreground, background) => {
-    const contrast = calculateContrast(
-      palette[foreground],
-      palette[background]
-    );
+    const contrast = getContrast(palette[foreground], palette[background]);
 
     expect(contrast).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it("gives a field's label a contrast of 4.5", () => {
+    const { card, fieldFill, secondaryText } = palette;
+    const [, , , alpha] = parseToRgba(fieldFill);
+    const fieldColor = mix(card, applyAlpha(fieldFill, 1), alpha);
+
+    expect(getContrast(secondaryText, fieldColor)).toBeGreaterThanOrEqual(4.5);
   });
 });

@@ -53,7 +53,7 @@ const dark: Palette = {
 };
 
 const NIGHT_RED = '#FF5A48';
-const DIM_NIGHT_RED = '#DB4436';
+const DIM_NIGHT_RED = '#E64B3C';
 
 /** Red on black, which preserves dark adaptation. */
 const night: Palette = {
@@ -63,7 +63,7 @@ const night: Palette = {
   text: NIGHT_RED,
   secondaryText: DIM_NIGHT_RED,
   divider: '#3A0C08',
-  fieldFill: '#FF5A4824',
+  fieldFill: '#FF5A481F',
   primary: NIGHT_RED,
   onAccent: '#000000',
   team: NIGHT_RED,
