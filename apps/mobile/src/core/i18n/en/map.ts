@@ -33,7 +33,8 @@ export const map = {
   'map.blank.outside': 'This is outside your offline map.',
   'map.blank.zoomed-out': 'Zoom in to see your offline map.',
   'map.blank.chooseMap': 'Choose',
-  'map.blank.showOfflineMap': 'Show it',
+  'map.blank.showOfflineMap': 'Show',
+  'map.blank.dismiss': 'Hide this notice',
   'map.missingKey.title': 'This build cannot show maps',
   'map.missingKey.message':
     'It was made without a Google Maps key. Ask whoever built it for a new one.',

@@ -75,7 +75,7 @@ export function MapControls({
             >
               <EmergencyBanner />
               {!isPickingPositions && <GuidancePanel />}
-              {!hasSheet && <BlankMapNotice />}
+              <BlankMapNotice isHidden={hasSheet} />
             </ScrollView>
             <View style={styles.mapArea}>
               <ScaleBar />
