@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 
 import { buildPositionEvent } from './support/builders';
 import { getMapCenter, longPressMap, panMap } from './support/map-actions';
@@ -174,6 +174,22 @@ it('offers the layers when no map is turned on', async () => {
   await pressControl('Choose');
 
   expect(screen.getByRole('radio', { name: 'Terrain' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Menu', { overlay: 'menu' }],
+  ['Layers', { overlay: 'layers' }],
+])("closes %s with Android's back button", async (name, iosState) => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { map } = await renderApp(device);
+  addListener.mockClear();
+  await pressControl(name);
+
+  await runAction(() => addListener.mock.lastCall?.[1]());
+
+  expect(map.screenStore.getState()).toMatchObject(
+    Platform.select({ android: { overlay: null }, ios: iosState })
+  );
 });
 
 describe('location access', () => {
