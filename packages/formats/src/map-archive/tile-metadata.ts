@@ -22,7 +22,10 @@ const optionalTextSchema = z
   .catch(undefined);
 
 const metadataJsonSchema = z.object({
-  name: optionalTextSchema,
+  // A name that is not UTF-8 decodes to U+FFFD, and the file name replaces it.
+  name: optionalTextSchema.transform((name) =>
+    name?.includes('\uFFFD') ? undefined : name
+  ),
   attribution: optionalTextSchema,
   // Guessing at an unknown scheme could draw the map in the wrong hemisphere.
   scheme: optionalTextSchema
@@ -40,9 +43,8 @@ const PROJECTION_ERROR: MapArchiveError = {
 export function parseMetadataJson(
   bytes: Uint8Array
 ): Result<TileMetadata, MapArchiveError> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
   const parseJson = fromThrowable(
-    () => metadataJsonSchema.parse(JSON.parse(decoder.decode(bytes))),
+    () => metadataJsonSchema.parse(JSON.parse(strFromU8(bytes))),
     (): MapArchiveError => ({
       code: 'invalid-metadata',
       message:
