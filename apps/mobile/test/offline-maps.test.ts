@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { screen } from 'expo-router/testing-library';
 import { strToU8, zipSync } from 'fflate';
 
@@ -5,6 +6,8 @@ import { buildTileArchive, TILE_BYTES } from './support/builders';
 import { getMapCenter } from './support/map-actions';
 import { pressControl, renderApp, restartApp } from './support/render-app';
 import { createTestDevice } from './support/test-device';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 /** Covers 44.43° to 44.47° N and 103.89° to 103.84° W. */
 const SPEARFISH_TILE = '13/1732/2964.png';
@@ -117,6 +120,15 @@ describe('importing', () => {
     await importArchive('map.zip');
 
     expect(screen.getByText('Unpacking · 40%')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on while unpacking', async () => {
+    useKeepAwake.mockClear();
+    stallExtraction();
+
+    await importArchive('map.zip');
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('leaves no file after a cancellation', async () => {

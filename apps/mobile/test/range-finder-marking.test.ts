@@ -1,5 +1,6 @@
 import { calculateBearingDeg, calculateDistanceM } from '@northing/geo';
 import { screen } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
 
 import {
   emitFix,
@@ -185,6 +186,17 @@ describe('a typed reading', () => {
     await pressControl('Mark target');
 
     expect(screen.getByText('Type degrees from 0 to 360.')).toBeOnTheScreen();
+  });
+
+  it('focuses the first invalid field', async () => {
+    await renderRangeFinder();
+    await pressControl('Type in', 'radio');
+    await enterText('Distance', '500');
+
+    await pressControl('Mark target');
+
+    const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+    expect(focusedInput.props['aria-label']).toBe('Azimuth');
   });
 
   it('is kept when the screen is closed', async () => {
