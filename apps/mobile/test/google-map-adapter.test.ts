@@ -5,10 +5,16 @@ import { Platform } from 'react-native';
 
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 
-import { buildTileArchive } from './support/builders';
+import { buildPositionEvent, buildTileArchive } from './support/builders';
 import { getMapCenter, getMapProps, panMap } from './support/map-actions';
 import { storeObjects } from './support/object-actions';
-import { emitFix, renderApp, runAction } from './support/render-app';
+import {
+  advanceTime,
+  emitFix,
+  renderApp,
+  runAction,
+} from './support/render-app';
+import { renderGroupApp } from './support/render-group-app';
 import { createTestDevice } from './support/test-device';
 
 const OSLO = { lat: 59.91273, lon: 10.74609 };
@@ -61,6 +67,12 @@ describe('offline tiles', () => {
     );
   });
 
+  it('have no minimumZ, below which Android throws', async () => {
+    await renderOfflineMap();
+
+    expect(screen.getByTestId('UrlTile').props.minimumZ).toBeUndefined();
+  });
+
   it('lie beneath polygons on Android', async () => {
     await renderOfflineMap();
 
@@ -82,6 +94,46 @@ describe('offline tiles', () => {
       expect(getMapProps().mapType).toBe(expectedMapType);
     }
   );
+});
+
+it('keeps the order of areas when the largest is selected', async () => {
+  const listAreas = () =>
+    screen.getAllByTestId('Polygon').map(({ props }) => props.coordinates);
+  const services = await renderApp(device);
+  await emitFix(device, OSLO);
+  const [{ id }] = await storeObjects(services, [
+    { kind: 'area', coords: [OSLO, BERGEN, { lat: 63, lon: 10 }] },
+    { kind: 'area', coords: [OSLO, BERGEN, { lat: 61, lon: 10 }] },
+  ]);
+  const expectedAreas = listAreas();
+
+  await runAction(() => services.map.setSelection({ type: 'object', id }));
+
+  expect(listAreas()).toEqual(expectedAreas);
+});
+
+it('keeps the order of position histories when an entity is selected', async () => {
+  const listLines = () =>
+    screen.getAllByTestId('Polyline').map(({ props }) => props.coordinates);
+  const buildReports = (lat) => [
+    buildPositionEvent({ entityId: 'a', lat, lon: 10.745 }),
+    buildPositionEvent({ entityId: 'b', lat, lon: 10.747 }),
+  ];
+  const { services, emitEvents } = await renderGroupApp();
+  await panMap(OSLO);
+  await emitEvents(...buildReports(59.912));
+  await runAction(() =>
+    services.settings.updateSettings({ showPositionHistory: true })
+  );
+  await advanceTime(1000);
+  await emitEvents(...buildReports(59.9121));
+  await advanceTime(1000);
+  await emitEvents(...buildReports(59.9122));
+  const expectedLines = listLines();
+
+  await runAction(() => services.map.setSelection({ type: 'entity', id: 'b' }));
+
+  expect(listLines()).toEqual(expectedLines);
 });
 
 describe('a press on a line', () => {

@@ -37,7 +37,11 @@ export interface MapCanvasProps {
   readonly onCameraIdle: (camera: Camera) => void;
   /** The map has been drawn, and the Internet is reachable. */
   readonly onOnlineLoad: () => void;
-  /** Only the engine's markers and shapes, at any depth. */
+  /**
+   * Only the engine's markers and shapes, at any depth. Mounted shapes must keep
+   * their order: iOS loses a reordered area, and Android draws a reordered shape
+   * with its first positions.
+   */
   readonly children: ReactNode;
 }
 

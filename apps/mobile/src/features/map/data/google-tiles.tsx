@@ -8,12 +8,11 @@ import type { TileOverlay } from '../map-engine';
 export function GoogleTiles({
   urlTemplate,
   rowOrder,
-  minZoom,
   maxZoom,
   tileSize,
 }: TileOverlay): ReactNode {
+  // With `minimumZ`, a lower zoom throws a NullPointerException on Android.
   const androidProps = {
-    minimumZ: minZoom,
     maximumNativeZ: maxZoom,
     tileSize,
     // Android ignores the `zIndex` of a polygon, and orders equal ones arbitrarily.

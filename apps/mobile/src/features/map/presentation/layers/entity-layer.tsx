@@ -25,8 +25,11 @@ export function EntityLayer(): ReactNode {
 
   return (
     <>
+      {/* The canvas requires a stable order of shapes. */}
       {isHistoryShown &&
-        entityIds.map((id) => <PositionHistoryLines key={id} entityId={id} />)}
+        [...entityIds]
+          .sort()
+          .map((id) => <PositionHistoryLines key={id} entityId={id} />)}
       {clusters.map((cluster) => (
         <ClusterMarker
           key={cluster.points[0]?.entityId}

@@ -41,12 +41,16 @@ export function ObjectLayer(): ReactNode {
       MAX_OBJECT_MARKER_COUNT - (isEditing ? MAX_VERTEX_MARKER_COUNT : 1),
   });
 
+  // The canvas requires a stable order of shapes.
+  const sortedShapes = shapes
+    .concat(selectedObject ?? [])
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
   const markedObjects = clusters
     .flatMap(({ points }) => (points.length === 1 ? points : []))
     .map(({ object }) => object);
   return (
     <>
-      {shapes.concat(selectedObject ?? []).map((object) => (
+      {sortedShapes.map((object) => (
         <SelectableShape key={object.id} object={object} onPick={onPick} />
       ))}
       {clusters
