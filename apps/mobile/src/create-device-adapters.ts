@@ -9,7 +9,7 @@ import { deviceEmergencyNotifier } from '@/features/group/data/device-emergency-
 import { openNativeSocket } from '@/features/group/data/open-native-socket';
 import { readDeviceBatteryPercent } from '@/features/group/data/read-device-battery-percent';
 import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
-import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
+import { createExpoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 import { expoNotificationPermission } from '@/features/notifications/data/expo-notification-permission';
 import { deviceMapArchiveStorage } from '@/features/offline-maps/data/device-map-archive-storage';
@@ -41,7 +41,7 @@ export async function createDeviceAdapters(
       fetch,
       keyValueStorage: AsyncStorage,
     }),
-    locationProvider: expoLocationProvider,
+    locationProvider: createExpoLocationProvider(Date),
     mapArchiveStorage: deviceMapArchiveStorage,
     mapEngine: createGoogleMapEngine(buildConfig),
     messageComposer: deviceMessageComposer,

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { createServiceLoader } from '@/create-service-loader';
 import { createServices } from '@/create-services';
-import { expoLocationProvider } from '@/features/location/data/expo-location-provider';
+import { createExpoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { defineLocationTask } from '@/features/location/data/location-task';
 import { deviceRecordingNotifier } from '@/features/tracks/data/device-recording-notifier';
 
@@ -48,11 +48,11 @@ function runTask(event) {
 }
 
 /** Delivers one batch of a walk at 50 m per minute. */
-function deliverLocations(minutes) {
+function deliverLocations(minutes, timestampOffsetMs = 0) {
   const locations = minutes.map((minute) => {
     const { lat, lon } = getPositionAt(minute * 50);
     return {
-      timestamp: START_MS + minute * 60_000,
+      timestamp: START_MS + minute * 60_000 + timestampOffsetMs,
       coords: { latitude: lat, longitude: lon, accuracy: 5, altitude: 120 },
     };
   });
@@ -63,7 +63,7 @@ function deliverLocations(minutes) {
 beforeEach(async () => {
   device = await createTestDevice({
     isLicensed: false,
-    locationProvider: expoLocationProvider,
+    locationProvider: createExpoLocationProvider({ now: () => Date.now() }),
     recordingNotifier: deviceRecordingNotifier,
   });
   jest.useFakeTimers({ now: START_MS });
@@ -99,6 +99,15 @@ it('continues the segment in the next background launch', async () => {
 
   expect(await readStoredTracks(device)).toMatchObject([
     { state: 'recording', pointCount: 3, distanceM: expect.closeTo(100) },
+  ]);
+});
+
+it('dates points by a clock that is an hour behind the satellites', async () => {
+  await deliverLocations([1], 3_600_000);
+  await deliverLocations([2], 3_600_000);
+
+  expect(await readStoredPoints(device)).toMatchObject([
+    { t: '2027-01-01T10:02:00.000Z' },
   ]);
 });
 

@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { Dimensions, Platform } from 'react-native';
 
 import { convertToCompassReading, convertToFix } from './convert-location';
-import { expoLocationProvider } from './expo-location-provider';
+import { createExpoLocationProvider } from './expo-location-provider';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -14,6 +14,9 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
+
+const clock = { now: jest.fn() };
+const expoLocationProvider = createExpoLocationProvider(clock);
 
 it.each([
   [{ granted: true }, true, 'granted'],
@@ -48,6 +51,19 @@ it('discards a location with a negative accuracy', async () => {
   Location.watchPositionAsync.mock.lastCall[1]({ coords: { accuracy: -1 } });
 
   expect(onFix).not.toHaveBeenCalled();
+});
+
+it('dates a fix by a clock that is 5 minutes ahead of the satellites', async () => {
+  const onFix = jest.fn();
+  await expoLocationProvider.watchFixes(onFix);
+  const [, emitLocation] = Location.watchPositionAsync.mock.lastCall;
+
+  clock.now.mockReturnValue(300_000);
+  emitLocation({ timestamp: 0, coords: {} });
+  clock.now.mockReturnValue(303_000);
+  emitLocation({ timestamp: 3000, coords: {} });
+
+  expect(onFix.mock.lastCall[0].timeMs).toBe(303_000);
 });
 
 it('starts the task with a foreground service and no automatic pause', async () => {

@@ -2,9 +2,14 @@ import { palettes } from '@northing/design';
 import * as Location from 'expo-location';
 import { AppState, Dimensions } from 'react-native';
 
+import type { Clock } from '@/core/clock/clock';
 import { t } from '@/core/i18n/translate';
 
-import type { LocationProvider } from '../domain/location-provider';
+import { createFixTimeConverter } from '../domain/fix-time-converter';
+import type {
+  LocationAccess,
+  LocationProvider,
+} from '../domain/location-provider';
 import {
   convertToCompassReading,
   convertToFix,
@@ -35,56 +40,71 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-export const expoLocationProvider: LocationProvider = {
-  async getAccess() {
-    const { granted, canAskAgain, android, ios } =
-      await Location.getForegroundPermissionsAsync();
-    if (!(await Location.hasServicesEnabledAsync())) return 'services-off';
-    // Android's `status` is `denied` when an "Only this time" grant has expired.
-    if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+export function createExpoLocationProvider(clock: Clock): LocationProvider {
+  // Android dates a satellite fix by the satellites, however `clock` is set.
+  const { convertLiveFixes, convertDeferredFixes } =
+    createFixTimeConverter(clock);
 
-    const isApproximate =
-      android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
-    return isApproximate ? 'approximate' : 'granted';
-  },
+  return {
+    getAccess,
 
-  async requestPermission() {
-    await Location.requestForegroundPermissionsAsync();
-  },
+    async requestPermission() {
+      await Location.requestForegroundPermissionsAsync();
+    },
 
-  watchFixes(onFix, onEnd) {
-    return Location.watchPositionAsync(
-      WATCH_OPTIONS,
-      (location) => {
-        if (hasValidPosition(location)) onFix(convertToFix(location));
-      },
-      onEnd
-    );
-  },
+    watchFixes(onFix, onEnd) {
+      return Location.watchPositionAsync(
+        WATCH_OPTIONS,
+        (location) => {
+          if (!hasValidPosition(location)) return;
+          for (const fix of convertLiveFixes([convertToFix(location)]))
+            onFix(fix);
+        },
+        onEnd
+      );
+    },
 
-  watchCompass(onReading, onEnd) {
-    return Location.watchHeadingAsync((heading) => {
-      // The heading is that of the device's top edge, which in landscape is 90°
-      // to an unknown side of the screen's.
-      const { width, height } = Dimensions.get('screen');
-      onReading(width > height ? null : convertToCompassReading(heading));
-    }, onEnd);
-  },
+    watchCompass(onReading, onEnd) {
+      return Location.watchHeadingAsync((heading) => {
+        // The heading is that of the device's top edge, which in landscape is 90°
+        // to an unknown side of the screen's.
+        const { width, height } = Dimensions.get('screen');
+        onReading(width > height ? null : convertToCompassReading(heading));
+      }, onEnd);
+    },
 
-  setBackgroundListener,
+    setBackgroundListener(listener) {
+      setBackgroundListener((fixes) => listener(convertDeferredFixes(fixes)));
+    },
 
-  startBackgroundUpdates() {
-    return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS);
-  },
+    startBackgroundUpdates() {
+      return Location.startLocationUpdatesAsync(
+        LOCATION_TASK_NAME,
+        TASK_OPTIONS
+      );
+    },
 
-  async stopBackgroundUpdates() {
-    // Stopping a task that is not registered throws.
-    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
-      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
-    }
-  },
+    async stopBackgroundUpdates() {
+      // Stopping a task that is not registered throws.
+      if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+        await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+      }
+    },
 
-  isAppInBackground() {
-    return AppState.currentState === 'background';
-  },
-};
+    isAppInBackground() {
+      return AppState.currentState === 'background';
+    },
+  };
+}
+
+async function getAccess(): Promise<LocationAccess> {
+  const { granted, canAskAgain, android, ios } =
+    await Location.getForegroundPermissionsAsync();
+  if (!(await Location.hasServicesEnabledAsync())) return 'services-off';
+  // Android's `status` is `denied` when an "Only this time" grant has expired.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+
+  const isApproximate =
+    android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return isApproximate ? 'approximate' : 'granted';
+}

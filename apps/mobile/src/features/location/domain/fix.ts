@@ -1,7 +1,7 @@
 import type { LatLon } from '@northing/geo';
 
 const MAX_FRESH_FIX_AGE_MS = 30_000;
-const MAX_CLOCK_SKEW_MS = 10_000;
+export const MAX_CLOCK_SKEW_MS = 10_000;
 
 /** One position from the receiver. A value that it did not report is `null`. */
 export interface Fix extends LatLon {
@@ -38,5 +38,7 @@ export function isInFuture(timeMs: number, nowMs: number): boolean {
 
 /** Only a fresh fix may be used to measure, mark or guide. */
 export function isFixFresh(fix: Fix, nowMs: number): boolean {
+  // After the clock is set back, the age of an earlier fix is unknown.
+  if (isInFuture(fix.timeMs, nowMs)) return false;
   return nowMs - fix.timeMs <= MAX_FRESH_FIX_AGE_MS;
 }
