@@ -116,20 +116,17 @@ describe('publishing', () => {
 });
 
 describe('raising an emergency', () => {
-  async function raiseEmergency() {
+  async function raiseEmergency(holdDurationMs = 2000) {
     await pressControl('Emergency');
-    await runAction(() =>
-      fireEvent(
-        screen.getByRole('button', { name: 'Raise the alarm' }),
-        'longPress'
-      )
-    );
+    fireEvent(screen.getByLabelText('Raise the alarm'), 'pressIn');
+    await advanceTime(holdDurationMs);
   }
 
-  it('ignores a tap', async () => {
-    await pressControl('Emergency');
+  it('ignores a hold that is released early', async () => {
+    await raiseEmergency(1500);
 
-    await pressControl('Raise the alarm');
+    fireEvent(screen.getByLabelText('Raise the alarm'), 'pressOut');
+    await advanceTime(2000);
 
     expect(listPublishedObjects()).toEqual([]);
   });

@@ -1,9 +1,10 @@
 import { applyAlpha, radius, spacing } from '@northing/design';
 import Siren from 'lucide-react-native/icons/siren';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet, Vibration, View } from 'react-native';
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
@@ -30,7 +31,11 @@ export function HoldButton({
   const [isHeld, setIsHeld] = useState(false);
   const progressStyle = useAnimatedStyle(() => {
     const scale = isHeld
-      ? withTiming(1, { duration: HOLD_DURATION_MS, easing: Easing.linear })
+      ? withTiming(1, {
+          duration: HOLD_DURATION_MS,
+          easing: Easing.linear,
+          reduceMotion: ReduceMotion.Never,
+        })
       : withTiming(BUTTON_SIZE_DP / RING_SIZE_DP);
     return { transform: [{ scale }] };
   }, [isHeld]);
@@ -40,6 +45,14 @@ export function HoldButton({
     onHold();
   }
 
+  // `onLongPress` is cancelled without an event when the finger moves by 10 dp.
+  const handleTimeout = useEffectEvent(completeHold);
+  useEffect(() => {
+    if (!isHeld) return;
+    const timer = setTimeout(() => handleTimeout(), HOLD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHeld]);
+
   return (
     <View style={styles.container}>
       <Pressable
@@ -48,10 +61,8 @@ export function HoldButton({
         // A screen reader offers this action in place of the hold.
         accessibilityActions={[{ name: 'raise', label: t('emergency.raise') }]}
         onAccessibilityAction={completeHold}
-        delayLongPress={HOLD_DURATION_MS}
         onPressIn={() => setIsHeld(true)}
         onPressOut={() => setIsHeld(false)}
-        onLongPress={completeHold}
         style={[
           styles.circle,
           styles.ring,
