@@ -2,22 +2,32 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 export default defineConfig({
-  testDir: 'test/e2e',
-  globalSetup: [
-    './apps/console/test/support/build-console.ts',
-    './test/e2e/start-dev-stack.ts',
-  ],
+  globalSetup: './apps/console/test/support/build-console.ts',
   reporter: 'list',
-  // The specs share the demo group, and a sign-in replaces its user's code.
-  workers: 1,
-  timeout: 180_000,
+  workers: 2,
   expect: { timeout: 30_000 },
   use: {
-    viewport: { width: 1280, height: 900 },
-    // Without a GPU, map animation takes most of a test's time.
-    contextOptions: { reducedMotion: 'reduce' },
+    // Without a GPU, animation and blur take most of a test's time.
+    contextOptions: { reducedMotion: 'reduce', contrast: 'more' },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     },
   },
+  projects: [
+    {
+      name: 'preview',
+      testDir: 'test/e2e',
+      // Each worker would start its own Metro.
+      workers: 1,
+      timeout: 180_000,
+      use: { viewport: { width: 960, height: 900 } },
+    },
+    {
+      name: 'console',
+      testDir: 'apps/console/test',
+      fullyParallel: true,
+      timeout: 90_000,
+      use: { viewport: { width: 1024, height: 768 } },
+    },
+  ],
 });

@@ -1,23 +1,21 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import {
   submitField,
   typeShape,
 } from '../../apps/console/test/support/page-actions';
-import { clickButton, openPreview } from './preview-page';
+import { fetchSignInCode, test } from './support/fixtures';
+import { clickButton, openPreview } from './support/preview-page';
 
 /** No other test signs in with it, which would replace the code. */
 const PLANNER_EMAIL = 'alex@northing.test';
 
-async function planRoute(page, name) {
-  const serverUrl = process.env.SERVER_URL;
+async function planRoute(page, { serverUrl, name }) {
   await page.goto(serverUrl);
   await submitField(page, 'E-mail', PLANNER_EMAIL);
   await page.getByLabel('Code').waitFor();
-  const response = await fetch(
-    `${serverUrl}/dev/sign-in-code/${PLANNER_EMAIL}`
-  );
-  await submitField(page, 'Code', (await response.json()).code);
+  const code = await fetchSignInCode(serverUrl, PLANNER_EMAIL);
+  await submitField(page, 'Code', code);
 
   await typeShape(page, 'Route', ['44.43, -103.81', '44.44, -103.80']);
   await submitField(page, 'Name', name);
@@ -28,15 +26,12 @@ async function planRoute(page, name) {
 test('guides a phone along a route that was planned in the console', async ({
   browser,
   page,
+  serverUrl,
 }) => {
-  const consolePage = await browser.newPage({
-    reducedMotion: 'reduce',
-    contrast: 'more',
-  });
-  await planRoute(consolePage, 'North ridge');
+  const consolePage = await browser.newPage();
+  await planRoute(consolePage, { serverUrl, name: 'North ridge' });
   await consolePage.close();
   const { app, controlPanel } = await openPreview(page);
-  await clickButton(controlPanel, 'standing');
   await clickButton(controlPanel, 'Kai Lund');
   await app.getByRole('button', { name: /Live/ }).waitFor();
 

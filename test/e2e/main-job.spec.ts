@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { clickButton, openPreview } from './preview-page';
+import { test } from './support/fixtures';
+import { clickButton, openPreview } from './support/preview-page';
 
 test('imports a real zip into a fresh install', async ({ page }) => {
   const { app, controlPanel } = await openPreview(page);
@@ -29,7 +30,6 @@ test('keeps a long-pressed point after a reload', async ({ page }) => {
 
 test('shows a teammate moving after a test login', async ({ page }) => {
   const { app, controlPanel } = await openPreview(page);
-  await clickButton(controlPanel, 'standing');
   await clickButton(controlPanel, 'Robin Hale');
   await app.getByRole('button', { name: 'Mira Olsen' }).dispatchEvent('click');
 

@@ -1,17 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { clickButton, openPreview } from './preview-page';
+import { fetchSignInCode, test } from './support/fixtures';
+import { clickButton, openPreview } from './support/preview-page';
 
 const EMAIL = 'noor@northing.test';
-
-/** Installing the demo map is the slowest step of a start. */
-function skipDemoMap(page) {
-  return page.addInitScript(() => {
-    localStorage.simulator ??= JSON.stringify({
-      state: { isDemoMapPending: false, gps: 'standing' },
-    });
-  });
-}
 
 async function createInviteCode({ app, controlPanel }) {
   await clickButton(controlPanel, 'Robin Hale');
@@ -23,21 +15,17 @@ async function createInviteCode({ app, controlPanel }) {
   return code;
 }
 
-async function acceptInvite(page, code) {
-  const server = process.env.SERVER_URL;
-  await page.goto(
-    `${process.env.PREVIEW_URL}/join?${new URLSearchParams({ server, code })}`
-  );
-  await clickButton(page.locator('.control-panel'), /^full$/i);
-  const app = page.locator('.preview-phone');
+async function acceptInvite(page, { serverUrl, code }) {
+  const query = new URLSearchParams({ server: serverUrl, code });
+  const { app, controlPanel } = await openPreview(page, `/join?${query}`);
+  await clickButton(controlPanel, /^full$/i);
   await clickButton(app, 'Connect and join');
 
   await app.getByLabel('E-mail').fill(EMAIL);
   await clickButton(app, 'Send code');
   const codeField = app.getByLabel('Code', { exact: true });
   await codeField.waitFor();
-  const mail = await page.request.get(`${server}/dev/sign-in-code/${EMAIL}`);
-  await codeField.fill((await mail.json()).code);
+  await codeField.fill(await fetchSignInCode(serverUrl, EMAIL));
   await clickButton(app, 'Sign in');
 
   await clickButton(page.getByRole('dialog'), /^Share$/);
@@ -60,15 +48,13 @@ async function publishPoint(app) {
 test('takes two phones from an invite to a shared picture', async ({
   page,
   browser,
+  serverUrl,
 }) => {
   test.slow();
   const memberPage = await browser.newPage();
-  await Promise.all([page, memberPage].map(skipDemoMap));
   const leader = await openPreview(page);
-  const memberApp = await acceptInvite(
-    memberPage,
-    await createInviteCode(leader)
-  );
+  const code = await createInviteCode(leader);
+  const memberApp = await acceptInvite(memberPage, { serverUrl, code });
 
   await publishPoint(leader.app);
 
