@@ -1,6 +1,8 @@
 import { screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { GROUP } from './support/builders';
+import { pressMap } from './support/map-actions';
 import { listObjects, OSLO, storeObjects } from './support/object-actions';
 import {
   enterText,
@@ -82,6 +84,17 @@ describe('saving', () => {
     expect(listObjects(services)).toMatchObject([
       { name: 'Hut', note: 'Locked' },
     ]);
+  });
+
+  it('keeps the position after a map tap that closes the keyboard', async () => {
+    await openEditor();
+    const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    await pressMap({ lat: 60, lon: 11 });
+    isVisible.mockRestore();
+
+    await pressControl('Save');
+
+    expect(listObjects(services)[0].coords).toEqual([OSLO]);
   });
 
   it('stores a local object if its group was left meanwhile', async () => {

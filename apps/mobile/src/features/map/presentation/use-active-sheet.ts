@@ -1,5 +1,6 @@
 import type { LatLon } from '@northing/geo';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useCore } from '@/core/core-context';
 import { pickPosition } from '@/features/objects/domain/edit-vertices';
@@ -44,14 +45,18 @@ export function useSheetPositionHandler(): PositionHandler | null {
   const { planner } = useRoutesFeature();
 
   return useMemo<PositionHandler | null>(() => {
-    if (activeSheet === 'object-editor') {
-      return (position) =>
+    if (activeSheet !== 'object-editor' && activeSheet !== 'route-planner') {
+      return null;
+    }
+    return (position, name) => {
+      if (Keyboard.isVisible()) {
+        // A tap that is meant to close the keyboard must not move a point.
+        Keyboard.dismiss();
+      } else if (activeSheet === 'object-editor') {
         editor.updateDraft((draft) => pickPosition(draft, position));
-    }
-    if (activeSheet === 'route-planner') {
-      return (position, name) =>
+      } else {
         planner.addWaypoint(position, name).orTee(toasts.showError);
-    }
-    return null;
+      }
+    };
   }, [activeSheet, editor, planner, toasts]);
 }
