@@ -1,6 +1,7 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { radius, sizes, spacing } from '@northing/design';
 import {
@@ -9,6 +10,7 @@ import {
   useContext,
   useEffect,
   useState,
+  useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -56,6 +58,12 @@ export function Sheet({
   useHeightReport(Math.min(contentHeight, frame.height - topInset));
   useBackButton(onClose);
 
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  // A new `title` is a new page, which must not inherit the scroll offset.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
+
   return (
     <View
       style={[styles.column, { left: insets.left }]}
@@ -73,7 +81,10 @@ export function Sheet({
         backgroundComponent={Background}
         handleComponent={Handle}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+        >
           <View
             onLayout={({ nativeEvent }) =>
               setContentHeight(nativeEvent.layout.height + HANDLE_AREA_HEIGHT)

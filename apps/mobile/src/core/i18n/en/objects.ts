@@ -46,10 +46,11 @@ export const objects = {
   'objects.picker.shapeHint':
     'Tap the map to add a point after the filled one. Hold and drag a point to move it.',
   'objects.vertex.marker': 'Corner {number}',
-  'objects.vertex.addHint': 'Tap the map to add points',
+  'objects.vertex.draw': 'Draw on map',
   'objects.vertex.add': 'Type another point',
   'objects.vertex.ownPosition': 'Use my position',
 
+  'objects.error.invalidField': 'Check the field marked above.',
   'objects.error.tooLong':
     'Use at most {maxLength} characters. This has {length}.',
   'objects.error.tooManyVertices': 'An object holds at most 10,000 points.',

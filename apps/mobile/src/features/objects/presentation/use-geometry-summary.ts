@@ -3,6 +3,7 @@ import { describeGeometry } from '@northing/text';
 import { useMemo } from 'react';
 
 import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
+import { preventUnitWrapping } from '@/core/i18n/prevent-unit-wrapping';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 /** Returns the coordinate of a point, or the size of a line or an area. */
@@ -16,7 +17,9 @@ export function useGeometrySummary({
   return useMemo(
     () =>
       preventAngleWrapping(
-        describeGeometry({ kind, coords }, { units, coordFormat })
+        preventUnitWrapping(
+          describeGeometry({ kind, coords }, { units, coordFormat })
+        )
       ),
     [kind, coords, units, coordFormat]
   );

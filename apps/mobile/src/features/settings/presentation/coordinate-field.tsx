@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { maxFontScales } from '@northing/design';
 import {
   type CoordinateFormat,
   formatCoordinate,
@@ -38,6 +39,7 @@ export function CoordinateField({
       autoCorrect={false}
       // A single line would hide the last digits of a long coordinate.
       multiline={isNarrowWindow}
+      maxFontSizeMultiplier={maxFontScales.heading}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
       {...fieldProps}

@@ -13,7 +13,14 @@ import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { usePalette, useThemeName } from '@/core/theme/theme-context';
 
-const NAMES = ['green', 'blue', 'red', 'amber', 'violet', 'black'] as const;
+const COLOR_NAMES = [
+  'green',
+  'blue',
+  'red',
+  'amber',
+  'violet',
+  'black',
+] as const;
 
 interface ColorOptionsProps {
   readonly selectedColor: string;
@@ -24,7 +31,7 @@ export function ColorOptions({
   selectedColor,
   onChange,
 }: ColorOptionsProps): ReactNode {
-  const { divider, text } = usePalette();
+  const { stale, text } = usePalette();
   const isNight = useThemeName() === 'night';
 
   return (
@@ -33,7 +40,7 @@ export function ColorOptions({
       aria-label={t('objects.field.color')}
       style={styles.row}
     >
-      {NAMES.map((name) => {
+      {COLOR_NAMES.map((name) => {
         const color = OBJECT_COLORS[name];
         const isSelected = color === selectedColor.toUpperCase();
         return (
@@ -48,7 +55,7 @@ export function ColorOptions({
             <View
               style={[
                 styles.swatch,
-                { backgroundColor: color, borderColor: divider },
+                { backgroundColor: color, borderColor: stale },
                 isNight && styles.dimmed,
               ]}
             />

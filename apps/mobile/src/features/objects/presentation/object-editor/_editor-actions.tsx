@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { useCore } from '@/core/core-context';
+import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { openShareScreen } from '@/core/navigation/open-share-screen';
 
@@ -27,6 +28,9 @@ export function EditorActions({
   const { toasts } = useCore();
   const { saveDraft } = useObjectsFeature().editor;
   const isSaving = useEditorState((state) => state.isSaving);
+  const hasFieldError = useEditorState(({ errors }) =>
+    Object.values(errors).some(Boolean)
+  );
 
   async function saveObject(
     onSuccess: (object: MapObject) => void
@@ -42,21 +46,29 @@ export function EditorActions({
   }
 
   return (
-    <View style={styles.row}>
-      {draft.original !== null && <DeleteButton object={draft.original} />}
-      <IconButton
-        variant="square"
-        icon={ShareIcon}
-        label={t('share.saveAndShare')}
-        onPress={() => saveObject(shareObject)}
-      />
-      <Button
-        label={t('common.save')}
-        isPending={isSaving}
-        onPress={() => saveObject(onSaved)}
-        style={styles.saveButton}
-      />
-    </View>
+    <>
+      {/* The field's own message can be scrolled out of view. */}
+      {hasFieldError && (
+        <Text variant="secondary" color="danger">
+          {t('objects.error.invalidField')}
+        </Text>
+      )}
+      <View style={styles.row}>
+        {draft.original !== null && <DeleteButton object={draft.original} />}
+        <IconButton
+          variant="square"
+          icon={ShareIcon}
+          label={t('share.saveAndShare')}
+          onPress={() => saveObject(shareObject)}
+        />
+        <Button
+          label={t('common.save')}
+          isPending={isSaving}
+          onPress={() => saveObject(onSaved)}
+          style={styles.saveButton}
+        />
+      </View>
+    </>
   );
 }
 

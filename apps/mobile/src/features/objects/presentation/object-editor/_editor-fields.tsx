@@ -54,7 +54,12 @@ export function EditorFields({
         onEntered={onCoordinateEntered}
         onOpenPicker={() => onOpenPicker('position')}
       />
-      {draft.kind !== 'point' && <VertexStepper draft={draft} />}
+      {draft.kind !== 'point' && (
+        <VertexStepper
+          draft={draft}
+          onOpenPicker={() => onOpenPicker('position')}
+        />
+      )}
       <SymbolShortcuts
         draft={draft}
         onOpenPicker={() => onOpenPicker('symbol')}

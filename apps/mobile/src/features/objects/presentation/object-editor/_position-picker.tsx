@@ -1,4 +1,4 @@
-import { spacing } from '@northing/design';
+import { MAX_OVERLAY_FONT_SCALE, spacing } from '@northing/design';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
+import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { t } from '@/core/i18n/translate';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 
@@ -36,7 +37,7 @@ export function PositionPicker({
   const isPoint = draft.kind === 'point';
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
       <View>
         <Text variant="heading" isTabular>
           {summary}
@@ -75,7 +76,7 @@ export function PositionPicker({
           style={styles.doneButton}
         />
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -3,13 +3,15 @@ import {
   findUnitSvg,
   GLYPHS,
   listUnits,
+  sizes,
   spacing,
 } from '@northing/design';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { t } from '@/core/i18n/translate';
+import { useFontScale } from '@/core/theme/font-scale';
 
 import type { ObjectDraft } from '../../domain/object-draft';
 import { useObjectsFeature } from '../objects-context';
@@ -23,6 +25,9 @@ const ENTRIES = {
   units: AFFILIATIONS.flatMap(listUnits),
 };
 
+/** In dp, at font scale 1. Each fits the longest word of its captions. */
+const MIN_CELL_WIDTHS = { glyphs: 72, units: 96 };
+
 interface SymbolPickerProps {
   readonly draft: ObjectDraft;
   readonly onDone: () => void;
@@ -33,6 +38,9 @@ export function SymbolPicker({ draft, onDone }: SymbolPickerProps): ReactNode {
   const [category, setCategory] = useState<keyof typeof ENTRIES>(
     findUnitSvg(draft.symbol) === null ? 'glyphs' : 'units'
   );
+  const columnCount = useColumnCount(MIN_CELL_WIDTHS[category]);
+  // Rounded down, so that a full row never exceeds 100%.
+  const cellWidthPercent = Math.floor(1000 / columnCount) / 10;
 
   function selectSymbol(symbol: string): void {
     setFields({ symbol });
@@ -50,7 +58,10 @@ export function SymbolPicker({ draft, onDone }: SymbolPickerProps): ReactNode {
       />
       <View role="radiogroup" style={styles.grid}>
         {ENTRIES[category].map(({ symbol }) => (
-          <View key={symbol} style={styles[category]}>
+          <View
+            key={symbol}
+            style={[styles.cell, { width: `${cellWidthPercent}%` }]}
+          >
             <SymbolOption
               symbol={symbol}
               isSelected={symbol === draft.symbol}
@@ -64,8 +75,13 @@ export function SymbolPicker({ draft, onDone }: SymbolPickerProps): ReactNode {
   );
 }
 
+function useColumnCount(minCellWidth: number): number {
+  const sheetWidth = Math.min(useWindowDimensions().width, sizes.sheetWidth);
+  const gridWidth = sheetWidth - 2 * spacing.lg;
+  return Math.max(1, Math.floor(gridWidth / (minCellWidth * useFontScale())));
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  glyphs: { width: '25%', padding: spacing.xs },
-  units: { width: '33.33%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/core/components/icon-button';
@@ -38,7 +38,8 @@ export function VertexField({
       trailing={
         <IconButton
           variant="plain"
-          icon={MapPin}
+          icon={MapPinned}
+          color="primary"
           label={t('objects.picker.position')}
           onPress={onOpenPicker}
         />

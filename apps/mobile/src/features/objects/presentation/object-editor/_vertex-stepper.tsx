@@ -9,6 +9,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
+import { Button } from '@/core/components/button';
+import { useIsStackedLayout } from '@/core/use-window-size';
 import { t } from '@/core/i18n/translate';
 
 import { removeVertex, selectVertex } from '../../domain/edit-vertices';
@@ -16,14 +18,19 @@ import type { ObjectDraft } from '../../domain/object-draft';
 import { useObjectsFeature } from '../objects-context';
 import { useGeometrySummary } from '../use-geometry-summary';
 
+interface VertexStepperProps {
+  readonly draft: ObjectDraft;
+  readonly onOpenPicker: () => void;
+}
+
 /** The size of a shape, and the buttons that select and remove a vertex. */
 export function VertexStepper({
   draft,
-}: {
-  readonly draft: ObjectDraft;
-}): ReactNode {
+  onOpenPicker,
+}: VertexStepperProps): ReactNode {
   const { updateDraft, commitCoordinateText } = useObjectsFeature().editor;
   const summary = useGeometrySummary(draft);
+  const isStacked = useIsStackedLayout();
   const { kind, coords, vertexIndex } = draft;
   const isComplete = coords.length >= MIN_VERTEX_COUNTS[kind];
   const isLast = vertexIndex >= coords.length - 1;
@@ -35,9 +42,19 @@ export function VertexStepper({
 
   return (
     <View style={styles.row}>
-      <Text variant="secondaryStrong" isTabular style={styles.summary}>
-        {isComplete ? summary : t('objects.vertex.addHint')}
-      </Text>
+      <View style={isStacked ? styles.stackedSummary : styles.summary}>
+        {isComplete ? (
+          <Text variant="secondaryStrong" isTabular style={styles.size}>
+            {summary}
+          </Text>
+        ) : (
+          <Button
+            variant="plain"
+            label={t('objects.vertex.draw')}
+            onPress={onOpenPicker}
+          />
+        )}
+      </View>
       <IconButton
         icon={Minus}
         color="danger"
@@ -59,6 +76,14 @@ export function VertexStepper({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1, marginLeft: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  summary: { flex: 1, alignItems: 'flex-start' },
+  stackedSummary: { width: '100%' },
+  size: { marginLeft: spacing.xs },
 });

@@ -1,0 +1,4 @@
+/** Joins each number to the word after it, as in `0.58 NM`. */
+export function preventUnitWrapping(text: string): string {
+  return text.replace(/(\d) (?=[A-Za-z])/g, '$1\u00A0');
+}
