@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { getMapCenter } from './support/map-actions';
 import { OSLO, storeObjects } from './support/object-actions';
 import {
+  emitFix,
   enterText,
   pressControl,
   renderApp,
@@ -13,10 +14,12 @@ import { createTestDevice } from './support/test-device';
 const POSITIONS = [OSLO, { lat: 59.92, lon: 10.75 }];
 const NAMES = ['Café', 'Fence', 'Alex', 'Ridge walk', 'Morning run'];
 
+let device;
 let services;
 
 beforeEach(async () => {
-  services = await renderApp(await createTestDevice(), '/objects');
+  device = await createTestDevice();
+  services = await renderApp(device, '/objects');
 });
 
 function getListedNames() {
@@ -38,6 +41,20 @@ function storeTrack(name) {
 
 it('explains how to add the first object', () => {
   expect(screen.getByText(/Press and hold the map/)).toBeOnTheScreen();
+});
+
+it('lists distances and bearings, nearest first on request', async () => {
+  await storeObjects(services, [
+    { coords: [{ ...OSLO, lat: OSLO.lat - 0.002 }] },
+    { coords: [{ ...OSLO, lat: OSLO.lat + 0.001 }] },
+  ]);
+  await emitFix(device, OSLO);
+
+  await pressControl('Newest first');
+
+  const [firstRow, secondRow] = screen.getAllByText(/away/);
+  expect(firstRow).toHaveTextContent(/111 m away · 000° T/);
+  expect(secondRow).toHaveTextContent(/222 m away · 180° T/);
 });
 
 describe('with objects, a route and a track', () => {
@@ -99,6 +116,14 @@ describe('with objects, a route and a track', () => {
       lat: expect.closeTo(OSLO.lat, 5),
       lon: expect.closeTo(OSLO.lon, 5),
     });
+  });
+
+  it('closes an open editor to show a pressed object', async () => {
+    await runAction(() => services.objects.editor.openObject(null));
+
+    await pressControl('Café');
+
+    expect(screen.getByRole('button', { name: 'Go to' })).toBeOnTheScreen();
   });
 
   it('states that an emergency has no position', () => {

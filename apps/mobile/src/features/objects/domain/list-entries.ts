@@ -1,4 +1,9 @@
 import { getSymbolLabel } from '@northing/design';
+import {
+  calculateAnchor,
+  calculateDistanceM,
+  type LatLon,
+} from '@northing/geo';
 import type { MapObject, Route } from '@northing/protocol';
 import { filterBySearchText, normalizeSearchText } from '@northing/text';
 
@@ -73,4 +78,28 @@ export function filterListEntries(
     type === 'all' ? entries : entries.filter((entry) => entry.type === type),
     text
   );
+}
+
+/** Sorts nearest to `origin` first. Entries without a position come last. */
+export function sortByDistance(
+  entries: readonly ListEntry[],
+  origin: LatLon
+): ListEntry[] {
+  return entries
+    .map((entry) => {
+      const position = getEntryPosition(entry);
+      const distanceM = position
+        ? calculateDistanceM(origin, position)
+        : Number.MAX_VALUE;
+      return { entry, distanceM };
+    })
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .map(({ entry }) => entry);
+}
+
+/** A track has none, because its points are not loaded. */
+function getEntryPosition(entry: ListEntry): LatLon | null {
+  if (entry.type === 'track') return null;
+  if (entry.type === 'route') return entry.item.waypoints[0] ?? null;
+  return calculateAnchor(entry.item);
 }

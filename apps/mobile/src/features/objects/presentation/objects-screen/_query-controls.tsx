@@ -1,11 +1,9 @@
 import { radius, sizes, spacing } from '@northing/design';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/core/components/icon-button';
+import { SearchField } from '@/core/components/search-field';
 import { Text } from '@/core/components/text';
-import { TextField } from '@/core/components/text-field';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
@@ -25,24 +23,10 @@ export function QueryControls({
 
   return (
     <View style={styles.controls}>
-      <TextField
-        label={t('objects.list.search')}
+      <SearchField
+        text={query.text}
         placeholder={t('objects.list.searchPlaceholder')}
-        value={query.text}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        onChangeText={(text) => onChange({ ...query, text })}
-        trailing={
-          query.text !== '' && (
-            <IconButton
-              variant="plain"
-              icon={X}
-              label={t('objects.list.clearSearch')}
-              onPress={() => onChange({ ...query, text: '' })}
-            />
-          )
-        }
+        onChange={(text) => onChange({ ...query, text })}
       />
       <ScrollView
         horizontal
@@ -78,7 +62,7 @@ export function QueryControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.md, paddingBottom: spacing.md },
+  controls: { gap: spacing.md },
   filterBar: { marginHorizontal: -spacing.lg },
   filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   filter: {

@@ -1,5 +1,4 @@
 import { formatDistance } from '@northing/geo';
-import { format } from 'date-fns/format';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 
@@ -11,6 +10,7 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { formatDuration } from '../../domain/format-duration';
 import type { TrackSummary } from '../../domain/track';
+import { formatTrackDate } from '../format-track-date';
 import { openTrackScreen } from '../open-track-screen';
 import { useTrackActions } from '../use-track-actions';
 
@@ -34,7 +34,7 @@ export function TrackRow({ track }: TrackRowProps): ReactNode {
         subtitle={t(textKey, {
           distance: formatDistance(track.distanceM, units),
           duration: formatDuration(track.durationSec),
-          date: format(track.startedAt, 'd MMM yyyy'),
+          date: formatTrackDate(track),
         })}
         onPress={() => openTrackScreen(track.id)}
       />
