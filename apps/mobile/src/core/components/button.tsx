@@ -26,6 +26,8 @@ const VARIANT_COLORS = {
 
 interface ButtonProps {
   readonly label: string;
+  /** Replaces `label` for a screen reader, to name the item of a list. */
+  readonly accessibleName?: string;
   readonly onPress: () => void;
   readonly variant?: keyof typeof VARIANT_COLORS;
   readonly icon?: LucideIcon;
@@ -36,6 +38,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -48,7 +51,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={onPress}

@@ -5,6 +5,7 @@ import {
   type UnitSystem,
 } from '@northing/geo';
 
+import { preventUnitWrapping } from '@/core/i18n/prevent-unit-wrapping';
 import { formatCount, t } from '@/core/i18n/translate';
 
 /** Returns, for example, `5 waypoints · 2.31 km`. */
@@ -13,7 +14,8 @@ export function formatRouteSummary(
   units: UnitSystem
 ): string {
   const count = formatCount('routes.waypointCount', waypoints.length);
-  return `${count} · ${formatDistance(calculateLineLengthM(waypoints), units)}`;
+  const distance = formatDistance(calculateLineLengthM(waypoints), units);
+  return preventUnitWrapping(`${count} · ${distance}`);
 }
 
 export function formatWaypointName(name: string, number: number): string {

@@ -1,7 +1,9 @@
+import { MAX_OVERLAY_FONT_SCALE } from '@northing/design';
 import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { Sheet } from '@/core/components/sheet';
+import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { t } from '@/core/i18n/translate';
 
 import {
@@ -45,11 +47,13 @@ export function PlannerSheet({
         hasNestedScroll
         onClose={page.name === 'overview' ? requestClose : showOverview}
       >
-        <RouteOverview
-          key={draft.original.id}
-          draft={draft}
-          isVisible={page.name === 'overview'}
-        />
+        <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+          <RouteOverview
+            key={draft.original.id}
+            draft={draft}
+            isVisible={page.name === 'overview'}
+          />
+        </MaxFontScaleContext>
         {page.name === 'details' && <RouteDetails draft={draft} />}
         {waypoint && (
           <WaypointForm

@@ -8,9 +8,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/core/components/badge';
-import { IconButton } from '@/core/components/icon-button';
+import { Button } from '@/core/components/button';
 import { ListRow } from '@/core/components/list-row';
-import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
 import { openShareScreen } from '@/core/navigation/open-share-screen';
 import { useSetting } from '@/features/settings/presentation/settings-context';
@@ -21,7 +20,7 @@ import { useGuidanceState, useRoutesFeature } from '../routes-context';
 import { useOpenRoute } from '../use-open-route';
 
 export function RouteRow({ route }: { readonly route: Route }): ReactNode {
-  const units = useSetting('units');
+  const summary = formatRouteSummary(route.waypoints, useSetting('units'));
   const openRoute = useOpenRoute();
   const { followRoute } = useRoutesFeature().guidanceController;
   const isActive = useGuidanceState(
@@ -33,40 +32,39 @@ export function RouteRow({ route }: { readonly route: Route }): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.summary}>
-        <ListRow
-          leading={<IconBadge icon={RouteIcon} color="route" />}
-          title={route.name}
-          subtitle={formatRouteSummary(route.waypoints, units)}
-          trailing={null}
-          onPress={() => openRoute(route)}
+    <>
+      <ListRow
+        leading={<IconBadge icon={RouteIcon} color="route" />}
+        title={route.name}
+        subtitle={isActive ? `${t('routes.navigating')} · ${summary}` : summary}
+        onPress={() => openRoute(route)}
+      />
+      <View style={styles.actions}>
+        <Button
+          variant="plain"
+          icon={Navigation}
+          label={t(isActive ? 'routes.continue' : 'routes.navigate')}
+          accessibleName={t(
+            isActive ? 'routes.continueRoute' : 'routes.navigateRoute',
+            { name: route.name }
+          )}
+          onPress={startNavigation}
+          style={styles.action}
+        />
+        <Button
+          variant="plain"
+          icon={ShareIcon}
+          label={t('share.title')}
+          accessibleName={t('share.shareItem', { name: route.name })}
+          onPress={() => openShareScreen(route.id)}
+          style={styles.action}
         />
       </View>
-      <IconButton
-        variant="plain"
-        icon={ShareIcon}
-        color="secondaryText"
-        label={t('share.shareItem', { name: route.name })}
-        onPress={() => openShareScreen(route.id)}
-      />
-      {isActive ? (
-        <Text variant="label" color="route">
-          {t('routes.navigating')}
-        </Text>
-      ) : (
-        <IconButton
-          icon={Navigation}
-          color="primary"
-          label={t('routes.navigateRoute', { name: route.name })}
-          onPress={startNavigation}
-        />
-      )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  summary: { flex: 1, marginRight: -spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -spacing.xs },
+  action: { flexGrow: 1 },
 });
