@@ -30,5 +30,5 @@ export function ChoiceButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

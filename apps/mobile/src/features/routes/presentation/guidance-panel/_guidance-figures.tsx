@@ -42,28 +42,23 @@ export function GuidanceFigures({
     calculateRemainingDistanceM(guidance, fix),
     averageSpeed
   );
+  const figures = [
+    { label: t('guidance.speed'), value: formatGroundSpeed(fix, units) },
+    { label: t('guidance.course'), value: formatCourse(fix, northReference) },
+    {
+      label: t('guidance.crossTrack'),
+      value: formatCrossTrack(crossTrackM, units),
+    },
+    {
+      label: t('guidance.arrival'),
+      value: formatArrival(arrivalTimeMs, fix.timeMs),
+    },
+  ];
   return (
     <View style={styles.figures}>
-      <LabeledValue
-        isCompact={isCompact}
-        label={t('guidance.speed')}
-        value={formatGroundSpeed(fix, units)}
-      />
-      <LabeledValue
-        isCompact={isCompact}
-        label={t('guidance.course')}
-        value={formatCourse(fix, northReference)}
-      />
-      <LabeledValue
-        isCompact={isCompact}
-        label={t('guidance.crossTrack')}
-        value={formatCrossTrack(crossTrackM, units)}
-      />
-      <LabeledValue
-        isCompact={isCompact}
-        label={t('guidance.arrival')}
-        value={formatArrival(arrivalTimeMs, fix.timeMs)}
-      />
+      {figures.map((figure) => (
+        <LabeledValue key={figure.label} isCompact={isCompact} {...figure} />
+      ))}
     </View>
   );
 }

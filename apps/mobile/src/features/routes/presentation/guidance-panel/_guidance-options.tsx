@@ -1,4 +1,4 @@
-import { type ColorName, radius, spacing } from '@northing/design';
+import { type ColorName, radius, sizes, spacing } from '@northing/design';
 import { formatDistance } from '@northing/geo';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
@@ -132,9 +132,10 @@ const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.xs },
   options: { flexDirection: 'row', gap: spacing.sm },
   option: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    minWidth: sizes.touchTarget,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },

@@ -6,6 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
+import { useFontScale } from '@/core/theme/font-scale';
+import { useIsNarrowWindow } from '@/core/use-window-size';
 import { t } from '@/core/i18n/translate';
 
 import type { Guidance } from '../../domain/guidance';
@@ -15,6 +17,7 @@ import { DirectionArrow } from './_direction-arrow';
 import { GuidanceFigures } from './_guidance-figures';
 import { GuidanceOptions } from './_guidance-options';
 import { OvershootQuestion } from './_overshoot-question';
+import { TargetCaption } from './_target-caption';
 import { TargetReadout } from './_target-readout';
 
 /** In a lower window, the figures appear only with the options. */
@@ -45,19 +48,26 @@ function ActiveGuidance({
   readonly guidance: Guidance;
 }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
-  const isTallWindow = height / fontScale >= MIN_FIGURES_WINDOW_HEIGHT;
+  const scaledHeight = useWindowDimensions().height / useFontScale();
+  const isTallWindow = scaledHeight >= MIN_FIGURES_WINDOW_HEIGHT;
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <>
-      <View style={styles.header}>
-        <DirectionArrow guidance={guidance} />
-        <TargetReadout guidance={guidance} />
-        <IconButton
-          icon={isExpanded ? ChevronUp : Ellipsis}
-          label={t('guidance.options')}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+      <View>
+        {isNarrowWindow && <TargetCaption guidance={guidance} />}
+        <View style={styles.header}>
+          <DirectionArrow guidance={guidance} />
+          <View style={styles.target}>
+            {!isNarrowWindow && <TargetCaption guidance={guidance} />}
+            <TargetReadout guidance={guidance} />
+          </View>
+          <IconButton
+            icon={isExpanded ? ChevronUp : Ellipsis}
+            label={t('guidance.options')}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
       </View>
       {(isTallWindow || isExpanded) && <GuidanceFigures guidance={guidance} />}
       {isExpanded && <GuidanceOptions guidance={guidance} />}
@@ -71,4 +81,5 @@ function ActiveGuidance({
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  target: { flex: 1, marginLeft: spacing.xs },
 });
