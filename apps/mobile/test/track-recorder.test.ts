@@ -49,6 +49,10 @@ describe('acceptance check 2: the free tier records for 30 minutes', () => {
     expect(screen.getByText(/stops and saves at 30:00/)).toBeOnTheScreen();
   });
 
+  it('shows the limit beside the elapsed time', () => {
+    expect(screen.getByText('of 30:00')).toBeOnTheScreen();
+  });
+
   it('saves the track as finished at 30:00', async () => {
     await emitFixesAt([0, 100]);
 

@@ -21,6 +21,7 @@ export const tracks = {
   'tracks.recorder.resume': 'Resume recording',
   'tracks.recorder.stop': 'Stop recording',
   'tracks.recorder.pausedAt': 'Paused at {duration}',
+  'tracks.recorder.ofLimit': 'of {limit}',
   'tracks.recorder.figures': '{distance} · {points}',
   'tracks.recorder.limit':
     'Recording. The free version stops and saves at {limit}.',

@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
+import { preventUnitWrapping } from '@/core/i18n/prevent-unit-wrapping';
+import { useLimits } from '@/features/licence/presentation/licence-context';
 import { formatCount, t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
@@ -62,6 +64,7 @@ function RecordingFigures({
   readonly recording: Recording;
 }): ReactNode {
   const units = useSetting('units');
+  const { trackDurationSec } = useLimits();
   const duration = useTimeSelector((nowMs) =>
     formatDuration(calculateElapsedSec(recording, nowMs))
   );
@@ -74,11 +77,20 @@ function RecordingFigures({
           ? t('tracks.recorder.pausedAt', { duration })
           : duration}
       </Text>
+      {Number.isFinite(trackDurationSec) && (
+        <Text variant="secondary" isTabular>
+          {t('tracks.recorder.ofLimit', {
+            limit: formatDuration(trackDurationSec),
+          })}
+        </Text>
+      )}
       <Text variant="secondary" color="secondaryText" isTabular>
-        {t('tracks.recorder.figures', {
-          distance: formatDistance(distanceM, units),
-          points: formatCount('tracks.pointCount', pointCount),
-        })}
+        {preventUnitWrapping(
+          t('tracks.recorder.figures', {
+            distance: formatDistance(distanceM, units),
+            points: formatCount('tracks.pointCount', pointCount),
+          })
+        )}
       </Text>
     </View>
   );

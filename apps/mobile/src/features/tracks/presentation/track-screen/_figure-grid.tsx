@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LabeledValue } from '@/core/components/labeled-value';
+import { useIsStackedLayout } from '@/core/use-window-size';
 
 interface FigureGridProps {
   readonly figures: readonly {
@@ -12,10 +13,14 @@ interface FigureGridProps {
 }
 
 export function FigureGrid({ figures }: FigureGridProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.grid}>
       {figures.map((figure) => (
-        <View key={figure.label} style={styles.cell}>
+        <View
+          key={figure.label}
+          style={isStacked ? styles.stackedCell : styles.cell}
+        >
           <LabeledValue {...figure} />
         </View>
       ))}
@@ -26,4 +31,5 @@ export function FigureGrid({ figures }: FigureGridProps): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   cell: { width: '50%', paddingRight: spacing.sm },
+  stackedCell: { width: '100%' },
 });
