@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/core/components/icon-button';
 import { ListRow } from '@/core/components/list-row';
 import { SwipeToDelete } from '@/core/components/swipe-to-delete';
+import { preventUnitWrapping } from '@/core/i18n/prevent-unit-wrapping';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useFreshFix } from '@/features/location/presentation/location-context';
@@ -96,7 +97,7 @@ function ObjectSummary({
     <ListRow
       leading={badge}
       title={object.name}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={preventUnitWrapping(lines.filter(Boolean).join('\n'))}
       trailing={null}
       onPress={onPress}
     />

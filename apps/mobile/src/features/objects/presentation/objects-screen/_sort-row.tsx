@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingTop: spacing.xs,
     paddingLeft: spacing.xs,
   },
 });

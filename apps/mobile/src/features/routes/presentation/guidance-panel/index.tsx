@@ -54,7 +54,7 @@ function ActiveGuidance({
 
   return (
     <>
-      <View>
+      <View style={styles.summary}>
         {isNarrowWindow && <TargetCaption guidance={guidance} />}
         <View style={styles.header}>
           <DirectionArrow guidance={guidance} />
@@ -80,6 +80,7 @@ function ActiveGuidance({
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.md },
+  summary: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   target: { flex: 1, marginLeft: spacing.xs },
 });

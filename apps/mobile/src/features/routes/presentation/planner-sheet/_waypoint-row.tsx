@@ -9,6 +9,7 @@ import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
+import { preventUnitWrapping } from '@/core/i18n/prevent-unit-wrapping';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
 import { useLegFormatter } from '@/features/settings/presentation/use-leg-formatter';
@@ -63,7 +64,7 @@ export function WaypointRow({ waypoint, index }: WaypointRowProps): ReactNode {
           </Text>
           <Text variant="secondary" color="secondaryText" isTabular>
             {leg
-              ? `${leg.distance} · ${leg.bearing}`
+              ? preventUnitWrapping(`${leg.distance} · ${leg.bearing}`)
               : t('routes.planner.start')}
           </Text>
         </View>
