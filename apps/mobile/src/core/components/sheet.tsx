@@ -9,8 +9,8 @@ import {
   type ReactNode,
   useContext,
   useEffect,
-  useState,
   useRef,
+  useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
-import { useCore } from '@/core/core-context';
 import { Text } from '@/core/components/text';
+import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { openShareScreen } from '@/core/navigation/open-share-screen';
 

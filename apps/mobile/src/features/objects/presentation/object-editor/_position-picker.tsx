@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
-import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { t } from '@/core/i18n/translate';
+import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 
 import {

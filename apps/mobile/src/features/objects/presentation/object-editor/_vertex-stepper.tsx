@@ -7,11 +7,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
-import { Button } from '@/core/components/button';
-import { useIsStackedLayout } from '@/core/use-window-size';
 import { t } from '@/core/i18n/translate';
+import { useIsStackedLayout } from '@/core/use-window-size';
 
 import { removeVertex, selectVertex } from '../../domain/edit-vertices';
 import type { ObjectDraft } from '../../domain/object-draft';

@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
+import { t } from '@/core/i18n/translate';
 import { useFontScale } from '@/core/theme/font-scale';
 import { useIsNarrowWindow } from '@/core/use-window-size';
-import { t } from '@/core/i18n/translate';
 
 import type { Guidance } from '../../domain/guidance';
 import { useGuidanceState } from '../routes-context';

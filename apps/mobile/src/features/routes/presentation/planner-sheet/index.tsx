@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { Sheet } from '@/core/components/sheet';
-import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { t } from '@/core/i18n/translate';
+import { MaxFontScaleContext } from '@/core/theme/font-scale';
 
 import {
   getDraftName,

@@ -9,9 +9,9 @@ import { useTimeSelector } from '@/core/clock/use-time-selector';
 import { IconButton } from '@/core/components/icon-button';
 import { Text } from '@/core/components/text';
 import { preventUnitWrapping } from '@/core/i18n/prevent-unit-wrapping';
-import { useLimits } from '@/features/licence/presentation/licence-context';
 import { formatCount, t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
+import { useLimits } from '@/features/licence/presentation/licence-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
 import { formatDuration } from '../../domain/format-duration';

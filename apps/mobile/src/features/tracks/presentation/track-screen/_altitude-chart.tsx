@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Line, Polygon, Polyline, Svg } from 'react-native-svg';
 
 import { Text } from '@/core/components/text';
-import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { t } from '@/core/i18n/translate';
+import { MaxFontScaleContext } from '@/core/theme/font-scale';
 import { usePalette } from '@/core/theme/theme-context';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
