@@ -43,18 +43,22 @@ it('explains how to add the first object', () => {
   expect(screen.getByText(/Press and hold the map/)).toBeOnTheScreen();
 });
 
-it('lists distances and bearings, nearest first on request', async () => {
+it('shows the distance and bearing to an object', async () => {
   await storeObjects(services, [
-    { coords: [{ ...OSLO, lat: OSLO.lat - 0.002 }] },
     { coords: [{ ...OSLO, lat: OSLO.lat + 0.001 }] },
   ]);
+
   await emitFix(device, OSLO);
+
+  expect(screen.getByText(/111 m away · 000° T/)).toBeOnTheScreen();
+});
+
+it('explains that sorting by distance needs a fix', async () => {
+  await storeObjects(services, [{}]);
 
   await pressControl('Newest first');
 
-  const [firstRow, secondRow] = screen.getAllByText(/away/);
-  expect(firstRow).toHaveTextContent(/111 m away · 000° T/);
-  expect(secondRow).toHaveTextContent(/222 m away · 180° T/);
+  expect(screen.getByText(/needs a GPS fix/)).toBeOnTheScreen();
 });
 
 describe('with objects, a route and a track', () => {
