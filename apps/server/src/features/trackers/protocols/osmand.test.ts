@@ -42,8 +42,20 @@ it('reads a negative JSON speed and heading as unknown', () => {
   expect(fixes).toMatchObject([{ speedMps: null, headingDeg: null }]);
 });
 
-it('recognises an SOS', () => {
-  expect(decodeQuery('alarm=sos').isSos).toBe(true);
+it('reads a longitude with an exponent, as sent near the prime meridian', () => {
+  expect(decodeQuery('lon=-5.0E-4').fixes).toMatchObject([{ lon: -0.0005 }]);
+});
+
+it.each([
+  ['a query', { url: '/?id=1&alarm=sos' }],
+  ['a form', { body: 'id=1&alarm=sos' }],
+  ['JSON', { body: { device_id: '1', location: { extras: {}, alarm: 'sos' } } }],
+  [
+    'the extras of JSON',
+    { body: { device_id: '1', location: { extras: { alarm: 'sos' } } } },
+  ],
+])('recognises an SOS in %s', (_description, request) => {
+  expect(decodeOsmandRequest({ url: '/', ...request }, NOW_MS).isSos).toBe(true);
 });
 
 it('yields only possible fixes from arbitrary parameters', () => {

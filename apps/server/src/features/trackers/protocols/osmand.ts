@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { parseDecimal } from './field-parsers';
 import {
   MPS_PER_KNOT,
   type TrackerMessage,
@@ -13,6 +12,10 @@ const MIN_UNIX_TIME_MS = 1e11;
 const DATE_TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[ +-]\d\d:?\d\d)?$/;
 
+/** Traccar Client writes a number below 0.001 with an exponent: `5.0E-4`. */
+const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
+/** Traccar Client 9 sends JSON. Earlier and later versions send parameters. */
 const jsonReportSchema = z.object({
   device_id: z.string().min(1),
   location: z
@@ -26,6 +29,7 @@ const jsonReportSchema = z.object({
           heading: z.number().nullish(),
         })
         .nullish(),
+      alarm: z.string().nullish(),
       extras: z.object({ alarm: z.string().nullish() }).nullish(),
     })
     .nullish(),
@@ -63,13 +67,13 @@ function decodeParameters(
     isSos: fields.alarm === 'sos',
     fixes: validateFix({
       timeMs: parseTimestampMs(fields.timestamp, nowMs),
-      lat: parseDecimal(lat),
-      lon: parseDecimal(lon),
+      lat: parseNumber(lat),
+      lon: parseNumber(lon),
       // `speed` is in knots, but the OsmAnd app's URL template yields m/s.
       speedMps: fields.speed_mps
-        ? parseDecimal(fields.speed_mps)
-        : parseDecimal(fields.speed) * MPS_PER_KNOT,
-      headingDeg: parseDecimal(fields.bearing ?? fields.heading),
+        ? parseNumber(fields.speed_mps)
+        : parseNumber(fields.speed) * MPS_PER_KNOT,
+      headingDeg: parseNumber(fields.bearing ?? fields.heading),
       isValid: fields.valid !== 'false' && fields.valid !== '0',
     }),
   };
@@ -79,10 +83,10 @@ function decodeJson(body: unknown, nowMs: number): TrackerMessage | null {
   const report = jsonReportSchema.safeParse(body);
   if (!report.success) return null;
 
-  const { timestamp, coords, extras } = report.data.location ?? {};
+  const { timestamp, coords, alarm, extras } = report.data.location ?? {};
   return {
     deviceId: report.data.device_id,
-    isSos: extras?.alarm === 'sos',
+    isSos: (alarm ?? extras?.alarm) === 'sos',
     fixes: validateFix({
       timeMs: parseTimestampMs(timestamp, nowMs),
       lat: coords?.latitude ?? NaN,
@@ -92,6 +96,11 @@ function decodeJson(body: unknown, nowMs: number): TrackerMessage | null {
       isValid: true,
     }),
   };
+}
+
+/** Unlike `Number`, returns NaN for blank text and hexadecimal. */
+function parseNumber(text = ''): number {
+  return NUMBER_PATTERN.test(text.trim()) ? Number(text) : NaN;
 }
 
 /** Parses Unix time or ISO 8601. A time without an offset is UTC. */
@@ -105,6 +114,6 @@ function parseTimestampMs(
   // URL decoding turns an unescaped `+` into a space.
   if (date) return Date.parse(`${date}T${time}${offset.replace(' ', '+')}`);
 
-  const unixTime = parseDecimal(text);
+  const unixTime = parseNumber(text);
   return unixTime < MIN_UNIX_TIME_MS ? unixTime * 1000 : unixTime;
 }
