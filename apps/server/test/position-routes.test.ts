@@ -76,6 +76,15 @@ describe('upload', () => {
       status
     );
   });
+
+  it('names the limit for a body over 1 MB', async () => {
+    const { body } = await uploadFixTimes(member, ['x'.repeat(1024 * 1024)]);
+
+    expect(body).toEqual({
+      code: 'request-too-large',
+      message: 'body must be at most 1048576 bytes',
+    });
+  });
 });
 
 describe('history', () => {
@@ -92,6 +101,14 @@ describe('history', () => {
       second.positions.length,
       second.nextCursor,
     ]).toEqual([1000, 199, null]);
+  });
+
+  it('must not be stored by an HTTP cache', async () => {
+    const { headers } = await fetch(`${server.baseUrl}/group/positions`, {
+      headers: { authorization: `Bearer ${leader.token}` },
+    });
+
+    expect(headers.get('cache-control')).toBe('no-store');
   });
 
   it('filters by entity and time', async () => {

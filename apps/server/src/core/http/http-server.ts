@@ -66,6 +66,10 @@ export async function createHttpServer(
   server.setNotFoundHandler(() => {
     throw new RequestError('not-found', 'no route matches the request');
   });
+  // iOS writes a cacheable response, with the request's token, to its disk cache.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
   server.addHook('preClose', async () => {
     const closeConnections = (): void => server.server.closeAllConnections();
     setTimeout(closeConnections, CLOSE_GRACE_PERIOD_MS).unref();

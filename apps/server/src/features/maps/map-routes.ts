@@ -69,7 +69,7 @@ function registerReadRoutes(
       const stream = await archives.openArchiveStream(key);
       return reply
         .type(ZIP_CONTENT_TYPE)
-        .headers({ 'Cache-Control': 'no-store', 'Content-Length': sizeBytes })
+        .header('Content-Length', sizeBytes)
         .send(stream);
     }
   );
