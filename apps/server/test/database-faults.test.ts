@@ -48,6 +48,14 @@ it('frees a pooled connection that fails at the start of a transaction', async (
   expect(database.$client.totalCount).toBe(0);
 });
 
+it('lets PostgreSQL end an abandoned transaction after 30 s', async () => {
+  const { rows } = await database.execute(
+    sql`show idle_in_transaction_session_timeout`
+  );
+
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: '30s' }]);
+});
+
 it('detects within 15 s that the LISTEN connection delivers nothing', async () => {
   useFakeTimers(['setTimeout', 'clearTimeout']);
   const eventBus = new EventBus(proxy.url, logger);

@@ -17,6 +17,12 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 /** Frees a connection whose packets are lost, which TCP takes minutes to report. */
 const QUERY_TIMEOUT_MS = 60_000;
 
+/**
+ * A process that loses power or its network in a transaction would keep its
+ * group locked, emergencies included, for the two hours of TCP keepalive.
+ */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
 /** An arbitrary advisory lock key that every server process agrees on. */
 const MIGRATION_LOCK_KEY = 66_784_464;
 
@@ -38,7 +44,15 @@ export async function openDatabase(
 
   await migrateDatabase(new pg.Client(options).on('error', logError));
 
-  const pool = new pg.Pool({ ...options, query_timeout: QUERY_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    ...options,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // A session pooler refuses this setting as a connection parameter.
+    onConnect: (client) =>
+      client.query(
+        `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`
+      ),
+  });
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   const database = drizzle({ client: pool, casing: 'snake_case' });
