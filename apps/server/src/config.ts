@@ -13,6 +13,21 @@ const portSchema = z.coerce
   .min(0)
   .max(65_535);
 
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+const proxyListSchema = z.string().refine(
+  (list) =>
+    list
+      .split(',')
+      .map((range) => range.trim().replace(/\/[\d.]+$/, ''))
+      .every((address) => proxyAddressSchema.safeParse(address).success),
+  'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal'
+);
+
 export const serverConfigSchema = databaseConfigSchema.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -30,7 +45,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   H02_PORT: portSchema.optional(),
   GPS103_PORT: portSchema.optional(),
   TELTONIKA_PORT: portSchema.optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: proxyListSchema.default('loopback'),
   POSITION_RETENTION_DAYS: z.coerce
     .number('must be an integer from 1 to 36500')
     .int()
