@@ -22,6 +22,11 @@ const TRACKER_PORT_VARIABLES = {
   teltonika: 'TELTONIKA_PORT',
 } as const;
 
+const LISTENER_LIMITS = {
+  maxConnectionCount: 20_000,
+  maxUnidentifiedCount: 2000,
+};
+
 interface GatewayDependencies {
   readonly config: ServerConfig;
   readonly database: Database;
@@ -60,6 +65,7 @@ export async function registerTrackerGateway(
       if (port === undefined) continue;
 
       const listener = new TrackerListener(protocol, {
+        ...LISTENER_LIMITS,
         handleMessages,
         logger,
       });

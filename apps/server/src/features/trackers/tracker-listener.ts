@@ -9,14 +9,13 @@ import type { MessageHandler } from './message-handler';
 import { FRAME_READERS } from './protocols/frame-readers';
 import { TrackerConnection } from './tracker-connection';
 
-const MAX_CONNECTION_COUNT = 20_000;
-
-/** Beyond this many connections without a login, the oldest one is closed. */
-const MAX_UNIDENTIFIED_COUNT = 2000;
-
-interface ListenerDependencies {
+interface ListenerOptions {
   readonly handleMessages: MessageHandler;
   readonly logger: Logger;
+  /** Beyond this many connections, a new one is closed. */
+  readonly maxConnectionCount: number;
+  /** Beyond this many connections without a login, the oldest one is closed. */
+  readonly maxUnidentifiedCount: number;
 }
 
 /** Accepts the TCP connections of one protocol, at most one per device. */
@@ -31,9 +30,9 @@ export class TrackerListener {
 
   constructor(
     readonly protocol: TcpTrackerProtocol,
-    private readonly dependencies: ListenerDependencies
+    private readonly options: ListenerOptions
   ) {
-    this.server.maxConnections = MAX_CONNECTION_COUNT;
+    this.server.maxConnections = options.maxConnectionCount;
     this.server.on('error', (error) => this.logFailure(error));
   }
 
@@ -60,7 +59,7 @@ export class TrackerListener {
     const [oldestSocket] = this.unidentifiedSockets;
     if (
       oldestSocket &&
-      this.unidentifiedSockets.size >= MAX_UNIDENTIFIED_COUNT
+      this.unidentifiedSockets.size >= this.options.maxUnidentifiedCount
     ) {
       this.unidentifiedSockets.delete(oldestSocket);
       oldestSocket.destroy();
@@ -74,7 +73,7 @@ export class TrackerListener {
   private async readSocket(socket: Socket): Promise<void> {
     const connection = new TrackerConnection(socket, {
       frameReader: new FRAME_READERS[this.protocol](),
-      handleMessages: this.dependencies.handleMessages,
+      handleMessages: this.options.handleMessages,
       onIdentified: (deviceId) => this.identifySocket(socket, deviceId),
     });
     try {
@@ -98,7 +97,7 @@ export class TrackerListener {
   }
 
   private logFailure(error: unknown): void {
-    this.dependencies.logger.error(
+    this.options.logger.error(
       { protocol: this.protocol, error: describeError(error) },
       'tracker connection failed'
     );
