@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import { positionReportSchema } from '@northing/protocol';
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { z } from 'zod';
 
@@ -9,7 +9,7 @@ import { CONNECTION_TIMEOUT_MS, type Database } from './database/open-database';
 import { describeError } from './errors/describe-error';
 import type { Logger } from './logger';
 
-const CHANNEL = 'northing_events';
+export const BUS_CHANNEL = 'northing_events';
 const RECONNECT_DELAY_MS = 1000;
 
 // A connection that only listens cannot tell lost packets from silence, and
@@ -44,12 +44,7 @@ export async function publishBusEvent(
   database: Database,
   event: BusEvent
 ): Promise<void> {
-  await database.execute(sql`select ${buildNotifyCall(JSON.stringify(event))}`);
-}
-
-/** Returns an SQL expression that publishes the bus event in `eventJson`. */
-export function buildNotifyCall(eventJson: SQL | string): SQL {
-  return sql`pg_notify(${CHANNEL}, ${eventJson})`;
+  await database.execute(sql`select pg_notify(${BUS_CHANNEL}, ${JSON.stringify(event)})`);
 }
 
 /**
@@ -88,7 +83,7 @@ export class EventBus extends EventEmitter<{
 
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await client.query(`listen ${BUS_CHANNEL}`);
       this.isConnected = true;
       this.schedulePing(client);
     } catch (error) {

@@ -10,12 +10,10 @@ import pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../../paths';
 import { describeError } from '../errors/describe-error';
 import type { Logger } from '../logger';
+import { limitCheckoutTime } from './limit-checkout-time';
 import { createTransactionRunner } from './run-transaction';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
-
-/** Frees a connection whose packets are lost, which TCP takes minutes to report. */
-const QUERY_TIMEOUT_MS = 60_000;
 
 /**
  * A process that loses power or its network in a transaction would keep its
@@ -29,11 +27,13 @@ const MIGRATION_LOCK_KEY = 66_784_464;
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
+export type DatabasePool = NodePgDatabase & { readonly $client: pg.Pool };
+
 /** Migrates the database at `databaseUrl` and returns a pool for it. */
 export async function openDatabase(
   databaseUrl: string,
   logger: Logger
-): Promise<NodePgDatabase & { $client: pg.Pool }> {
+): Promise<DatabasePool> {
   const options = {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -46,13 +46,13 @@ export async function openDatabase(
 
   const pool = new pg.Pool({
     ...options,
-    query_timeout: QUERY_TIMEOUT_MS,
     // A session pooler refuses this setting as a connection parameter.
     onConnect: (client) =>
       client.query(
         `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`
       ),
   });
+  limitCheckoutTime(pool, logger);
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   const database = drizzle({ client: pool, casing: 'snake_case' });

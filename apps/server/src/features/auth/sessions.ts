@@ -42,6 +42,7 @@ const getCallerQuery = memoizeByInstance((database: Database) =>
   database
     .select({
       lastUsedAt: sessions.lastUsedAt,
+      tokenHash: sessions.tokenHash,
       userId: users.id,
       email: users.email,
       name: users.name,
@@ -77,5 +78,5 @@ export async function findCaller(
       .set({ lastUsedAt: new Date() })
       .where(eq(sessions.tokenHash, tokenHash));
   }
-  return { ...caller, tokenHash };
+  return caller;
 }

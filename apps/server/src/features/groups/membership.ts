@@ -6,11 +6,12 @@ import {
   type Member,
   type Role,
 } from '@northing/protocol';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import { publishBusEvent } from '../../core/event-bus';
+import { memoizeByInstance } from '../../core/memoize-by-instance';
 import { users } from '../auth/auth-tables';
 import type { Caller } from '../auth/caller';
 import { latestPositions } from '../positions/position-tables';
@@ -73,11 +74,8 @@ export function joinGroup(
   });
 }
 
-export async function listMembers(
-  database: Database,
-  groupId: string
-): Promise<Member[]> {
-  const rows = await database
+const getMembersQuery = memoizeByInstance((database: Database) =>
+  database
     .select({
       userId: users.id,
       name: users.name,
@@ -93,9 +91,16 @@ export async function listMembers(
         eq(latestPositions.entityId, members.userId)
       )
     )
-    .where(eq(members.groupId, groupId))
-    .orderBy(users.name);
+    .where(eq(members.groupId, sql.placeholder('groupId')))
+    .orderBy(users.name)
+    .prepare('list_members')
+);
 
+export async function listMembers(
+  database: Database,
+  groupId: string
+): Promise<Member[]> {
+  const rows = await getMembersQuery(database).execute({ groupId });
   return rows.map((row) => ({
     ...row,
     lastSeenAt: row.lastSeenAt?.toISOString() ?? null,

@@ -2,6 +2,7 @@ import type { MapObject } from '@northing/protocol';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
+import { memoizeByInstance } from '../../core/memoize-by-instance';
 import { groupObjects } from './object-tables';
 import type { SyncCursor } from './sync-cursor';
 
@@ -30,11 +31,7 @@ export async function findStoredObject(
   return row ?? null;
 }
 
-/** Returns the next page of objects after `cursor`, in revision order. */
-export function listChangedObjects(
-  database: Database,
-  cursor: SyncCursor
-): Promise<ObjectRevision[]> {
+const getChangedObjectsQuery = memoizeByInstance((database: Database) => {
   const { groupId, object, updatedBy, revision, vertexCount } = groupObjects;
   const candidates = database
     .select({
@@ -47,7 +44,7 @@ export function listChangedObjects(
         ),
     })
     .from(groupObjects)
-    .where(and(eq(groupId, cursor.groupId), gt(revision, cursor.revision)))
+    .where(and(eq(groupId, sql.placeholder('groupId')), gt(revision, sql.placeholder('revision'))))
     .orderBy(revision)
     .limit(MAX_PAGE_ROW_COUNT)
     .as('candidates');
@@ -60,5 +57,14 @@ export function listChangedObjects(
     })
     .from(candidates)
     .where(lt(candidates.precedingVertexCount, MAX_PAGE_VERTEX_COUNT))
-    .orderBy(candidates.revision);
+    .orderBy(candidates.revision)
+    .prepare('list_changed_objects');
+});
+
+/** Returns the next page of objects after the cursor, in revision order. */
+export function listChangedObjects(
+  database: Database,
+  { groupId, revision }: SyncCursor
+): Promise<ObjectRevision[]> {
+  return getChangedObjectsQuery(database).execute({ groupId, revision });
 }

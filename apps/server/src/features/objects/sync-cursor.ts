@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { publishBusEvent } from '../../core/event-bus';
+import { memoizeByInstance } from '../../core/memoize-by-instance';
 import { groups } from '../groups/group-tables';
 
 /** A client with this cursor has every object up to `revision`. */
@@ -29,15 +30,19 @@ export function parseCursor(
   return isKnown ? cursor : null;
 }
 
+const getLatestCursorQuery = memoizeByInstance((database: Database) =>
+  database
+    .select({ epoch: groups.syncEpoch, revision: groups.revision })
+    .from(groups)
+    .where(eq(groups.id, sql.placeholder('groupId')))
+    .prepare('read_latest_cursor')
+);
+
 export async function readLatestCursor(
   database: Database,
   groupId: string
 ): Promise<SyncCursor> {
-  const [group] = await database
-    .select({ epoch: groups.syncEpoch, revision: groups.revision })
-    .from(groups)
-    .where(eq(groups.id, groupId));
-
+  const [group] = await getLatestCursorQuery(database).execute({ groupId });
   if (group === undefined) throw new Error(`group ${groupId} does not exist`);
   return { groupId, ...group };
 }

@@ -1,4 +1,4 @@
-import type { Database } from '../../core/database/open-database';
+import type { DatabasePool } from '../../core/database/open-database';
 import { describeError } from '../../core/errors/describe-error';
 import type { Logger } from '../../core/logger';
 import { type GroupPosition, insertPositions } from './insert-positions';
@@ -27,7 +27,7 @@ export class PositionWriter {
   );
 
   constructor(
-    private readonly database: Database,
+    private readonly database: DatabasePool,
     private readonly logger: Logger
   ) {}
 

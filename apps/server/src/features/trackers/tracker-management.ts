@@ -5,11 +5,12 @@ import {
   type Tracker,
   type TrackerCreation,
 } from '@northing/protocol';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import { publishBusEvent } from '../../core/event-bus';
+import { memoizeByInstance } from '../../core/memoize-by-instance';
 import { type Caller, requireGroup } from '../auth/caller';
 import { lockGroup } from '../groups/lock-group';
 import { deleteEntityPositions } from '../positions/delete-positions';
@@ -47,12 +48,8 @@ export function addTracker(
   });
 }
 
-/** Returns the trackers of the group of `caller`. */
-export async function listTrackers(
-  database: Database,
-  caller: Caller
-): Promise<Tracker[]> {
-  const rows = await database
+const getTrackersQuery = memoizeByInstance((database: Database) =>
+  database
     .select({ tracker: trackers, lastSeenAt: latestPositions.at })
     .from(trackers)
     .leftJoin(
@@ -62,9 +59,18 @@ export async function listTrackers(
         eq(latestPositions.entityId, trackers.id)
       )
     )
-    .where(eq(trackers.groupId, requireGroup(caller).id))
-    .orderBy(trackers.name, trackers.id);
+    .where(eq(trackers.groupId, sql.placeholder('groupId')))
+    .orderBy(trackers.name, trackers.id)
+    .prepare('list_trackers')
+);
 
+/** Returns the trackers of the group of `caller`. */
+export async function listTrackers(
+  database: Database,
+  caller: Caller
+): Promise<Tracker[]> {
+  const groupId = requireGroup(caller).id;
+  const rows = await getTrackersQuery(database).execute({ groupId });
   return rows.map(({ tracker, lastSeenAt }) => ({
     ...tracker,
     imei: caller.role === 'leader' ? tracker.imei : null,
