@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -34,6 +33,19 @@ export type HttpServer = FastifyInstance<
 /** Closing waits this long for requests, as a map transfer can take an hour. */
 const CLOSE_GRACE_PERIOD_MS = 5000;
 
+/**
+ * Helmet adds the headers of a page to the console's files only, because its
+ * plugin keeps each request in memory until a major garbage collection.
+ */
+const DEFAULT_HEADERS = {
+  // iOS writes a cacheable response, with the request's token, to disk.
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
+  'Cross-Origin-Resource-Policy': 'same-origin',
+  'Strict-Transport-Security': 'max-age=31536000; includeSubDomains',
+  'X-Content-Type-Options': 'nosniff',
+};
+
 const SOCKET_OPTIONS = {
   maxPayload: MAX_MESSAGE_SIZE_BYTES,
   // A phone without coverage never confirms a close, and would delay shutdown.
@@ -66,16 +78,14 @@ export async function createHttpServer(
   server.setNotFoundHandler(() => {
     throw new RequestError('not-found', 'no route matches the request');
   });
-  // iOS writes a cacheable response, with the request's token, to its disk cache.
   server.addHook('onRequest', async (_request, reply) => {
-    reply.header('Cache-Control', 'no-store');
+    reply.headers(DEFAULT_HEADERS);
   });
   server.addHook('preClose', async () => {
     const closeConnections = (): void => server.server.closeAllConnections();
     setTimeout(closeConnections, CLOSE_GRACE_PERIOD_MS).unref();
   });
 
-  await server.register(helmet);
   await server.register(cookie);
   await server.register(rateLimit, { global: false });
   await server.register(websocket, { options: SOCKET_OPTIONS });

@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import {
   consoleConfigSchema,
@@ -18,6 +19,7 @@ export async function registerConsoleFiles(
   const contentSecurityPolicy = buildContentSecurityPolicy(config);
 
   await server.register(async (scope) => {
+    await scope.register(helmet);
     scope.addHook('onSend', async (request, reply) => {
       // The name of an asset contains a hash of its content.
       const isImmutable =
