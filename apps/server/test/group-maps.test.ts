@@ -108,6 +108,17 @@ describe('an uploaded map', () => {
     }
   );
 
+  it.each([
+    ['cache-control', 'private, max-age=86400'],
+    ['x-content-type-options', 'nosniff'],
+  ])('serves a tile with %s: %s', async (name, value) => {
+    const { id } = await uploadArchive(leader);
+
+    const { headers } = await fetchMapPath(leader, `${id}/tiles/2/1/0`);
+
+    expect(headers.get(name)).toBe(value);
+  });
+
   it('answers 204 for a tile that it lacks', async () => {
     const { id } = await uploadArchive(leader);
 
@@ -189,6 +200,12 @@ it('refuses an upload by a member', async () => {
   const member = await server.signInMember(leader);
 
   expect((await uploadArchive(member)).code).toBe('leader-required');
+});
+
+it('refuses the 21st map', async () => {
+  await Promise.all(Array.from({ length: 20 }, () => uploadArchive(leader)));
+
+  expect((await uploadArchive(leader)).code).toBe('too-many-maps');
 });
 
 it('refuses more than 2 GB before reading the body', async () => {

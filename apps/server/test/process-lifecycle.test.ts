@@ -1,8 +1,12 @@
 import { afterAll, expect, it } from 'vitest';
 
 import { startAdditionalProcess } from './additional-server';
+import { buildMapObject, publishObject } from './test-objects';
 import { createTestServer } from './test-server';
 import { buildPositionEvent, openTestSocket } from './test-socket';
+
+const IMEI = '359999000000001';
+const LATITUDE = 44.987654321;
 
 const server = await createTestServer();
 afterAll(server.close);
@@ -38,13 +42,30 @@ it('exits cleanly on SIGTERM although a client does not confirm the close', asyn
   expect(serverProcess.child.exitCode).toBe(0);
 });
 
-it('logs JSON without tokens, device ids or coordinates', async () => {
+it('logs JSON without tokens, codes, device ids or coordinates', async () => {
   const { serverProcess, leader, socket } = await connectToNewProcess();
-  socket.sendEvent(buildPositionEvent({ lat: 12.34567 }));
-  await fetch(
-    `${serverProcess.baseUrl}/trackers/osmand?id=359999000000001&lat=12.34567&lon=1`
-  );
+  const code = await server.createInviteCode(leader);
+  const postText = (path, body) =>
+    fetch(serverProcess.baseUrl + path, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${leader.token}`,
+        'content-type': 'application/json',
+      },
+      body,
+    });
 
+  await postText('/group/join', JSON.stringify({ code }));
+  await postText('/group/positions', `{"lat":${LATITUDE},`);
+  await postText(`/unknown?lat=${LATITUDE}`, '{}');
+  await fetch(
+    `${serverProcess.baseUrl}/trackers/osmand?id=${IMEI}&lat=${LATITUDE}&lon=1`
+  );
+  socket.sendEvent(buildPositionEvent({ lat: LATITUDE }));
+  await publishObject(
+    socket,
+    buildMapObject({ coords: [{ lat: LATITUDE, lon: 999 }] })
+  );
   await serverProcess.stop('SIGTERM');
 
   const log = JSON.stringify(
@@ -52,6 +73,6 @@ it('logs JSON without tokens, device ids or coordinates', async () => {
   );
   expect(log).toContain('/trackers/osmand');
   expect(log).not.toMatch(
-    new RegExp(`${leader.token}|359999000000001|12\\.34567`)
+    new RegExp([leader.token, code, IMEI, LATITUDE].join('|'))
   );
 });
