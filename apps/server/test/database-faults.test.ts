@@ -51,15 +51,21 @@ it('frees a pooled connection that fails at the start of a transaction', async (
 it.each([
   ['query', () => database.$client.query('select 1')],
   ['transaction', () => database.transaction(async () => null)],
-])('frees the connection of a stalled %s after 60 s', async (_description, runOperation) => {
-  await database.execute(sql`select 1`);
-  useFakeTimers(['setTimeout', 'clearTimeout']);
-  proxy.stallConnections();
+])(
+  'frees the connection of a stalled %s after 60 s',
+  async (_description, runOperation) => {
+    await database.execute(sql`select 1`);
+    useFakeTimers(['setTimeout', 'clearTimeout']);
+    proxy.stallConnections();
 
-  await Promise.allSettled([runOperation(), vi.advanceTimersByTimeAsync(60_000)]);
+    await Promise.allSettled([
+      runOperation(),
+      vi.advanceTimersByTimeAsync(60_000),
+    ]);
 
-  expect(database.$client.totalCount).toBe(0);
-});
+    expect(database.$client.totalCount).toBe(0);
+  }
+);
 
 it('lets PostgreSQL end an abandoned transaction after 30 s', async () => {
   const { rows } = await database.execute(

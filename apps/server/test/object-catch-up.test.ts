@@ -2,7 +2,7 @@ import { afterAll, beforeEach, expect, it } from 'vitest';
 
 import { storeObject } from '../src/features/objects/store-object';
 import { resetSyncEpoch } from '../src/features/objects/sync-cursor';
-import { buildMapObject, publishObject } from './test-objects';
+import { buildMapObject } from './test-objects';
 import { createTestServer } from './test-server';
 import { openTestSocket } from './test-socket';
 

@@ -44,7 +44,9 @@ export async function publishBusEvent(
   database: Database,
   event: BusEvent
 ): Promise<void> {
-  await database.execute(sql`select pg_notify(${BUS_CHANNEL}, ${JSON.stringify(event)})`);
+  await database.execute(
+    sql`select pg_notify(${BUS_CHANNEL}, ${JSON.stringify(event)})`
+  );
 }
 
 /**

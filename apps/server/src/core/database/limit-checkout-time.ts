@@ -13,7 +13,10 @@ export function limitCheckoutTime(pool: pg.Pool, logger: Logger): void {
   const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
 
   function endClient(client: pg.PoolClient): void {
-    logger.error({ timeoutMs: CHECKOUT_TIMEOUT_MS }, 'database query timed out');
+    logger.error(
+      { timeoutMs: CHECKOUT_TIMEOUT_MS },
+      'database query timed out'
+    );
     void client.end();
   }
 

@@ -13,13 +13,19 @@ export function handleError(error: FastifyError, reply: FastifyReply): void {
   void reply.code(ERROR_STATUS_BY_CODE[code]).send({ code, message });
 }
 
-function convertToRequestError(error: FastifyError, { routeOptions }: FastifyRequest): RequestError {
+function convertToRequestError(
+  error: FastifyError,
+  { routeOptions }: FastifyRequest
+): RequestError {
   if (error instanceof RequestError) return error;
 
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
- return new RequestError('request-too-large', `body must be at most ${routeOptions.bodyLimit} bytes`);
-}
+    return new RequestError(
+      'request-too-large',
+      `body must be at most ${routeOptions.bodyLimit} bytes`
+    );
+  }
   if (statusCode < 500) return new RequestError('invalid-request', message);
   return new RequestError('internal-error', 'internal server error');
 }

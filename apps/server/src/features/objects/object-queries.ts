@@ -44,7 +44,12 @@ const getChangedObjectsQuery = memoizeByInstance((database: Database) => {
         ),
     })
     .from(groupObjects)
-    .where(and(eq(groupId, sql.placeholder('groupId')), gt(revision, sql.placeholder('revision'))))
+    .where(
+      and(
+        eq(groupId, sql.placeholder('groupId')),
+        gt(revision, sql.placeholder('revision'))
+      )
+    )
     .orderBy(revision)
     .limit(MAX_PAGE_ROW_COUNT)
     .as('candidates');

@@ -49,13 +49,18 @@ it('reads a longitude with an exponent, as sent near the prime meridian', () => 
 it.each([
   ['a query', { url: '/?id=1&alarm=sos' }],
   ['a form', { body: 'id=1&alarm=sos' }],
-  ['JSON', { body: { device_id: '1', location: { extras: {}, alarm: 'sos' } } }],
+  [
+    'JSON',
+    { body: { device_id: '1', location: { extras: {}, alarm: 'sos' } } },
+  ],
   [
     'the extras of JSON',
     { body: { device_id: '1', location: { extras: { alarm: 'sos' } } } },
   ],
 ])('recognises an SOS in %s', (_description, request) => {
-  expect(decodeOsmandRequest({ url: '/', ...request }, NOW_MS).isSos).toBe(true);
+  expect(decodeOsmandRequest({ url: '/', ...request }, NOW_MS).isSos).toBe(
+    true
+  );
 });
 
 it('yields only possible fixes from arbitrary parameters', () => {
