@@ -4,10 +4,12 @@ import which from 'which';
 export default defineConfig({
   globalSetup: './apps/console/test/support/build-console.ts',
   reporter: 'list',
-  workers: 2,
+  // A worker often waits, so three of them keep two cores busy.
+  workers: 3,
   expect: { timeout: 30_000 },
   use: {
-    // Without a GPU, animation and blur take most of a test's time.
+    // Without a GPU, pixels, animation and blur take most of a test's time.
+    deviceScaleFactor: 0.5,
     contextOptions: { reducedMotion: 'reduce', contrast: 'more' },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
