@@ -1,3 +1,14 @@
+/** Letters that NFD does not reduce to the ones that people type for them. */
+const BASE_LETTERS: Readonly<Record<string, string>> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  ς: 'σ',
+};
+
 /** Removes letter case, accents and the iOS keyboard's curly apostrophe. */
 export function normalizeSearchText(text: string): string {
   // On Android, each `normalize` call of Hermes crosses into Java.
@@ -6,7 +17,8 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/[‘’]/g, "'")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^ -~]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 /** Keeps the entries whose normalized `searchText` has every word of `text`. */
