@@ -97,6 +97,17 @@ it('offers a retry after the 10 s timeout', async () => {
   expect(screen.getByLabelText('Code')).toBeOnTheScreen();
 });
 
+it('does not send a used code again after /me was unreachable', async () => {
+  device.httpServer.setResponse('GET /me', undefined, 502);
+  await signIn();
+  device.httpServer.setError('POST /auth/verify', 401, 'invalid-code');
+  device.httpServer.setResponse('GET /me', buildAccount());
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('robin@example.org')).toBeOnTheScreen();
+});
+
 it('changes the display name', async () => {
   await signIn();
   device.httpServer.setResponse('PATCH /me', buildAccount({ name: 'Åse' }));

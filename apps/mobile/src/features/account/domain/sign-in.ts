@@ -4,7 +4,7 @@ import {
   type ServerEndpoint,
 } from '@northing/client';
 import { emailSchema, signInCodeSchema } from '@northing/protocol';
-import { err } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
@@ -47,6 +47,24 @@ export function createSignIn({
   createApiClient,
   startSession,
 }: SignInDependencies): SignIn {
+  /** A code works once, so a retry after a failed `GET /me` reuses its token. */
+  const unusedTokens = new Map<string, string>();
+
+  async function fetchToken(
+    { baseUrl, email }: CodeRequest,
+    code: string
+  ): AppResult<string> {
+    const key = `${baseUrl} ${email} ${code}`;
+    const unusedToken = unusedTokens.get(key);
+    if (unusedToken !== undefined) return ok(unusedToken);
+
+    const api = createApiClient({ baseUrl, token: null });
+    const result = await api.verifySignInCode({ email, code });
+    if (result.isErr()) return err(convertApiError(result.error));
+    unusedTokens.set(key, result.value.token);
+    return ok(result.value.token);
+  }
+
   return {
     selectServer: async (text) => {
       const address = parseServerAddress(text);
@@ -83,13 +101,14 @@ export function createSignIn({
       if (code === undefined)
         return err({ textKey: 'account.error.codeFormat' });
 
-      const api = createApiClient({ baseUrl, token: null });
-      const verification = await api.verifySignInCode({ email, code });
-      if (verification.isErr()) return err(convertApiError(verification.error));
+      const token = await fetchToken({ baseUrl, email }, code);
+      if (token.isErr()) return err(token.error);
 
-      const endpoint = { baseUrl, token: verification.value.token };
+      const endpoint = { baseUrl, token: token.value };
       const account = await createApiClient(endpoint).getAccount();
       if (account.isErr()) return err(convertApiError(account.error));
+
+      unusedTokens.clear();
       return startSession({ ...endpoint, account: account.value });
     },
   };
