@@ -17,7 +17,11 @@ import { browserImportReader, browserMessageComposer } from './browser-sharing';
 import { mapLibreEngine } from './maplibre/maplibre-engine';
 import { applyPendingReset } from './reset-preview';
 import { startSimulatedGps } from './simulated-gps';
-import { openSimulatedSocket, simulatedFetch } from './simulated-network';
+import {
+  openSimulatedSocket,
+  simulatedFetch,
+  subscribeToSimulatedNetwork,
+} from './simulated-network';
 import { startSimulatedBluetooth } from './simulated-range-finder';
 
 const TOKEN_KEY = 'sessionToken';
@@ -58,6 +62,7 @@ export const loadServices = createServiceLoader(async () => {
     readBatteryPercent: async () => 76,
     recordingNotifier: silentRecordingNotifier,
     sqlConnection: await openSqliteConnection(),
+    subscribeToNetwork: subscribeToSimulatedNetwork,
     tokenStorage: {
       readToken: () => AsyncStorage.getItem(TOKEN_KEY),
       writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),

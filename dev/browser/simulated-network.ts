@@ -4,6 +4,8 @@ import {
   type OpenSocket,
 } from '@northing/client';
 
+import type { SubscribeToNetwork } from '@/features/group/domain/network-recovery';
+
 import { simulatorStore } from './simulator-store';
 
 const ABNORMAL_CLOSE_CODE = 1006;
@@ -11,6 +13,12 @@ const ABNORMAL_CLOSE_CODE = 1006;
 function isOnline(): boolean {
   return simulatorStore.getState().network === 'online';
 }
+
+export const subscribeToSimulatedNetwork: SubscribeToNetwork = (listener) => {
+  simulatorStore.subscribe(({ network }) =>
+    listener(network === 'offline' ? 'none' : 'internet')
+  );
+};
 
 export const simulatedFetch: HttpTransport['fetch'] = (url, init) =>
   simulatorStore.getState().network === 'offline'

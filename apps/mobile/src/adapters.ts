@@ -7,6 +7,7 @@ import type { QrCamera } from '@/core/qr-scanner/qr-camera';
 import type { KeyValueStorage } from '@/core/storage/stored-value';
 import type { TokenStorage } from '@/features/account/domain/session';
 import type { EmergencyNotifier } from '@/features/group/domain/emergency-notifier';
+import type { SubscribeToNetwork } from '@/features/group/domain/network-recovery';
 import type { ReadBatteryPercent } from '@/features/group/domain/position-sender';
 import type { LicenceStore } from '@/features/licence/domain/licence-store';
 import type { LocationProvider } from '@/features/location/domain/location-provider';
@@ -43,5 +44,6 @@ export interface Adapters {
   readonly readBatteryPercent: ReadBatteryPercent;
   readonly recordingNotifier: RecordingNotifier;
   readonly sqlConnection: SqlConnection;
+  readonly subscribeToNetwork: SubscribeToNetwork;
   readonly tokenStorage: TokenStorage;
 }

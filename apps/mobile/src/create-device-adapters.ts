@@ -8,6 +8,7 @@ import { secureTokenStorage } from '@/features/account/data/secure-token-storage
 import { deviceEmergencyNotifier } from '@/features/group/data/device-emergency-notifier';
 import { openNativeSocket } from '@/features/group/data/open-native-socket';
 import { readDeviceBatteryPercent } from '@/features/group/data/read-device-battery-percent';
+import { subscribeToDeviceNetwork } from '@/features/group/data/subscribe-to-device-network';
 import { SignedLicenceStore } from '@/features/licence/data/signed-licence-store';
 import { createExpoLocationProvider } from '@/features/location/data/expo-location-provider';
 import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
@@ -52,6 +53,7 @@ export async function createDeviceAdapters(
     readBatteryPercent: readDeviceBatteryPercent,
     recordingNotifier: deviceRecordingNotifier,
     sqlConnection: await openSqliteConnection(),
+    subscribeToNetwork: subscribeToDeviceNetwork,
     tokenStorage: secureTokenStorage,
   };
 }

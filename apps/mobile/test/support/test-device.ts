@@ -90,6 +90,7 @@ export async function createTestDevice({
     readBatteryPercent: async () => 76,
     recordingNotifier: silentRecordingNotifier,
     sqlConnection: await openSqlJsConnection(),
+    subscribeToNetwork: () => {},
     tokenStorage: {
       readToken: () => keychain.getItem('token'),
       writeToken: (token) => keychain.setItem('token', token),

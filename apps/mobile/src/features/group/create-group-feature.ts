@@ -23,6 +23,10 @@ import {
 import { GroupConnection } from './domain/group-connection';
 import type { GroupState } from './domain/group-state';
 import { createMembership, type Membership } from './domain/membership';
+import {
+  startNetworkRecovery,
+  type SubscribeToNetwork,
+} from './domain/network-recovery';
 import { PositionHistory } from './domain/position-history';
 import {
   type ReadBatteryPercent,
@@ -52,6 +56,7 @@ interface GroupDependencies extends CoreServices {
   readonly keyValueStorage: KeyValueStorage;
   readonly openSocket: OpenSocket;
   readonly readBatteryPercent: ReadBatteryPercent;
+  readonly subscribeToNetwork: SubscribeToNetwork;
   readonly settings: SettingsFeature;
   readonly location: LocationFeature;
   readonly account: AccountFeature;
@@ -95,6 +100,7 @@ export async function createGroupFeature(
   });
   startEmergencyAlerts(base);
   await connection.start();
+  startNetworkRecovery({ ...base, connection });
   startPositionSender({ ...base, connection });
   startEmergencyCompletion(base);
 
