@@ -48,7 +48,7 @@ function listServerRows({ groupId }) {
     .where(eq(groupObjects.groupId, groupId));
 }
 
-describe('bad coverage', () => {
+describe('network faults', () => {
   it('stores an offline publish once after the app was killed', async () => {
     phoneA.network.disconnect();
     await publishPoint(phoneA);
@@ -60,10 +60,17 @@ describe('bad coverage', () => {
     expect(await listServerRows(leader)).toMatchObject([{ revision: 1 }]);
   });
 
+  it('keeps a publish that an open socket discarded pending', async () => {
+    phoneA.network.isDiscardingSends = true;
+
+    await publishPoint(phoneA);
+
+    expect(phoneA.countPending()).toBe(1);
+  });
+
   it('delivers a publish that an open socket discarded', async () => {
     phoneA.network.isDiscardingSends = true;
     await publishPoint(phoneA);
-    expect(phoneA.countPending()).toBe(1);
 
     phoneA.restoreNetwork();
 
@@ -90,7 +97,7 @@ describe('bad coverage', () => {
   });
 });
 
-describe('wrong clocks', () => {
+describe('clock skew', () => {
   it('lets a later edit beat that of a phone whose clock is ahead', async () => {
     const point = await sharePoint();
     phoneB.network.disconnect();

@@ -9,10 +9,13 @@ export function waitUntil(predicate) {
   return vi.waitUntil(predicate, { timeout: 20_000, interval: 2 });
 }
 
-/** Runs the phone's services against `server`, signed in as `user` and live. */
-export async function startPhone(server, { email, clockErrorMs }) {
+/** Runs the phone's services against a server, live in the session `token`. */
+export async function startPhone({ baseUrl }, { token, clockErrorMs }) {
   const phone = await createPhone(clockErrorMs);
-  await phone.signIn(server, { email });
+  const api = phone.account.createApiClient({ baseUrl, token });
+  const account = (await api.getAccount())._unsafeUnwrap();
+  await phone.account.startSession({ baseUrl, token, account });
+  await phone.waitUntilLive();
   return phone;
 }
 

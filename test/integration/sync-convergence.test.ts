@@ -7,7 +7,7 @@ import { afterAll, expect, it } from 'vitest';
 import { groupObjects } from '../../apps/server/src/features/objects/object-tables';
 import { seedGroup } from '../../apps/server/test/seed-group';
 import { createTestServer } from '../../apps/server/test/test-server';
-import { createPhone, waitUntil } from './start-phone';
+import { startPhone, waitUntil } from './start-phone';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 15);
 const HOUR_MS = 3_600_000;
@@ -79,14 +79,6 @@ const scenarioArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { minLength: 30, maxLength: 60 }),
 });
 
-async function startMemberPhone({ token }, clockErrorMs) {
-  const phone = await createPhone(clockErrorMs);
-  const { body: account } = await server.sendRequest('GET /me', { token });
-  await phone.account.startSession({ baseUrl: server.baseUrl, token, account });
-  await phone.waitUntilLive();
-  return phone;
-}
-
 /** Returns the note of each phone's last edit of each object. Notes are unique. */
 async function runSteps(phones, { steps, groupId }) {
   const lastNotes = new Map();
@@ -149,7 +141,7 @@ it.each(Array.from({ length: SEED_COUNT }, (_, seed) => seed))(
     const { groupId } = members[0];
     const phones = await Promise.all(
       members.map((member, index) =>
-        startMemberPhone(member, clockErrorsMs[index])
+        startPhone(server, { ...member, clockErrorMs: clockErrorsMs[index] })
       )
     );
     await createPoint(phones[0], { groupId, note: 'shared' });
