@@ -9,6 +9,8 @@ import {
 } from '../../apps/server/test/test-socket';
 import { startPhone, waitUntil } from './start-phone';
 
+const SEND_INTERVAL_MS = 15_000;
+
 const server = await createTestServer();
 afterAll(server.close);
 
@@ -43,6 +45,21 @@ async function moveToGroup({ userId, token }, newLeader) {
   const { body } = await server.sendRequest('POST /group/invites', newLeader);
   await server.sendRequest('POST /group/join', { token, body });
 }
+
+describe('acceptance check 9: two members of one group', () => {
+  it('shows the move of A to B with the fix of the next interval', async () => {
+    const leaderPhone = await startPhone(server, leader);
+    await phone.group.setSharing(true);
+    const { locationProvider } = phone.device;
+    locationProvider.emitFix(
+      buildFix({ lat: 59.91, timeMs: Date.now() - SEND_INTERVAL_MS })
+    );
+
+    locationProvider.emitFix(buildFix({ lat: 59.9102 }));
+
+    await expect.poll(() => leaderPhone.getReport(member)?.lat).toBe(59.9102);
+  });
+});
 
 it('keeps the icon at the newer report, and both in the history', async () => {
   const socket = await openTestSocket(server, leader);
@@ -124,6 +141,20 @@ it('ignores an account response from before the user left the group', async () =
   expect(phone.account.store.getState().session.account.group).toBeNull();
 });
 
+it('ignores a roster response from before a removal', async () => {
+  const removed = await server.signInMember(leader);
+  const heldResponse = phone.network.holdNextResponse();
+  const earlierLoad = phone.group.rosterLoader.loadRoster();
+  const deliverResponse = await heldResponse;
+  await removeMember(removed);
+  await phone.group.rosterLoader.loadRoster();
+
+  deliverResponse();
+  await earlierLoad;
+
+  expect(phone.group.store.getState().roster.members).toHaveLength(2);
+});
+
 describe('after a restart without a network', () => {
   beforeEach(async () => {
     await reportPosition(leader);
@@ -147,7 +178,7 @@ describe('after a restart without a network', () => {
   });
 });
 
-it('forgets a member who was removed while the phone was offline', async () => {
+it('erases the report of a member who was removed while offline', async () => {
   const removed = await server.signInMember(leader);
   await reportPosition(removed);
   await reportPosition(leader);

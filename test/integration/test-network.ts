@@ -11,11 +11,25 @@ export class TestNetwork {
   /** Each publish that the server stored or superseded. */
   answeredVersions = [];
   #resetCallbacks = new Set();
+  #onNextResponse = null;
 
   fetch = async (url, init) => {
     if (!this.isOnline) throw new TypeError('network request failed');
-    return fetch(url, init);
+
+    const onResponse = this.#onNextResponse;
+    this.#onNextResponse = null;
+    const response = await fetch(url, init);
+    await onResponse?.();
+    return response;
   };
+
+  /** Resolves, when the next response arrives, with a function to deliver it. */
+  holdNextResponse() {
+    return new Promise((onReceived) => {
+      this.#onNextResponse = () =>
+        new Promise((deliver) => onReceived(deliver));
+    });
+  }
 
   openSocket = (request) => {
     if (!this.isOnline) {

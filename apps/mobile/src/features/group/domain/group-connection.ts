@@ -3,7 +3,11 @@ import type { OwnPosition } from '@northing/protocol';
 
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
-import { selectAccount, type Session } from '@/features/account/domain/session';
+import {
+  selectAccount,
+  type Session,
+  type SessionState,
+} from '@/features/account/domain/session';
 
 import { GroupSession, type GroupSessionDependencies } from './group-session';
 import { hasSharingConsent } from './group-state';
@@ -16,6 +20,8 @@ export class GroupConnection {
   private sessionKey: string | null = null;
   /** Counts changes of `sessionKey`, so that an overtaken start is abandoned. */
   private generation = 0;
+  /** The next `reconnect()` or refresh of the account repeats a failed open. */
+  private hasOpenFailed = false;
 
   constructor(private readonly dependencies: GroupSessionDependencies) {}
 
@@ -46,28 +52,34 @@ export class GroupConnection {
   }
 
   private async followAccount(): Promise<void> {
-    const { account, toasts } = this.dependencies;
+    const { store, account, toasts } = this.dependencies;
     const { session } = account.store.getState();
     const isSignedIn = session.status === 'signed-in';
     const sessionKey = isSignedIn
       ? `${session.token}/${session.account.group?.id}`
       : null;
-    if (sessionKey === this.sessionKey) return;
+    if (sessionKey === this.sessionKey && !this.hasOpenFailed) return;
 
     this.sessionKey = sessionKey;
-    this.closeGroupSession(isSignedIn ? 'no-group' : 'signed-out');
+    this.hasOpenFailed = false;
+    this.closeGroupSession(getInitialState(session));
     if (!isSignedIn) return;
 
+    const { generation } = this;
     try {
       await this.openGroupSession(session);
     } catch (cause) {
-      // The next refresh of the account repeats the attempt.
-      this.sessionKey = null;
       toasts.showError({ textKey: 'error.saveFailed', cause });
+      if (generation !== this.generation) return;
+
+      this.hasOpenFailed = true;
+      store.setState({
+        connection: { status: 'disconnected', reason: 'unreachable' },
+      });
     }
   }
 
-  private closeGroupSession(reason: 'no-group' | 'signed-out'): void {
+  private closeGroupSession(connection: ConnectionState): void {
     this.generation++;
     this.groupSession?.close();
     this.groupSession = null;
@@ -75,7 +87,7 @@ export class GroupConnection {
     this.dependencies.store.setState({
       roster: null,
       reportsByEntityId: new Map(),
-      connection: { status: 'disconnected', reason },
+      connection,
     });
   }
 
@@ -108,16 +120,15 @@ export class GroupConnection {
     store.setState({ connection });
 
     const user = selectAccount(account.store.getState());
-    const detail =
-      connection.status === 'disconnected'
-        ? connection.reason
-        : connection.status;
-    const isSubscriptionOutdated =
-      detail === (user?.subscriptionActive ? 'subscription-expired' : 'live');
+    const reason =
+      connection.status === 'disconnected' ? connection.reason : null;
+    const isSubscriptionOutdated = user?.subscriptionActive
+      ? reason === 'subscription-expired'
+      : connection.status === 'live';
 
-    if (detail === 'signed-out') {
+    if (reason === 'signed-out') {
       void account.discardRevokedSession();
-    } else if (detail === 'no-group' && user?.group) {
+    } else if (reason === 'no-group' && user?.group) {
       toasts.showMessage(t('group.left', { name: user.group.name }));
       toasts.reportFailure(account.clearGroup());
       // The user may have joined another group on another device.
@@ -126,4 +137,13 @@ export class GroupConnection {
       void account.refreshAccount();
     }
   }
+}
+
+function getInitialState(session: SessionState): ConnectionState {
+  if (session.status === 'signed-out') {
+    return { status: 'disconnected', reason: 'signed-out' };
+  }
+  return session.account.group === null
+    ? { status: 'disconnected', reason: 'no-group' }
+    : { status: 'connecting' };
 }

@@ -21,15 +21,22 @@ interface RosterDependencies {
 export class RosterLoader {
   private isOutdated = false;
   private reloadCount = 0;
+  // Loads are numbered by their start, so that a late response cannot undo a
+  // removal.
+  private startedLoadNumber = 0;
+  private appliedLoadNumber = 0;
 
   constructor(private readonly dependencies: RosterDependencies) {}
 
   async loadRoster(): AppResult<Group> {
     const { store, repository, account } = this.dependencies;
+    const loadNumber = ++this.startedLoadNumber;
     const result = await account.callServer((api) => api.getGroup());
     const user = selectAccount(account.store.getState());
     if (result.isErr() || result.value.id !== user?.group?.id) return result;
+    if (loadNumber < this.appliedLoadNumber) return result;
 
+    this.appliedLoadNumber = loadNumber;
     const roster = result.value;
     store.setState({ roster });
     const self = roster.members.find(({ userId }) => userId === user.userId);
