@@ -1,6 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildFix, buildPositionEvent } from './support/builders';
+import {
+  buildFix,
+  buildPositionEvent,
+  subtractMinutes,
+} from './support/builders';
 import {
   advanceTime,
   emitFix,
@@ -8,10 +12,6 @@ import {
   runAction,
 } from './support/render-app';
 import { renderGroupApp } from './support/render-group-app';
-
-function subtractMinutes(minutes) {
-  return new Date(Date.now() - minutes * 60_000).toISOString();
-}
 
 /** Their age labels read "2 min", and so do not change from second to second. */
 function buildEntityEvents(count) {
@@ -85,7 +85,7 @@ describe('the entity layer', () => {
   });
 });
 
-it('draws stored and live positions as a trail with its gap', async () => {
+it('draws stored and live positions as lines that end at a gap', async () => {
   const app = await renderGroupApp();
   app.device.httpServer.setResponse('GET /group/positions', {
     positions: [22, 21, 20, 1].map((minutes) =>

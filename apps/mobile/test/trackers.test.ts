@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import Dog from 'lucide-react-native/icons/dog';
 
-import { buildPositionEvent, GROUP } from './support/builders';
+import { buildPositionEvent, GROUP, subtractMinutes } from './support/builders';
 import {
   advanceTime,
   enterText,
@@ -11,10 +11,6 @@ import {
 import { createSignedInDevice, renderLiveApp } from './support/render-live-app';
 
 const IMEI = '359999000000010';
-
-function getPastTime(ageMinutes) {
-  return new Date(Date.now() - ageMinutes * 60_000 - 10_000).toISOString();
-}
 
 function buildTracker(overrides = {}) {
   return {
@@ -140,8 +136,8 @@ it('shows the last contact separately from the last fix', async () => {
   await renderGroup({
     trackers: [
       buildTracker({
-        lastSeenAt: getPastTime(10),
-        lastContactAt: getPastTime(1),
+        lastSeenAt: subtractMinutes(10.2),
+        lastContactAt: subtractMinutes(1.2),
       }),
     ],
   });

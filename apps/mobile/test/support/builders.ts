@@ -58,3 +58,7 @@ export function buildPositionEvent(overrides = {}) {
     ...overrides,
   };
 }
+
+export function subtractMinutes(minutes) {
+  return new Date(Date.now() - minutes * 60_000).toISOString();
+}

@@ -33,11 +33,10 @@ export class LatestReports {
 
   /** Returns `false`, and changes nothing, if a newer fix is known. */
   applyReport(report: PositionReport): boolean {
-    const { entityId, at } = report;
+    const { entityId } = report;
     this.unconfirmedIds.delete(entityId);
     const latest = this.reportsByEntityId.get(entityId);
-    if (latest && !isReplacedBy(latest, { at, name: report.name }))
-      return false;
+    if (latest && !isReplacedBy(latest, report)) return false;
 
     this.reportsByEntityId.set(entityId, report);
     this.unsavedIds.add(entityId);
@@ -79,7 +78,7 @@ export class LatestReports {
 /** A catch-up repeats the latest fix under the entity's current name. */
 function isReplacedBy(
   latest: PositionReport,
-  { at, name }: Pick<PositionReport, 'at' | 'name'>
+  { at, name }: PositionReport
 ): boolean {
   const leadMs = Date.parse(at) - Date.parse(latest.at);
   return leadMs > 0 || (leadMs === 0 && name !== latest.name);

@@ -20,7 +20,7 @@ export class ObjectBatch {
     private readonly serverNowMs: number
   ) {}
 
-  /** A pending row ignores `event`, because its result has the final word. */
+  /** A pending row ignores `event`, because its `publish-result` decides. */
   applyObjectEvent(event: ObjectEvent): void {
     if (this.findPendingVersion(event.object.id) === null) {
       this.adoptVersion(event.object, event.updatedBy);

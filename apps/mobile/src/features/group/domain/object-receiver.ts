@@ -102,7 +102,7 @@ export class ObjectReceiver {
     await objects.writeRecords(transaction, [...batch.recordsById.values()]);
     if (cursor) await repository.saveCursor(transaction, { groupId, cursor });
 
-    // What a restored server does not send again, it has lost.
+    // An object that a restored server does not resend is missing there.
     const lastType = events.at(-1)?.type;
     if (lastType === 'cursor-reset') {
       await objects.markUnconfirmed(transaction, groupId);

@@ -22,7 +22,7 @@ interface UploaderDependencies {
 
 /** Sends own reports on the socket, and backfills whatever it may have lost. */
 export class PositionUploader {
-  private isBackfillOwed = true;
+  private isBackfillPending = true;
   private isUploading = false;
   private isClosed = false;
 
@@ -32,14 +32,14 @@ export class PositionUploader {
     const { positionLog, serverClock } = this.dependencies;
     // Android delivers delayed fixes in bursts that exceed the socket's limit.
     const ageMs = serverClock.now() - Date.parse(position.at);
-    if (ageMs > DELIVERY_MARGIN_MS / 2) this.isBackfillOwed = true;
+    if (ageMs > DELIVERY_MARGIN_MS / 2) this.isBackfillPending = true;
     else this.sendPosition(position);
 
     await positionLog.appendPosition(position);
   }
 
   async handleOpen(): Promise<void> {
-    this.isBackfillOwed = true;
+    this.isBackfillPending = true;
     const newestPosition = await this.dependencies.positionLog.findNewest();
     if (newestPosition) this.sendPosition(newestPosition);
   }
@@ -48,11 +48,8 @@ export class PositionUploader {
     const { positionLog, serverClock } = this.dependencies;
     if (this.isUploading) return;
 
-    if (this.isBackfillOwed) await this.runBackfill();
-    else
-      await positionLog.deleteBeforeTime(
-        serverClock.now() - DELIVERY_MARGIN_MS
-      );
+    if (this.isBackfillPending) return this.runBackfill();
+    await positionLog.deleteBeforeTime(serverClock.now() - DELIVERY_MARGIN_MS);
   }
 
   discardLog(): Promise<void> {
@@ -66,12 +63,12 @@ export class PositionUploader {
   private async runBackfill(): Promise<void> {
     let isComplete = false;
     this.isUploading = true;
-    this.isBackfillOwed = false;
+    this.isBackfillPending = false;
     try {
       isComplete = await this.uploadLog();
     } finally {
       this.isUploading = false;
-      if (!isComplete) this.isBackfillOwed = true;
+      if (!isComplete) this.isBackfillPending = true;
     }
   }
 
