@@ -222,6 +222,12 @@ describe('receiving an emergency', () => {
     ).not.toBeNull();
   });
 
+  it('announces its cancellation', async () => {
+    await app.emitEvents(buildObjectEvent({ ...FIELDS, deleted: true }));
+
+    expect(screen.getByText('Alex cancelled their alert.')).toBeOnTheScreen();
+  });
+
   it('ends the alert when its object is deleted', async () => {
     await app.emitEvents(buildObjectEvent({ ...FIELDS, deleted: true }));
 

@@ -35,6 +35,8 @@ export const emergency = {
   'emergency.cancelConfirm': 'Cancel for everyone',
   'emergency.keep': 'Keep the alert',
   'emergency.needsHelp': '{name} needs help',
+  'emergency.cancelledBy.sender': '{name} cancelled their alert.',
+  'emergency.cancelledBy.teammate': '{editor} cancelled the alert for {name}.',
   'emergency.withOthers': '{title} (+{otherCount} more)',
   'emergency.raisedAgo': '{age} ago',
   'emergency.notificationBody': 'Open Northing to see where.',

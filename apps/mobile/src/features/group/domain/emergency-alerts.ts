@@ -3,31 +3,38 @@ import type { StoreApi } from 'zustand/vanilla';
 import { catchAsError } from '@/core/errors/app-error';
 import { t } from '@/core/i18n/translate';
 import type { Toasts } from '@/core/toasts/toasts';
+import type { ObjectsStore } from '@/features/objects/domain/objects-store';
 
 import type {
   EmergencyNotification,
   EmergencyNotifier,
 } from './emergency-notifier';
-import { type EmergencyState, hasUnconfirmedEnd } from './emergency-state';
+import {
+  type EmergencyState,
+  hasUnconfirmedEnd,
+  selectOtherEmergencies,
+} from './emergency-state';
 
 const OWN_END_NOTIFICATION_ID = 'own-emergency-end';
 
 interface AlertDependencies {
   readonly emergencyStore: StoreApi<EmergencyState>;
   readonly emergencyNotifier: EmergencyNotifier;
+  readonly objects: ObjectsStore;
   readonly toasts: Toasts;
 }
 
-/**
- * Announces each emergency of another person, again when it gets its first
- * position, and an end of the user's own that the user has not confirmed.
- */
 export function startEmergencyAlerts({
   emergencyStore,
   emergencyNotifier,
+  objects,
   toasts,
 }: AlertDependencies): void {
-  emergencyStore.subscribe((state, previousState) => {
+  /** An emergency notifies when it appears, and with its first position. */
+  function updateNotifications(
+    state: EmergencyState,
+    previousState: EmergencyState
+  ): void {
     const current = buildNotificationsById(state);
     const previous = buildNotificationsById(previousState);
     const endedIds = [...previous.keys()].filter((id) => !current.has(id));
@@ -46,20 +53,36 @@ export function startEmergencyAlerts({
         ])
       )
     );
+  }
+
+  function announceCancellations(previousState: EmergencyState): void {
+    const { objectsById, editorNamesById } = objects.store.getState();
+    for (const { id, name } of selectOtherEmergencies(previousState)) {
+      const editor = editorNamesById.get(id);
+      if (editor === undefined || objectsById.has(id)) continue;
+
+      const actor = editor === name ? 'sender' : 'teammate';
+      toasts.showMessage(t(`emergency.cancelledBy.${actor}`, { editor, name }));
+    }
+  }
+
+  emergencyStore.subscribe((state, previousState) => {
+    updateNotifications(state, previousState);
+    announceCancellations(previousState);
   });
 }
 
 function buildNotificationsById(
   state: EmergencyState
 ): Map<string, EmergencyNotification> {
-  const notifications = state.emergencies
-    .filter(({ id }) => id !== state.ownEmergency?.id)
-    .map(({ id, name, note, coords }) => ({
+  const notifications = selectOtherEmergencies(state).map(
+    ({ id, name, note, coords }) => ({
       emergencyId: id,
       title: t('emergency.needsHelp', { name }),
       body: note || t('emergency.notificationBody'),
       hasPosition: coords.length > 0,
-    }));
+    })
+  );
   if (hasUnconfirmedEnd(state)) {
     notifications.push({
       emergencyId: OWN_END_NOTIFICATION_ID,

@@ -25,6 +25,13 @@ export function selectOwnObject({
   return emergencies.find(({ id }) => id === ownEmergency?.id);
 }
 
+export function selectOtherEmergencies({
+  emergencies,
+  ownEmergency,
+}: EmergencyState): MapObject[] {
+  return emergencies.filter(({ id }) => id !== ownEmergency?.id);
+}
+
 /** Whether a teammate, a removal or a sign-out ended the user's emergency. */
 export function hasUnconfirmedEnd(state: EmergencyState): boolean {
   return (

@@ -23,10 +23,6 @@ import { useEmergencyEndReason } from './use-emergency-end-reason';
 import { useEmergencySummary } from './use-emergency-summary';
 import { useGoTo } from './use-go-to';
 
-function openEmergencyScreen(): void {
-  router.navigate('/emergency');
-}
-
 /** Opens the Emergency screen from the map, for a user who is in a group. */
 export function EmergencyButton(): ReactNode {
   if (!useAccount()?.group) return null;
@@ -36,7 +32,7 @@ export function EmergencyButton(): ReactNode {
       <Touchable
         aria-label={t('emergency.title')}
         style={styles.button}
-        onPress={openEmergencyScreen}
+        onPress={() => router.navigate('/emergency?raise=true')}
       >
         <Text variant="secondaryStrong" color="danger" allowFontScaling={false}>
           {t('emergency.sos')}
@@ -123,10 +119,16 @@ function Banner({
   action,
 }: BannerProps): ReactNode {
   const backgroundColor = usePalette()[color];
+  const heading =
+    otherCount > 0 ? t('emergency.withOthers', { title, otherCount }) : title;
 
   return (
     <Panel isOpaque style={[styles.banner, { backgroundColor }]}>
-      <Touchable style={styles.summary} onPress={openEmergencyScreen}>
+      <Touchable
+        aria-label={`${heading}, ${detail}`}
+        style={styles.summary}
+        onPress={() => router.navigate('/emergency')}
+      >
         <Icon icon={icon} color="onAccent" />
         <View style={styles.texts}>
           <Text
@@ -135,9 +137,7 @@ function Banner({
             color="onAccent"
             numberOfLines={2}
           >
-            {otherCount > 0
-              ? t('emergency.withOthers', { title, otherCount })
-              : title}
+            {heading}
           </Text>
           <Text
             variant="secondary"

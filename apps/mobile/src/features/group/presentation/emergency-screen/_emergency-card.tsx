@@ -13,6 +13,7 @@ import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { ListRow } from '@/core/components/list-row';
 import { Text } from '@/core/components/text';
 import { catchAsError } from '@/core/errors/app-error';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
 import { useObjectsFeature } from '@/features/objects/presentation/objects-context';
@@ -34,7 +35,7 @@ export function EmergencyCard({ emergency }: EmergencyProps): ReactNode {
   const [position] = emergency.coords;
 
   return (
-    <Card>
+    <Card style={{ paddingVertical: spacing.xs }}>
       <ListRow
         leading={<IconBadge icon={Siren} color="danger" />}
         title={title}
@@ -43,7 +44,7 @@ export function EmergencyCard({ emergency }: EmergencyProps): ReactNode {
       <View style={styles.body}>
         {position && (
           <Text variant="readout" isTabular selectable>
-            {formatCoordinate(position, coordFormat)}
+            {preventAngleWrapping(formatCoordinate(position, coordFormat))}
           </Text>
         )}
         {ownStatus && (

@@ -1,3 +1,4 @@
+import { spacing } from '@northing/design';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
@@ -16,7 +17,7 @@ export function EndCard(): ReactNode {
   if (reason === null) return null;
 
   return (
-    <Card>
+    <Card style={{ paddingVertical: spacing.xs }}>
       <ListRow
         leading={<IconBadge icon={BellOff} color="warning" />}
         title={t('emergency.end.title')}

@@ -1,17 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ScrollScreen } from '@/core/components/screen';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
-import { selectOwnObject } from '../../domain/emergency-state';
+import {
+  selectOtherEmergencies,
+  selectOwnObject,
+} from '../../domain/emergency-state';
 import { useEmergencyState } from '../group-context';
 import { GroupRequiredState } from '../group-required-state';
 import { EmergencyCard } from './_emergency-card';
 import { EndCard } from './_end-card';
 import { RaiseCard } from './_raise-card';
 
+/** The `raise` parameter puts the SOS button above other people's alerts. */
 export function EmergencyScreen(): ReactNode {
+  const isRaising = useLocalSearchParams().raise !== undefined;
   const account = useAccount();
   const state = useEmergencyState();
   if (!account?.group) {
@@ -23,19 +29,19 @@ export function EmergencyScreen(): ReactNode {
   }
 
   const ownObject = selectOwnObject(state);
+  const ownCard = ownObject ? (
+    <EmergencyCard emergency={ownObject} />
+  ) : (
+    <RaiseCard account={account} groupName={account.group.name} />
+  );
   return (
     <ScrollScreen title={t('emergency.title')}>
       <EndCard />
-      {state.emergencies
-        .filter((emergency) => emergency !== ownObject)
-        .map((emergency) => (
-          <EmergencyCard key={emergency.id} emergency={emergency} />
-        ))}
-      {ownObject ? (
-        <EmergencyCard emergency={ownObject} />
-      ) : (
-        <RaiseCard account={account} groupName={account.group.name} />
-      )}
+      {isRaising && ownCard}
+      {selectOtherEmergencies(state).map((emergency) => (
+        <EmergencyCard key={emergency.id} emergency={emergency} />
+      ))}
+      {!isRaising && ownCard}
     </ScrollScreen>
   );
 }
