@@ -28,6 +28,7 @@ async function acceptInvite(page, { serverUrl, code }) {
   await codeField.fill(await fetchSignInCode(serverUrl, EMAIL));
   await clickButton(app, 'Sign in');
 
+  await clickButton(app, /^Keep/);
   await clickButton(page.getByRole('dialog'), /^Share$/);
   await clickButton(app, 'Back');
   return app;

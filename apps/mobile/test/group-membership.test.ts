@@ -1,7 +1,12 @@
 import { formatInviteLink } from '@northing/client';
 import { screen } from 'expo-router/testing-library';
 
-import { buildAccount, buildPositionEvent, GROUP } from './support/builders';
+import {
+  buildAccount,
+  buildPositionEvent,
+  GROUP,
+  subtractMinutes,
+} from './support/builders';
 import {
   emitFix,
   enterText,
@@ -76,10 +81,10 @@ describe('the Group screen', () => {
   });
 
   it.each([
-    [0, '837 m · 015° T · 82%'],
+    [0, '837 m · 015° T · Battery 82%'],
     [48, 'Last known 837 m · 015° T · Battery was at 82%'],
   ])('describes a position of %d minutes ago', async (minutes, text) => {
-    const at = new Date(Date.now() - minutes * 60_000).toISOString();
+    const at = subtractMinutes(minutes);
     await emitFix(app.device);
 
     await app.emitEvents(buildPositionEvent({ at, batteryPercent: 82 }));

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildAccount, GROUP } from './support/builders';
+import { buildAccount, GROUP, subtractMinutes } from './support/builders';
 import {
   advanceTime,
   emitFix,
@@ -8,6 +8,7 @@ import {
   pressControl,
   renderApp,
 } from './support/render-app';
+import { buildRoster } from './support/render-group-app';
 import { createSignedInDevice, renderLiveApp } from './support/render-live-app';
 
 let device;
@@ -30,6 +31,15 @@ describe('without a group', () => {
     await joinGroup();
 
     expect(screen.getByText('Share your position?')).toBeOnTheScreen();
+  });
+
+  it('asks for a name after joining under the default one', async () => {
+    device.httpServer.setResponse('POST /group/join', GROUP);
+    device.httpServer.setResponse('GET /me', buildAccount({ name: 'robin' }));
+
+    await joinGroup();
+
+    expect(screen.getByLabelText('Display name')).toBeOnTheScreen();
   });
 
   it('explains an unknown invite code', async () => {
@@ -56,7 +66,7 @@ describe('in a group', () => {
 
   beforeEach(async () => {
     device = await createSignedInDevice();
-    const lastSeenAt = new Date(Date.now() - 48.5 * 60_000).toISOString();
+    const lastSeenAt = subtractMinutes(48.5);
     device.httpServer.setResponse('GET /group', {
       ...GROUP,
       members: [{ userId: 'sam-id', name: 'Sam', role: 'member', lastSeenAt }],
@@ -96,5 +106,31 @@ describe('in a group', () => {
     await emitFix(device, { lat: 3 });
 
     expect(socket.sentEvents.map(({ lat }) => lat)).toEqual([1, 3]);
+  });
+});
+
+describe('in a group of 60', () => {
+  beforeEach(async () => {
+    const roster = buildRoster(
+      Array.from({ length: 60 }, (_, index) => `Player ${index}`)
+    );
+    for (const member of roster.members.slice(0, 59)) {
+      member.lastSeenAt = new Date().toISOString();
+    }
+    device = await createSignedInDevice();
+    device.httpServer.setResponse('GET /group', roster);
+    await renderLiveApp(device, '/group');
+  });
+
+  it('lists only the member that the search matches', async () => {
+    await enterText('Search', '42');
+
+    expect(screen.getByText(/^Player/)).toHaveTextContent('Player 42');
+  });
+
+  it('lists only the member who is not reporting', async () => {
+    await pressControl('Not reporting (1)', 'radio');
+
+    expect(screen.getByText(/^Player/)).toHaveTextContent('Player 59');
   });
 });

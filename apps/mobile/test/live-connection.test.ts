@@ -4,7 +4,12 @@ import { screen } from 'expo-router/testing-library';
 import { Badge } from '@/core/components/badge';
 
 import { buildPositionEvent } from './support/builders';
-import { advanceTime, emitFix, runAction } from './support/render-app';
+import {
+  advanceTime,
+  emitFix,
+  pressControl,
+  runAction,
+} from './support/render-app';
 import { createSignedInDevice, renderLiveApp } from './support/render-live-app';
 
 const MINUTE_MS = 60_000;
@@ -14,7 +19,7 @@ function buildAgedPositionEvent(ageMs, overrides) {
   return buildPositionEvent({ at, ...overrides });
 }
 
-// test/integration/live-positions.test.ts joins both halves on the real server.
+// test/integration/position-sync.test.ts joins both halves on the real server.
 describe('acceptance check 9: a member moves', () => {
   it('sends the move after one interval', async () => {
     const device = await createSignedInDevice();
@@ -73,6 +78,15 @@ it('shows an expired subscription as the reason for disconnecting', async () => 
 
   expect(screen.getByText('Disconnected')).toBeOnTheScreen();
   expect(screen.getByText(/^Subscription expired/)).toBeOnTheScreen();
+});
+
+it('leads from the map to sign-in after the session is revoked', async () => {
+  const { socket } = await renderLiveApp(await createSignedInDevice());
+  await runAction(() => socket.emitClose(4401));
+
+  await pressControl('Signed out');
+
+  expect(screen).toHavePathname('/server');
 });
 
 describe('teammates on the map', () => {

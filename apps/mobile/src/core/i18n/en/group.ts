@@ -7,7 +7,11 @@ export const group = {
   'connection.detail.subscription-expired':
     'Subscription expired. Everything you saved stays on this phone.',
   'connection.detail.no-subscription':
-    'This group needs a subscription to go live. Ask whoever runs the server.',
+    'This group needs a subscription to go live.',
+  'connection.subscribe.leader':
+    'Subscriptions are under Manage at {server}, in a browser.',
+  'connection.subscribe.member': 'Tell your group leader.',
+  'connection.signedOut': 'Signed out',
   'connection.reportingCount': '{freshCount} of {memberCount}',
   'connection.subscriptionNone': 'None yet',
 
@@ -26,12 +30,24 @@ export const group = {
     'Everyone in {name} will see where you are. You can turn this off at any time.',
   'group.sharePrompt.confirm': 'Share',
   'group.sharePrompt.decline': 'Not now',
-  'group.members': 'Members',
+  'group.namePrompt.title': 'Your name',
+  'group.namePrompt.message':
+    'You are in {name}. Choose a full name or a call sign that nobody else there has.',
+  'group.namePrompt.decline': 'Keep “{name}”',
+  'group.searchPlaceholder': 'Name',
+  'group.noMatch': 'Nobody in the group has this name. Try a part of it.',
+  'group.filter': 'Who to list',
+  'group.filter.all': 'All ({count})',
+  'group.filter.non-reporting': 'Not reporting ({count})',
+  'group.allReporting': 'Everyone has reported in the last 5 minutes.',
   'group.invite': 'Invite people',
-  'group.inviteValidity': 'Valid for 24 hours',
+  'group.inviteInstructions':
+    'Scan it in Northing, under Menu → Group. It works for any number of people for 24 hours.',
+  'group.memberCount.one': 'Nobody else has joined yet',
+  'group.memberCount.other': '{count} members so far',
   'group.shareInvite': 'Share',
   'group.inviteMessage':
-    'Join {name} on Northing within 24 hours.\n{link}\n\nServer: {server}\nInvite code: {code}',
+    'Join {name} on Northing within 24 hours. You need the app’s full version.\n{link}\n\nServer: {server}\nInvite code: {code}',
   'group.scanInvite': 'Scan an invite',
   'group.leaveMessage':
     'Your team’s positions are erased from this phone, and you keep copies of the group’s objects. You need an invite to come back.',
@@ -45,16 +61,20 @@ export const group = {
   'group.required.message': 'Join a group to reach your team live.',
 
   'member.title': 'Member',
+  'member.section': 'Members',
   'member.lastKnown': 'Last known {distance}',
   'member.battery': '{percent}%',
+  'member.currentBattery': 'Battery\u00A0{percent}%',
   'member.lastBattery': 'Battery was at {percent}%',
   'member.role': 'Role: {role}',
   'member.relayed': 'By SMS',
   'member.position': 'Position',
   'member.age': 'Age',
+  'member.fixTime': 'Time',
   'member.distance': 'Distance',
   'member.bearing': 'Bearing',
-  'member.noPosition': '{name} has not shared a position yet.',
+  'member.noPosition':
+    'No position of {name} has reached this phone. They need “Share my position” turned on, and coverage.',
   'member.showOnMap': 'Show on map',
   'member.promote': 'Make a leader',
   'member.demote': 'Take away the leader role',
@@ -64,6 +84,7 @@ export const group = {
     'Leaders invite and remove people, manage trackers and see the whole position history.',
   'member.roleConfirm': 'Change role',
   'member.remove': 'Remove from group',
+  'member.removed': '{name} is no longer in the group.',
   'member.gone.title': 'No longer in the group',
   'member.gone.message': 'This person has left or was removed.',
   'member.gone.action': 'Open the group',
@@ -108,9 +129,9 @@ export const group = {
   'relay.confirmTitle': 'Move {name} here?',
   'relay.confirmMessage':
     'Everyone in {group} will see this position, marked as relayed by you.',
-  'relay.olderTitle': 'Add this to the trail of {name}?',
+  'relay.olderTitle': 'Add this to the history of {name}?',
   'relay.olderMessage':
-    'The group has a newer position, so the icon stays. Everyone in {group} can see this one in the trail.',
+    'The group has a newer position, so the icon stays. This one goes into the history that {group} can see.',
   'relay.confirm': 'Relay to group',
   'relay.done': 'The group has this position of {name}.',
   'relay.invalid.title': 'This position cannot be read',

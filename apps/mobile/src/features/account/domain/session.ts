@@ -36,6 +36,11 @@ export function selectAccount({ session }: AccountState): Account | null {
   return session.status === 'signed-in' ? session.account : null;
 }
 
+/** The server names a new user by the local part of the e-mail address. */
+export function hasDefaultName({ email, name }: Account): boolean {
+  return email.startsWith(`${name}@`);
+}
+
 export function omitGroup(session: Session): Session {
   const account = {
     ...session.account,

@@ -21,3 +21,10 @@ export function useAccountState<T>(selector: (state: AccountState) => T): T {
 export function useAccount(): Account | null {
   return useAccountState(selectAccount);
 }
+
+/** Whether the server, not the user, ended the latest session. */
+export function useWasSessionRevoked(): boolean {
+  return useAccountState(
+    ({ session }) => session.status === 'signed-out' && session.wasRevoked
+  );
+}

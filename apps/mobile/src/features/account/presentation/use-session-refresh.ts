@@ -5,16 +5,14 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { useIsForeground } from '@/core/use-is-foreground';
 
-import { useAccountFeature, useAccountState } from './account-context';
+import { useAccountFeature, useWasSessionRevoked } from './account-context';
 
 /** Reloads the session when the app appears, and offers sign-in after a 401. */
 export function useSessionRefresh(): void {
   const { toasts } = useCore();
   const { restoreSession, refreshAccount } = useAccountFeature();
   const isForeground = useIsForeground();
-  const wasRevoked = useAccountState(
-    ({ session }) => session.status === 'signed-out' && session.wasRevoked
-  );
+  const wasRevoked = useWasSessionRevoked();
 
   useEffect(() => {
     if (!isForeground) return;

@@ -1,3 +1,4 @@
+import type { ConnectionState } from '@northing/client';
 import { spacing } from '@northing/design';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
@@ -8,7 +9,8 @@ import { Card } from '@/core/components/card';
 import { ListRow } from '@/core/components/list-row';
 import { Notice } from '@/core/components/notice';
 import { formatCount, t } from '@/core/i18n/translate';
-import { useAccount } from '@/features/account/presentation/account-context';
+import type { SessionState } from '@/features/account/domain/session';
+import { useAccountState } from '@/features/account/presentation/account-context';
 import { useObjectsState } from '@/features/objects/presentation/objects-context';
 
 import { CONNECTION_APPEARANCE } from './connection-appearance';
@@ -18,13 +20,11 @@ import { useGroupFeature, useGroupState } from './group-context';
 export function ConnectionCard(): ReactNode {
   const { connection } = useGroupFeature();
   const state = useGroupState((groupState) => groupState.connection);
-  const account = useAccount();
+  const session = useAccountState((accountState) => accountState.session);
   const pendingCount = useObjectsState(({ pendingById }) => pendingById.size);
 
-  const detail = state.status === 'disconnected' ? state.reason : state.status;
-  const isNeverSubscribed =
-    detail === 'subscription-expired' && account?.subscriptionEndsAt === null;
-  const isAwaitingUser = detail === 'signed-out' || detail === 'no-group';
+  const reason = state.status === 'disconnected' ? state.reason : null;
+  const isAwaitingUser = reason === 'signed-out' || reason === 'no-group';
   const { icon, color } = CONNECTION_APPEARANCE[state.status];
 
   return (
@@ -37,9 +37,7 @@ export function ConnectionCard(): ReactNode {
           />
         }
         title={t(`connection.status.${state.status}`)}
-        subtitle={t(
-          `connection.detail.${isNeverSubscribed ? 'no-subscription' : detail}`
-        )}
+        subtitle={describeConnection(state, session)}
       />
       {pendingCount > 0 && (
         <Notice
@@ -57,4 +55,21 @@ export function ConnectionCard(): ReactNode {
       )}
     </Card>
   );
+}
+
+function describeConnection(
+  state: ConnectionState,
+  session: SessionState
+): string {
+  const detail = state.status === 'disconnected' ? state.reason : state.status;
+  if (detail !== 'subscription-expired' || session.status === 'signed-out') {
+    return t(`connection.detail.${detail}`);
+  }
+
+  const { role, subscriptionEndsAt } = session.account;
+  const cause = subscriptionEndsAt === null ? 'no-subscription' : detail;
+  const remedy = t(`connection.subscribe.${role ?? 'member'}`, {
+    server: session.baseUrl,
+  });
+  return `${t(`connection.detail.${cause}`)} ${remedy}`;
 }

@@ -11,7 +11,10 @@ import { Text } from '@/core/components/text';
 import { Touchable } from '@/core/components/touchable';
 import { t } from '@/core/i18n/translate';
 import { usePalette } from '@/core/theme/theme-context';
-import { useAccount } from '@/features/account/presentation/account-context';
+import {
+  useAccount,
+  useWasSessionRevoked,
+} from '@/features/account/presentation/account-context';
 
 import { CONNECTION_APPEARANCE } from './connection-appearance';
 import { useGroupFeature, useGroupState, useIsSharing } from './group-context';
@@ -23,6 +26,8 @@ export function ConnectionChip(): ReactNode {
   const group = useAccount()?.group;
   const status = useGroupState((state) => state.connection.status);
   const isSharing = useIsSharing();
+  const wasSessionRevoked = useWasSessionRevoked();
+  if (wasSessionRevoked) return <SignInChip />;
   if (!group) return null;
 
   return (
@@ -36,12 +41,23 @@ export function ConnectionChip(): ReactNode {
         <Text variant="secondaryStrong">
           {t(`connection.status.${status}`)}
         </Text>
-        {status === 'live' && <ReportingCount />}
         {isSharing && (
           <View accessible role="img" aria-label={t('group.sharingIndicator')}>
             <Icon icon={RadioTower} color="team" size={sizes.smallIcon} />
           </View>
         )}
+        {status === 'live' && <ReportingCount />}
+      </Touchable>
+    </Panel>
+  );
+}
+
+function SignInChip(): ReactNode {
+  return (
+    <Panel cornerRadius={radius.sheet} style={styles.panel}>
+      <Touchable style={styles.chip} onPress={() => router.navigate('/server')}>
+        <Icon {...CONNECTION_APPEARANCE.disconnected} size={sizes.smallIcon} />
+        <Text variant="secondaryStrong">{t('connection.signedOut')}</Text>
       </Touchable>
     </Panel>
   );
@@ -76,9 +92,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'center',
     columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
   dot: {
     width: sizes.statusDot,

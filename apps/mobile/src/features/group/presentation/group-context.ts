@@ -22,6 +22,10 @@ export function useEmergencyState(): EmergencyState {
   return useStore(useGroupFeature().emergencyStore);
 }
 
+export function useIsLive(): boolean {
+  return useGroupState(({ connection }) => connection.status === 'live');
+}
+
 export function useIsSharing(): boolean {
   const account = useAccount();
   return useGroupState((state) => hasSharingConsent(state, account));

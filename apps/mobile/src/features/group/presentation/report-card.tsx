@@ -1,6 +1,7 @@
 import { spacing } from '@northing/design';
 import { formatCoordinate, formatDistance } from '@northing/geo';
 import type { PositionReport } from '@northing/protocol';
+import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Card } from '@/core/components/card';
 import { LabeledValue } from '@/core/components/labeled-value';
 import { SectionLabel } from '@/core/components/section-label';
 import { Text } from '@/core/components/text';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
@@ -32,7 +34,7 @@ export function ReportCard({ report, isSelf }: ReportCardProps): ReactNode {
       />
       <Card isPadded>
         <Text variant="readout" isTabular selectable>
-          {formatCoordinate(report, coordFormat)}
+          {preventAngleWrapping(formatCoordinate(report, coordFormat))}
         </Text>
         <ReportFigures report={report} isSelf={isSelf} />
         {report.relayedBy !== undefined && (
@@ -61,6 +63,10 @@ function ReportFigures({ report, isSelf }: ReportCardProps): ReactNode {
   return (
     <View style={styles.figures}>
       <LabeledValue label={t('member.age')} value={useAgeLabel(at)} />
+      <LabeledValue
+        label={t('member.fixTime')}
+        value={format(at, 'd MMM HH:mm')}
+      />
       {leg && (
         <LabeledValue label={t('member.distance')} value={leg.distance} />
       )}

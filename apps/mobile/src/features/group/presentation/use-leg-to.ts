@@ -9,5 +9,16 @@ type FormattedLeg = ReturnType<ReturnType<typeof useLegFormatter>>;
 export function useLegTo(target: LatLon | undefined): FormattedLeg | null {
   const fix = useFreshFix();
   const formatLeg = useLegFormatter();
-  return fix && target ? formatLeg(fix, target) : null;
+  if (!fix || !target) return null;
+
+  const { distance, bearing } = formatLeg(fix, target);
+  return {
+    distance: preventWrapping(distance),
+    bearing: preventWrapping(bearing),
+  };
+}
+
+/** Keeps a figure on one line with its unit. */
+function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00A0');
 }

@@ -3,17 +3,13 @@ import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 
 import { IconBadge } from '@/core/components/badge';
-import { Button } from '@/core/components/button';
-import { Card } from '@/core/components/card';
 import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
-import { SingleFieldForm } from '@/core/components/single-field-form';
 import { t } from '@/core/i18n/translate';
 
-import { useAccountFeature } from '../account-context';
+import { DisplayNameForm } from '../display-name-form';
 
 export function DisplayNameRow({ name }: { readonly name: string }): ReactNode {
-  const { renameAccount } = useAccountFeature();
   const [isEditing, setIsEditing] = useState(false);
 
   if (!isEditing) {
@@ -28,24 +24,10 @@ export function DisplayNameRow({ name }: { readonly name: string }): ReactNode {
     );
   }
   return (
-    <Card isPadded>
-      <SingleFieldForm
-        field={{
-          label: t('account.displayName'),
-          hint: t('account.displayNameHint'),
-          autoComplete: 'name',
-          autoFocus: true,
-        }}
-        initialText={name}
-        submitLabel={t('common.save')}
-        submit={renameAccount}
-        onSuccess={() => setIsEditing(false)}
-      />
-      <Button
-        variant="plain"
-        label={t('common.cancel')}
-        onPress={() => setIsEditing(false)}
-      />
-    </Card>
+    <DisplayNameForm
+      initialName={name}
+      cancelLabel={t('common.cancel')}
+      onDone={() => setIsEditing(false)}
+    />
   );
 }

@@ -10,7 +10,7 @@ import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 import { useFreshFix } from '@/features/location/presentation/location-context';
 
-import { useGroupFeature, useGroupState } from '../group-context';
+import { useGroupFeature, useIsLive } from '../group-context';
 import { HoldButton } from './_hold-button';
 
 interface RaiseCardProps {
@@ -21,7 +21,7 @@ interface RaiseCardProps {
 export function RaiseCard({ account, groupName }: RaiseCardProps): ReactNode {
   const { toasts } = useCore();
   const { raiseEmergency, connection } = useGroupFeature();
-  const isLive = useGroupState((state) => state.connection.status === 'live');
+  const isLive = useIsLive();
   const hasFix = useFreshFix() !== null;
 
   function handleHold(): void {

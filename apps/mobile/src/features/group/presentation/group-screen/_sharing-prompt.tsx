@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/core/components/confirm-dialog';
@@ -7,16 +6,18 @@ import { t } from '@/core/i18n/translate';
 import { useIsSharing } from '../group-context';
 import { useSetSharing } from './_use-set-sharing';
 
-/** Asks a new member to share. The `joined` parameter opens it. */
+interface SharingPromptProps {
+  readonly groupName: string;
+  readonly onClose: () => void;
+}
+
 export function SharingPrompt({
   groupName,
-}: {
-  readonly groupName: string;
-}): ReactNode {
-  const { joined } = useLocalSearchParams<{ joined?: string }>();
+  onClose,
+}: SharingPromptProps): ReactNode {
   const isSharing = useIsSharing();
   const setSharing = useSetSharing();
-  if (joined === undefined || isSharing) return null;
+  if (isSharing) return null;
 
   return (
     <ConfirmDialog
@@ -25,7 +26,7 @@ export function SharingPrompt({
       confirmLabel={t('group.sharePrompt.confirm')}
       cancelLabel={t('group.sharePrompt.decline')}
       onConfirm={() => setSharing(true)}
-      onClose={() => router.setParams({ joined: undefined })}
+      onClose={onClose}
     />
   );
 }

@@ -1,15 +1,18 @@
-import { router } from 'expo-router';
+import type { Account, GroupSummary } from '@northing/protocol';
+import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen, ScrollScreen } from '@/core/components/screen';
 import { t } from '@/core/i18n/translate';
+import { hasDefaultName } from '@/features/account/domain/session';
 import { useAccountState } from '@/features/account/presentation/account-context';
 
 import { EnrolmentForms } from './_enrolment-forms';
-import { MemberList } from './_member-list';
+import { NamePrompt } from './_name-prompt';
+import { RosterList } from './_roster-list';
 import { ScanInviteButton } from './_scan-invite-button';
 import { SharingPrompt } from './_sharing-prompt';
 
@@ -25,10 +28,37 @@ export function GroupScreen(): ReactNode {
       </ScrollScreen>
     );
   }
+  return <MemberContent account={session.account} group={group} />;
+}
+
+interface MemberContentProps {
+  readonly account: Account;
+  readonly group: GroupSummary;
+}
+
+/** The `joined` parameter asks a new member for a name, then about sharing. */
+function MemberContent({ account, group }: MemberContentProps): ReactNode {
+  const hasJustJoined = useLocalSearchParams().joined !== undefined;
+  const [isNameChosen, setIsNameChosen] = useState(false);
+
+  if (hasJustJoined && !isNameChosen && hasDefaultName(account)) {
+    return (
+      <NamePrompt
+        groupName={group.name}
+        defaultName={account.name}
+        onDone={() => setIsNameChosen(true)}
+      />
+    );
+  }
   return (
     <Screen title={group.name}>
-      <MemberList session={session} group={group} />
-      <SharingPrompt groupName={group.name} />
+      <RosterList account={account} group={group} />
+      {hasJustJoined && (
+        <SharingPrompt
+          groupName={group.name}
+          onClose={() => router.setParams({ joined: undefined })}
+        />
+      )}
     </Screen>
   );
 }

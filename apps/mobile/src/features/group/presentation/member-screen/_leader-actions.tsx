@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { SectionLabel } from '@/core/components/section-label';
+import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 
 import { useGroupFeature } from '../group-context';
@@ -19,6 +20,7 @@ export function LeaderActions({
   member: { userId, name, role },
   isSelf,
 }: LeaderActionsProps): ReactNode {
+  const { toasts } = useCore();
   const { changeRole, removeMember } = useGroupFeature();
   const isLeader = role === 'leader';
   const change = isLeader ? 'demote' : 'promote';
@@ -50,7 +52,10 @@ export function LeaderActions({
             isDestructive: true,
           }}
           run={() => removeMember(userId)}
-          onSuccess={() => router.dismissTo('/group')}
+          onSuccess={() => {
+            router.dismissTo('/group');
+            toasts.showMessage(t('member.removed', { name }));
+          }}
         />
       )}
     </>
