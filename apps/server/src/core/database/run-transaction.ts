@@ -7,8 +7,7 @@ import type { Database } from './open-database';
 
 /**
  * Returns a replacement for Drizzle's `transaction` on a pool. Drizzle's never
- * releases the connection after a failed `begin`, and reuses one whose
- * `rollback` timed out.
+ * releases the connection after a failed `begin`.
  */
 export function createTransactionRunner(
   pool: pg.Pool
