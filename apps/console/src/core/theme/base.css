@@ -93,6 +93,10 @@ img {
   gap: var(--space-sm);
 }
 
+.wrapped {
+  flex-wrap: wrap;
+}
+
 .grow {
   flex: 1;
 }

@@ -17,6 +17,8 @@ export const commonTexts = {
   'sidebar.team': 'Team',
   'sidebar.objects': 'Objects',
   'sidebar.maps': 'Maps',
+  'sidebar.collapse': 'Hide the list',
+  'sidebar.expand': 'Show the list',
 
   'shortcuts.title': 'Keyboard shortcuts',
   'shortcuts.search': 'Search',

@@ -1,7 +1,12 @@
 .attribution {
   composes: panel from global;
+  margin-left: auto;
   padding: var(--size-outline) var(--space-sm);
   font: var(--font-caption);
+
+  @container (width < 560px) {
+    font: var(--font-fine);
+  }
 }
 
 .google {

@@ -1,5 +1,5 @@
 .preview {
-  --list-max-height: calc(var(--size-listRow) * 4.5);
+  --list-max-height: min(var(--size-listRow) * 4.5, 40dvh);
 }
 
 .dropOverlay {

@@ -6,9 +6,10 @@
 }
 
 .banner {
-  display: flex;
+  display: grid;
+  grid-template: 'icon title actions' 'icon detail actions' / auto 1fr auto;
   align-items: center;
-  gap: var(--space-md);
+  column-gap: var(--space-md);
   padding: var(--space-sm) var(--space-lg) var(--space-sm) var(--space-xl);
   background: var(--color-danger);
   color: var(--color-onAccent);
@@ -16,9 +17,29 @@
   & + & {
     border-top: var(--size-divider) solid;
   }
-  & > div > p {
-    font: var(--font-secondary);
+  & > svg {
+    grid-area: icon;
   }
+  & > p {
+    grid-area: detail;
+    font: var(--font-secondary);
+    font-variant-numeric: tabular-nums;
+  }
+
+  @media (width < 600px) {
+    grid-template: 'title actions' 'detail detail' / 1fr auto;
+    padding-inline: var(--space-md);
+
+    & > svg {
+      display: none;
+    }
+  }
+}
+
+.actions {
+  composes: row from global;
+  grid-area: actions;
+
   & > button[data-variant] {
     background: var(--color-onAccent);
     color: var(--color-danger);

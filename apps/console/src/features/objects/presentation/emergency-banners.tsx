@@ -62,36 +62,39 @@ function EmergencyBanner({
   return (
     <div className={styles.banner}>
       <SirenIcon size={sizes.largeIcon} />
-      <div className="grow">
-        <strong role="alert">{t('alert.title', { name })}</strong>
-        <p className="tabular">
-          {t('alert.detail', { age, position })}
-          {note && note !== position && ` · ${note}`}
-        </p>
-      </div>
-      {coords.length > 0 && (
-        <Button
-          variant="secondary"
-          label={t('alert.show')}
-          onClick={showEmergency}
-        />
-      )}
-      <ConfirmedAction
-        title={t('alert.resolveTitle', { name })}
-        message={t('alert.resolveMessage')}
-        confirmLabel={t('alert.resolveConfirm')}
-        onConfirm={() =>
-          offerUndo(t('alert.resolved', { name }), editor.deleteObject(object))
-        }
-      >
-        {(openDialog) => (
+      <strong role="alert">{t('alert.title', { name })}</strong>
+      <p>
+        {t('alert.detail', { age, position })}
+        {note && note !== position && ` · ${note}`}
+      </p>
+      <div className={styles.actions}>
+        {coords.length > 0 && (
           <Button
             variant="secondary"
-            label={t('alert.resolve')}
-            onClick={openDialog}
+            label={t('alert.show')}
+            onClick={showEmergency}
           />
         )}
-      </ConfirmedAction>
+        <ConfirmedAction
+          title={t('alert.resolveTitle', { name })}
+          message={t('alert.resolveMessage')}
+          confirmLabel={t('alert.resolveConfirm')}
+          onConfirm={() =>
+            offerUndo(
+              t('alert.resolved', { name }),
+              editor.deleteObject(object)
+            )
+          }
+        >
+          {(openDialog) => (
+            <Button
+              variant="secondary"
+              label={t('alert.resolve')}
+              onClick={openDialog}
+            />
+          )}
+        </ConfirmedAction>
+      </div>
     </div>
   );
 }

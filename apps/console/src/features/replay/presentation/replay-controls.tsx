@@ -41,6 +41,7 @@ export function ReplayControls(): ReactNode {
     <fieldset
       className={styles.controls}
       aria-label={t('replay.title')}
+      data-live={playback === null}
       disabled={!useAccount().subscriptionActive}
     >
       <IconButton

@@ -116,13 +116,6 @@ function TrackerEndpointsCard(): ReactNode {
   if (query.data === undefined) return <QueryFallback query={query} />;
 
   const { host, listeners, osmandUrl } = query.data;
-  const endpoints = [
-    ...listeners.map(({ protocol, port }) => ({
-      label: t(`tracker.protocol.${protocol}`),
-      address: `${host}:${port}`,
-    })),
-    { label: t('tracker.setup.traccar'), address: osmandUrl },
-  ];
   return (
     <div className="card stack">
       <h3>{t('tracker.setup')}</h3>
@@ -134,12 +127,16 @@ function TrackerEndpointsCard(): ReactNode {
         )}
       </p>
       <dl className={styles.columns}>
-        {endpoints.map(({ label, address }) => (
-          <div key={label}>
-            <dt className="label">{label}</dt>
-            <dd>{address}</dd>
+        {listeners.map(({ protocol, port }) => (
+          <div key={protocol}>
+            <dt className="label">{t(`tracker.protocol.${protocol}`)}</dt>
+            <dd>{`${host}:${port}`}</dd>
           </div>
         ))}
+        <div className={styles.fullRow}>
+          <dt className="label">{t('tracker.setup.traccar')}</dt>
+          <dd>{osmandUrl}</dd>
+        </div>
       </dl>
     </div>
   );

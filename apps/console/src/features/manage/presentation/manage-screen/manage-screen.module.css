@@ -7,7 +7,8 @@
   pointer-events: auto;
 
   @media (width < 700px) {
-    grid-template: auto 1fr / 1fr;
+    display: block;
+    overflow-y: auto;
   }
 }
 
@@ -47,11 +48,21 @@
   }
 
   @media (width < 700px) {
-    flex-direction: row;
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(90px, 1fr));
     margin: var(--space-sm);
+    padding: var(--space-xs);
 
-    & > h1 {
+    & > :is(h1, hr) {
       display: none;
+    }
+    & > a {
+      flex-direction: column;
+      justify-content: center;
+      gap: 0;
+      padding: 0;
+      font: var(--font-label);
+      white-space: nowrap;
     }
   }
 }
@@ -72,6 +83,10 @@
   & h3 {
     font: var(--font-heading);
   }
+
+  @media (width < 700px) {
+    padding: var(--space-sm);
+  }
 }
 
 .columns {
@@ -79,6 +94,10 @@
   grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
   align-items: start;
   gap: var(--space-md);
+}
+
+.fullRow {
+  grid-column: 1 / -1;
 }
 
 .role {

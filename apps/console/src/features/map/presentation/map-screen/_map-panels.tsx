@@ -46,7 +46,6 @@ export function MapPanels({
       <div className={styles.legend}>
         <CameraButtons />
         <ScaleBar />
-        <span className="grow" />
         <Attribution />
       </div>
       <div className={styles.bar}>
@@ -54,7 +53,9 @@ export function MapPanels({
         <CursorReadout />
       </div>
       {/* Last, so that the Tab key need not pass a long list to get elsewhere. */}
-      <Sidebar onImport={() => setImportInput('')} />
+      <div className={styles.sidebar}>
+        <Sidebar onImport={() => setImportInput('')} />
+      </div>
       {subscriptionActive && !isInert && (
         <DropTarget onInput={setImportInput} />
       )}

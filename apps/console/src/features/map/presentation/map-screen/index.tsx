@@ -2,8 +2,9 @@ import { type ReactNode, useEffect } from 'react';
 import { useOutlet } from 'react-router';
 import { useStore } from 'zustand';
 
-import { useSettings } from '../../../../core/core-context';
+import { useCore, useSettings } from '../../../../core/core-context';
 import { MapCanvas } from '../../../../core/map/map-canvas';
+import { useShortcut } from '../../../../core/use-shortcut';
 import { useUnloadWarning } from '../../../../core/use-unload-warning';
 import { useAccount } from '../../../account/presentation/account-context';
 import { BaseLayers } from '../../../base-maps/presentation/base-layers';
@@ -24,6 +25,7 @@ import styles from './map-screen.module.css';
 export function MapScreen(): ReactNode {
   const session = useGroupSession();
   const { subscriptionActive } = useAccount();
+  const { settingsStore } = useCore();
   const { showGrid } = useSettings();
   const page = useOutlet();
   const isUploading = useIsUploading();
@@ -32,6 +34,9 @@ export function MapScreen(): ReactNode {
     (count) => count > 0
   );
   useUnloadWarning(isUploading || hasPendingEdits);
+  useShortcut('g', {
+    run: () => settingsStore.setState({ showGrid: !showGrid }),
+  });
 
   // Restarting skips the retry delay when a subscription begins.
   useEffect(() => {

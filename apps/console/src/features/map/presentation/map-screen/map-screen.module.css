@@ -27,22 +27,47 @@
     grid-template-areas: 'sidebar tools tools' 'sidebar free details' 'sidebar legend legend' 'sidebar bar bar';
     grid-template-columns: var(--size-drawerWidth) 1fr 300px;
   }
+  /* A tablet or a phone, upright */
   @media (width < 960px) {
+    --panel-height: 42dvh;
     inset: var(--space-sm);
     grid-template:
       'tools tools' auto
       'free free' minmax(0, 1fr)
       'legend legend' auto
       'bar bar' auto
-      'sidebar details' 42dvh
+      'sidebar details' auto
       / 1fr 1fr;
     column-gap: var(--space-sm);
+
+    &:has(.details:empty) .sidebar {
+      grid-column-end: details;
+    }
   }
+  /* A phone on its side, or a zoomed laptop */
+  @media (width >= 600px) and (height < 560px) {
+    --panel-height: auto;
+    inset: var(--space-sm);
+    grid-template:
+      'sidebar tools' auto
+      'sidebar free' minmax(0, 1fr)
+      'sidebar legend' auto
+      'sidebar bar' auto
+      / 290px [details-end] 1fr;
+    gap: var(--space-xs) var(--space-sm);
+  }
+}
+
+.sidebar {
+  display: flex;
+  grid-area: sidebar;
+  min-height: 0;
 }
 
 .tools {
   display: flex;
   grid-area: tools;
+  container-type: inline-size;
   justify-content: center;
 }
 
@@ -58,8 +83,22 @@
   display: flex;
   flex-direction: column;
   grid-area: details;
-  gap: var(--space-sm);
   min-height: 0;
+
+  &:not(:empty) {
+    height: var(--panel-height, auto);
+  }
+}
+
+/* There is room for one panel, so the details replace the sidebar. */
+@media (width < 600px) or (height < 560px) {
+  .sidebar,
+  .details {
+    grid-area: sidebar / sidebar / sidebar / details;
+  }
+  .details:not(:empty) ~ .sidebar {
+    visibility: hidden;
+  }
 }
 
 .freeArea {
@@ -69,20 +108,22 @@
   color: var(--color-mapLine);
   visibility: hidden;
 
-  /* The crosshair stands in for the pointer while the keyboard moves the map. */
+  /* The crosshair replaces the pointer while the keyboard moves the map. */
   main:has(canvas:focus-visible) & {
     visibility: visible;
   }
-  @media (hover: none) {
+  @media screen and (hover: none) {
     visibility: visible;
   }
 }
 
 .legend {
   display: flex;
+  flex-wrap: wrap;
   grid-area: legend;
   align-items: end;
-  gap: var(--space-sm);
+  gap: var(--space-xs) var(--space-sm);
+  container-type: inline-size;
 }
 
 .cameraButtons {
@@ -108,6 +149,7 @@
   composes: panel row from global;
   grid-area: bar;
   padding: var(--space-xs);
+  container-type: inline-size;
 }
 
 .readout {
@@ -118,4 +160,14 @@
   border-left: var(--border);
   font: var(--font-heading);
   font-variant-numeric: tabular-nums;
+
+  @container (width < 560px) {
+    padding: 0 var(--space-sm);
+    font: var(--font-secondaryStrong);
+    font-variant-numeric: tabular-nums;
+
+    [data-live='false'] + & {
+      display: none;
+    }
+  }
 }

@@ -1,17 +1,14 @@
 import {
+  ChevronDownIcon,
+  ChevronUpIcon,
   FileUpIcon,
-  MapIcon,
-  MapPinIcon,
   SettingsIcon,
-  UsersIcon,
 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useNavigate } from 'react-router';
 
-import { Button } from '../../../../core/components/button';
-import { useCore } from '../../../../core/core-context';
+import { Button, IconButton } from '../../../../core/components/button';
 import { t } from '../../../../core/i18n/translate';
-import { useShortcut } from '../../../../core/use-shortcut';
 import { useAccount } from '../../../account/presentation/account-context';
 import { ExportButton } from '../../../exchange/presentation/export-button';
 import {
@@ -24,82 +21,85 @@ import { MapsTab } from './_maps-tab';
 import { SearchField } from './_search-field';
 import { SearchResults } from './_search-results';
 import { ShortcutsButton } from './_shortcuts-button';
+import { TabBar, type TabName } from './_tab-bar';
 import styles from './sidebar.module.css';
 
-const TABS = [
-  { name: 'team', icon: UsersIcon },
-  { name: 'objects', icon: MapPinIcon },
-  { name: 'maps', icon: MapIcon },
-] as const;
-
-export function Sidebar({
-  onImport,
-}: {
+interface SidebarProps {
   readonly onImport: () => void;
-}): ReactNode {
-  const { settingsStore } = useCore();
-  const { group, subscriptionActive } = useAccount();
+}
+
+export function Sidebar({ onImport }: SidebarProps): ReactNode {
+  const { group } = useAccount();
   const navigate = useNavigate();
-  const [tabName, setTabName] = useState<(typeof TABS)[number]['name']>('team');
+  const [tabName, setTabName] = useState<TabName>('team');
   const [searchText, setSearchText] = useState('');
-  const shownTabName = searchText.trim() ? null : tabName;
-  useShortcut('g', {
-    run: () =>
-      settingsStore.setState(({ showGrid }) => ({ showGrid: !showGrid })),
-  });
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const activeTabName = searchText.trim() ? null : tabName;
+  const manageButtonProps = {
+    icon: SettingsIcon,
+    label: t('manage.title'),
+    onClick: () => void navigate('/manage/members'),
+  };
+
+  function selectTab(name: TabName): void {
+    setTabName(name);
+    setSearchText('');
+  }
 
   return (
-    <section className={styles.sidebar} aria-label={group.name}>
+    <section
+      className={styles.sidebar}
+      aria-label={group.name}
+      data-collapsed={isCollapsed}
+    >
       <div className={styles.header}>
-        <div className="row">
-          <h1 className="grow">{group.name}</h1>
-          <ConnectionChip />
-        </div>
+        <h1 className="grow truncated" title={group.name}>
+          {group.name}
+        </h1>
+        <ConnectionChip />
+        <span className={styles.compactOnly}>
+          <IconButton {...manageButtonProps} />
+        </span>
+        <span className={styles.phoneOnly}>
+          <IconButton
+            icon={isCollapsed ? ChevronUpIcon : ChevronDownIcon}
+            label={t(isCollapsed ? 'sidebar.expand' : 'sidebar.collapse')}
+            onClick={() => setIsCollapsed(!isCollapsed)}
+          />
+        </span>
+      </div>
+      <div className={styles.controls}>
         <ConnectionNotice />
         <SearchField text={searchText} onChange={setSearchText} />
-        <div className={styles.tabs}>
-          {TABS.map(({ name, icon }) => (
-            <Button
-              key={name}
-              variant="toggle"
-              icon={icon}
-              label={t(`sidebar.${name}`)}
-              aria-pressed={name === shownTabName}
-              onClick={() => {
-                setTabName(name);
-                setSearchText('');
-              }}
-            />
-          ))}
-        </div>
-        {shownTabName === 'objects' && (
-          <div className={styles.actions}>
-            <Button
-              variant="secondary"
-              icon={FileUpIcon}
-              label={t('import.title')}
-              disabled={!subscriptionActive}
-              onClick={onImport}
-            />
-            <ExportButton />
-          </div>
-        )}
+        <TabBar activeName={activeTabName} onSelect={selectTab} />
+        {activeTabName === 'objects' && <ExchangeButtons onImport={onImport} />}
       </div>
       <div className={styles.body}>
-        {shownTabName === null && <SearchResults text={searchText} />}
-        {shownTabName === 'team' && <TeamList />}
-        {shownTabName === 'objects' && <ObjectList />}
-        {shownTabName === 'maps' && <MapsTab />}
+        {activeTabName === null && <SearchResults text={searchText} />}
+        {activeTabName === 'team' && <TeamList />}
+        {activeTabName === 'objects' && <ObjectList />}
+        {activeTabName === 'maps' && <MapsTab />}
       </div>
       <div className={styles.footer}>
-        <Button
-          variant="toggle"
-          icon={SettingsIcon}
-          label={t('manage.title')}
-          onClick={() => void navigate('/manage/members')}
-        />
+        <Button {...manageButtonProps} variant="toggle" />
         <ShortcutsButton />
       </div>
     </section>
+  );
+}
+
+function ExchangeButtons({ onImport }: SidebarProps): ReactNode {
+  const { subscriptionActive } = useAccount();
+  return (
+    <div className={styles.actions}>
+      <Button
+        variant="secondary"
+        icon={FileUpIcon}
+        label={t('import.title')}
+        disabled={!subscriptionActive}
+        onClick={onImport}
+      />
+      <ExportButton />
+    </div>
   );
 }

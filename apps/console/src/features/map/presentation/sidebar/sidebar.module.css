@@ -1,14 +1,25 @@
 .sidebar {
   composes: panel from global;
   display: flex;
+  flex: 1;
   flex-direction: column;
-  grid-area: sidebar;
+  height: var(--panel-height, auto);
   overflow-y: auto;
 }
 
 .header {
+  composes: row from global;
+  padding: var(--space-lg) var(--space-lg) var(--space-md);
+}
+
+.compactOnly,
+.phoneOnly {
+  display: none;
+}
+
+.controls {
   composes: stack from global;
-  padding: var(--space-lg) var(--space-lg) var(--space-sm);
+  padding: 0 var(--space-lg) var(--space-sm);
 }
 
 .search {
@@ -89,5 +100,39 @@
     border-radius: var(--space-sm);
     background: var(--color-fieldFill);
     font: var(--font-label);
+  }
+}
+
+@media (width < 600px) or (height < 560px) {
+  .header {
+    gap: var(--space-xs);
+    padding: var(--space-xs) var(--space-xs) var(--space-xs) var(--space-lg);
+
+    & > h1 {
+      font: var(--font-heading);
+    }
+  }
+  .compactOnly {
+    display: contents;
+  }
+  .controls {
+    gap: var(--space-sm);
+  }
+  /* The controls scroll away with the sidebar, to leave room for rows. */
+  .sidebar > .body {
+    min-height: calc(var(--size-listRow) * 3.5);
+  }
+}
+
+@media (width < 600px) {
+  .phoneOnly {
+    display: contents;
+  }
+  .sidebar[data-collapsed='true'] {
+    height: auto;
+
+    & > :not(.header) {
+      display: none;
+    }
   }
 }

@@ -46,8 +46,11 @@
 .actions {
   composes: row from global;
   position: sticky;
-  bottom: 0;
-  border-radius: var(--radius-control);
+  /* Extends over the panel's padding, where scrolled fields would show. */
+  bottom: calc(var(--space-lg) * -1);
+  margin: 0 calc(var(--space-lg) * -1) calc(var(--space-lg) * -1);
+  padding: var(--space-sm) var(--space-lg);
+  border-top: var(--border);
   background: var(--color-card);
 }
 
