@@ -22,7 +22,7 @@ test('axe accepts the sign-in screen', async ({ page }) => {
 });
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`axe accepts the ${colorScheme} map screen with every panel open`, async ({
+  test(`axe accepts the ${colorScheme} map screen with either details panel`, async ({
     page,
     group,
   }) => {
@@ -32,9 +32,11 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await group.openConsole();
     await getMarker(page, 'Sam').click();
+    const editorViolations = await listSeriousViolations(page);
     await getRow(page, 'Mira').click();
+    const memberViolations = await listSeriousViolations(page);
 
-    expect(await listSeriousViolations(page)).toEqual([]);
+    expect([...editorViolations, ...memberViolations]).toEqual([]);
   });
 }
 

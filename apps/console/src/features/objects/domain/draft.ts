@@ -37,6 +37,10 @@ export function isDraftModified({ object, original }: Draft): boolean {
   return Object.keys(selectChanges(object, original)).length > 0;
 }
 
+export function isDraftInProgress(draft: Draft): boolean {
+  return draft.isDrawing || isDraftModified(draft);
+}
+
 export function hasEnoughVertices({ kind, coords }: MapObject): boolean {
   return coords.length >= MIN_VERTEX_COUNTS[kind];
 }

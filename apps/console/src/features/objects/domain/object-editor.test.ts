@@ -58,6 +58,23 @@ it('keeps a changed draft whose object is deleted', () => {
   expect(getDraft().object.note).toBe('Footprints here');
 });
 
+it('closes an idle draft', () => {
+  editor.openObject(point);
+
+  editor.closeIdleDraft();
+
+  expect(getDraft()).toBeNull();
+});
+
+it('does not close a changed draft as idle', () => {
+  editor.openObject(point);
+  editor.updateFields({ note: 'Footprints here' });
+
+  editor.closeIdleDraft();
+
+  expect(getDraft().object.note).toBe('Footprints here');
+});
+
 it('refuses a line of one vertex', () => {
   editor.createObject('line', POSITION);
 

@@ -15,6 +15,7 @@ import {
   buildDraft,
   type Draft,
   hasEnoughVertices,
+  isDraftInProgress,
   isDraftModified,
   rebaseDraft,
 } from './draft';
@@ -64,6 +65,11 @@ export class ObjectEditor {
 
   closeDraft(): void {
     this.replaceDraft(null);
+  }
+
+  /** Keeps a draft that the user has changed or is drawing. */
+  closeIdleDraft(): void {
+    this.updateDraft((draft) => (isDraftInProgress(draft) ? draft : null));
   }
 
   updateDraft(update: (draft: Draft) => Draft | null): void {

@@ -7,7 +7,7 @@ import { LabeledMarker } from '../../../core/map/map-marker';
 import { selectMarkers } from '../../../core/map/select-markers';
 import { useItemLayers } from '../../../core/map/use-feature-layers';
 import { useGroupObjects } from '../../group/presentation/group-context';
-import { isDraftModified } from '../domain/draft';
+import { isDraftInProgress } from '../domain/draft';
 import { useEditor, useEditorState } from './editor-context';
 import { ObjectBadge } from './object-badge';
 import { buildShapeLayers, convertObject } from './shape-layers';
@@ -33,7 +33,7 @@ export function ObjectLayer(): ReactNode {
     onClick: (object) => {
       // While the user shapes a draft, a click belongs to that draft.
       const { draft } = editor.store.getState();
-      if (draft && (draft.isDrawing || isDraftModified(draft))) return;
+      if (draft && isDraftInProgress(draft)) return;
       editor.openObject(object);
     },
   });

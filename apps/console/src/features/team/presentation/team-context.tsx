@@ -15,20 +15,24 @@ import {
   useGroupSession,
   useSessionStatus,
 } from '../../group/presentation/group-context';
+import { useEditor } from '../../objects/presentation/editor-context';
 import { selectReportsAt } from '../../replay/domain/position-history';
 import { usePlayback } from '../../replay/presentation/replay-context';
 import { usePositionHistories } from '../../replay/presentation/use-position-histories';
 import { type Entity, listEntities } from '../domain/entity';
 
+interface EntitySelection {
+  readonly selectedId: string | null;
+  readonly selectEntity: (entityId: string | null) => void;
+}
+
 /** The team as the screen shows it: live, or at the time of a replay. */
-interface TeamView {
+interface TeamView extends EntitySelection {
   readonly entities: readonly Entity[];
   readonly entitiesById: ReadonlyMap<string, Entity>;
   /** The latest report of each entity at `timeMs`. */
   readonly findReport: (entityId: string) => TimedReport | undefined;
   readonly timeMs: number;
-  readonly selectedId: string | null;
-  readonly selectEntity: (entityId: string | null) => void;
 }
 
 const TeamContext = createContext<TeamView | null>(null);
@@ -43,7 +47,7 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   const nowMs = useSessionStatus('nowMs');
   const playback = usePlayback();
   const { histories } = usePositionHistories(playback);
-  const [selectedId, selectEntity] = useState<string | null>(null);
+  const selection = useEntitySelection();
 
   const entities = useMemo(() => (group ? listEntities(group) : []), [group]);
   const entitiesById = useMemo(
@@ -65,8 +69,22 @@ export function TeamProvider({ children }: PropsWithChildren): ReactNode {
     entitiesById,
     findReport,
     timeMs: playback?.timeMs ?? nowMs,
-    selectedId,
-    selectEntity,
+    ...selection,
   };
   return <TeamContext value={view}>{children}</TeamContext>;
+}
+
+function useEntitySelection(): EntitySelection {
+  const editor = useEditor();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const selectEntity = useCallback(
+    (entityId: string | null) => {
+      // The entity's details and the editor share one panel.
+      editor.closeIdleDraft();
+      setSelectedId(entityId);
+    },
+    [editor]
+  );
+  return { selectedId, selectEntity };
 }

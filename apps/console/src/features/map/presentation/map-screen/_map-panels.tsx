@@ -11,6 +11,7 @@ import {
   type ImportInput,
 } from '../../../exchange/presentation/import-dialog';
 import { DrawingHint } from '../../../objects/presentation/drawing-hint';
+import { useEditorState } from '../../../objects/presentation/editor-context';
 import { EditorPanel } from '../../../objects/presentation/editor-panel';
 import { Toolbar } from '../../../objects/presentation/toolbar';
 import { usePlayback } from '../../../replay/presentation/replay-context';
@@ -29,6 +30,7 @@ export function MapPanels({
   readonly isInert: boolean;
 }): ReactNode {
   const { subscriptionActive } = useAccount();
+  const isEditing = useEditorState(({ draft }) => draft !== null);
   const [importInput, setImportInput] = useState<ImportInput | null>(null);
 
   return (
@@ -40,8 +42,7 @@ export function MapPanels({
         <ReplayNotice />
       </div>
       <div className={styles.details}>
-        <EditorPanel />
-        <EntityDetails />
+        {isEditing ? <EditorPanel /> : <EntityDetails />}
       </div>
       <div className={styles.legend}>
         <CameraButtons />
