@@ -23,16 +23,26 @@
   }
 }
 
-.name {
+.label {
   position: absolute;
   top: calc(100% + var(--size-outline));
   left: 50%;
+  display: flex;
+  gap: var(--space-xs);
   padding: var(--size-outline) var(--space-sm);
   border-radius: var(--radius-round);
   background: var(--color-panel);
   font: var(--font-label);
   white-space: nowrap;
   translate: -50%;
+}
+
+.name {
+  composes: truncated from global;
+
+  :is([data-level='object'], [data-level='team']) & {
+    max-width: 18ch;
+  }
 }
 
 .detail {

@@ -87,11 +87,13 @@ export function LabeledMarker({
         tabIndex={-1}
         className={styles.button}
         data-level={props.level}
+        title={name}
         onClick={onClick}
       >
         {children}
-        <span className={styles.name}>
-          {name} {detail && <span className={styles.detail}>{detail}</span>}
+        <span className={styles.label}>
+          <bdi className={styles.name}>{name}</bdi>{' '}
+          {detail && <span className={styles.detail}>{detail}</span>}
         </span>
       </button>
     </MapMarker>

@@ -3,8 +3,6 @@ import { isInsideBounds, type LatLon, toRadians } from '@northing/geo';
 import type { MapView } from './map-camera';
 
 const MAX_MARKER_COUNT = 60;
-const MIN_SPACING_PX = 12;
-const CROWDED_SPACING_PX = 190;
 const TILE_SIZE_PX = 256;
 
 /**
@@ -16,12 +14,10 @@ export function selectMarkers<T extends LatLon>(
   { camera, bounds }: MapView
 ): T[] {
   const visibleItems = items.filter((item) => isInsideBounds(item, bounds));
-  const spacingPx =
-    visibleItems.length > MAX_MARKER_COUNT
-      ? CROWDED_SPACING_PX
-      : MIN_SPACING_PX;
-  const lonSpacingDeg = (360 * spacingPx) / (TILE_SIZE_PX * 2 ** camera.zoom);
-  const latSpacingDeg = lonSpacingDeg * Math.cos(toRadians(camera.center.lat));
+  const { xPx, yPx } = getMarkerSpacing(visibleItems.length);
+  const degPerPx = 360 / (TILE_SIZE_PX * 2 ** camera.zoom);
+  const lonSpacingDeg = xPx * degPerPx;
+  const latSpacingDeg = yPx * degPerPx * Math.cos(toRadians(camera.center.lat));
 
   const markers: T[] = [];
   for (const item of visibleItems) {
@@ -34,4 +30,13 @@ export function selectMarkers<T extends LatLon>(
     if (markers.length === MAX_MARKER_COUNT) break;
   }
   return markers;
+}
+
+function getMarkerSpacing(itemCount: number): { xPx: number; yPx: number } {
+  // A few markers stay legible where they overlap.
+  if (itemCount <= 20) return { xPx: 12, yPx: 12 };
+  // The size of a badge with its label.
+  if (itemCount <= 100) return { xPx: 110, yPx: 58 };
+  // Distributes `MAX_MARKER_COUNT` markers over the whole screen.
+  return { xPx: 190, yPx: 190 };
 }

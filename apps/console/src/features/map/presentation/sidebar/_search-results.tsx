@@ -119,7 +119,7 @@ function CoordinateResult({
         disabled={!useAccount().subscriptionActive}
         onClick={addPoint}
       />
-      <LabeledMarker position={position} level="object" name={coordinate}>
+      <LabeledMarker position={position} level="selection" name={coordinate}>
         {badge}
       </LabeledMarker>
     </div>
