@@ -7,12 +7,20 @@ export const manageTexts = {
   'manage.subscription': 'Subscription',
   'manage.account': 'My account',
   'manage.removeNamed': 'Remove {name}',
+  'manage.removed': '{name} is no longer in the group',
 
   'members.count.one': '{count} member',
   'members.count.other': '{count} members',
   'members.search': 'Find a member',
+  'members.searchPlaceholder': 'A name, or “leader”',
   'members.lastSeen': 'Last position {time}',
   'members.role': 'Role of {name}',
+  'members.roleChanged.leader': '{name} is now a leader',
+  'members.roleChanged.member': '{name} is no longer a leader',
+  'members.selfDemotion.title': 'Step down as leader?',
+  'members.selfDemotion.message':
+    'You can no longer invite or remove people. Only another leader can undo this.',
+  'members.selfDemotion.confirm': 'Step down',
 
   'invites.empty.title': 'One code for the whole briefing',
   'invites.empty.message':

@@ -1,4 +1,3 @@
-import type { Group } from '@northing/protocol';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
@@ -8,6 +7,7 @@ import { MEMBERSHIP_QUERY_KEY } from '../../../core/server-calls/create-query-cl
 import { unwrapApiResult } from '../../../core/server-calls/server-call-error';
 import { useRequiredContext } from '../../../core/use-required-context';
 import { useAccount } from '../../account/presentation/account-context';
+import { type Entity, listEntities } from '../domain/entity';
 import type { GroupObject } from '../domain/group-objects';
 import type { GroupSession, SessionStatus } from '../domain/group-session';
 
@@ -30,12 +30,12 @@ export function useGroupObjects(): ReadonlyMap<string, GroupObject> {
   return useStore(useGroupSession().objects.store);
 }
 
-export function useGroupQuery(): UseQueryResult<Group> {
+export function useEntitiesQuery(): UseQueryResult<Entity[]> {
   const { api } = useCore();
   const { userId, group } = useAccount();
   return useQuery({
     queryKey: [MEMBERSHIP_QUERY_KEY, 'group', group.id, userId],
-    queryFn: () => unwrapApiResult(api.getGroup()),
+    queryFn: async () => listEntities(await unwrapApiResult(api.getGroup())),
     refetchInterval: GROUP_REFETCH_INTERVAL_MS,
   });
 }

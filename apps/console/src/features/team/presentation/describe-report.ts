@@ -3,7 +3,7 @@ import { formatBearing, formatSpeed, type UnitSystem } from '@northing/geo';
 import type { PositionReport } from '@northing/protocol';
 
 import { t } from '../../../core/i18n/translate';
-import type { Entity } from '../domain/entity';
+import type { Entity } from '../../group/domain/entity';
 
 const MIN_MOVING_SPEED_MPS = 0.3;
 

@@ -14,7 +14,7 @@ import {
 import { memo, type ReactNode } from 'react';
 
 import { Badge } from '../../../core/components/badge';
-import type { Entity } from '../domain/entity';
+import type { Entity } from '../../group/domain/entity';
 
 const TRACKER_GLYPHS: Record<TrackerIcon, LucideIcon> = {
   truck: TruckIcon,

@@ -24,10 +24,10 @@ export function EntityDetails(): ReactNode {
   if (entity === undefined) return null;
 
   const report = findReport(entity.id);
-  const age = report && formatAge(timeMs - Date.parse(report.at));
+  const age = report && formatAge(timeMs - report.timeMs);
   return (
     <DetailPanel
-      title={entity.name}
+      title={entity.label}
       summary={`${describeEntityType(entity)} · ${age ? t('team.positionAge', { age }) : t('team.noPosition')}`}
       onClose={() => selectEntity(null)}
     >

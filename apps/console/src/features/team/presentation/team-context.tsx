@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { useRequiredContext } from '../../../core/use-required-context';
 import type { TimedReport } from '../../group/domain/timed-report';
 import {
-  useGroupQuery,
+  useEntitiesQuery,
   useGroupSession,
   useSessionStatus,
 } from '../../group/presentation/group-context';
@@ -19,7 +19,7 @@ import { useEditor } from '../../objects/presentation/editor-context';
 import { selectReportsAt } from '../../replay/domain/position-history';
 import { usePlayback } from '../../replay/presentation/replay-context';
 import { usePositionHistories } from '../../replay/presentation/use-position-histories';
-import { type Entity, listEntities } from '../domain/entity';
+import type { Entity } from '../../group/domain/entity';
 
 interface EntitySelection {
   readonly selectedId: string | null;
@@ -35,6 +35,8 @@ interface TeamView extends EntitySelection {
   readonly timeMs: number;
 }
 
+const NO_ENTITIES: readonly Entity[] = [];
+
 const TeamContext = createContext<TeamView | null>(null);
 
 export function useTeam(): TeamView {
@@ -42,14 +44,13 @@ export function useTeam(): TeamView {
 }
 
 export function TeamProvider({ children }: PropsWithChildren): ReactNode {
-  const { data: group } = useGroupQuery();
+  const { data: entities = NO_ENTITIES } = useEntitiesQuery();
   const recentReports = useStore(useGroupSession().reports.store);
   const nowMs = useSessionStatus('nowMs');
   const playback = usePlayback();
   const { histories } = usePositionHistories(playback);
   const selection = useEntitySelection();
 
-  const entities = useMemo(() => (group ? listEntities(group) : []), [group]);
   const entitiesById = useMemo(
     () => new Map(entities.map((entity) => [entity.id, entity])),
     [entities]

@@ -9,12 +9,12 @@ import {
 } from '../../../core/components/empty-state';
 import { VirtualList } from '../../../core/components/virtual-list';
 import { t } from '../../../core/i18n/translate';
-import { useGroupQuery } from '../../group/presentation/group-context';
+import { useEntitiesQuery } from '../../group/presentation/group-context';
 import { EntityRow } from './entity-row';
 import { useTeam } from './team-context';
 
 export function TeamList(): ReactNode {
-  const query = useGroupQuery();
+  const query = useEntitiesQuery();
   const { entities } = useTeam();
   const navigate = useNavigate();
   if (query.data === undefined) return <QueryFallback query={query} />;

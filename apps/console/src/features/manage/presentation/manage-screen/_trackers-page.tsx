@@ -1,10 +1,7 @@
-import type { Tracker } from '@northing/protocol';
 import { useQuery } from '@tanstack/react-query';
 import { RadioIcon, Trash2Icon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '../../../../core/components/button';
-import { ConfirmedAction } from '../../../../core/components/confirm-dialog';
 import {
   EmptyState,
   QueryFallback,
@@ -14,24 +11,21 @@ import { VirtualList } from '../../../../core/components/virtual-list';
 import { useCore } from '../../../../core/core-context';
 import { formatDateTime } from '../../../../core/i18n/format-time';
 import { t } from '../../../../core/i18n/translate';
-import { MEMBERSHIP_QUERY_KEY } from '../../../../core/server-calls/create-query-client';
 import { unwrapApiResult } from '../../../../core/server-calls/server-call-error';
-import { useApiMutation } from '../../../../core/server-calls/use-api-mutation';
 import { useAccount } from '../../../account/presentation/account-context';
-import { useGroupQuery } from '../../../group/presentation/group-context';
-import { type Entity, listEntities } from '../../../team/domain/entity';
+import { useEntitiesQuery } from '../../../group/presentation/group-context';
+import type { TrackerEntity } from '../../../group/domain/entity';
 import { EntityBadge } from '../../../team/presentation/entity-badge';
+import { RemoveButton } from './_remove-button';
 import { TrackerForm } from './_tracker-form';
 import styles from './manage-screen.module.css';
 
 export function TrackersPage(): ReactNode {
-  const query = useGroupQuery();
+  const query = useEntitiesQuery();
   const { role, subscriptionActive } = useAccount();
   if (query.data === undefined) return <QueryFallback query={query} />;
 
-  const trackers = listEntities(query.data).filter(
-    (entity) => entity.type === 'tracker'
-  );
+  const trackers = query.data.filter((entity) => entity.type === 'tracker');
   return (
     <>
       <div className="card">
@@ -65,14 +59,10 @@ export function TrackersPage(): ReactNode {
 function TrackerRow({
   tracker,
 }: {
-  readonly tracker: Entity & Tracker;
+  readonly tracker: TrackerEntity;
 }): ReactNode {
   const { role } = useAccount();
-  const { id, name, imei, lastContactAt } = tracker;
-  const removal = useApiMutation({
-    call: (api) => api.removeTracker(id),
-    queryKey: MEMBERSHIP_QUERY_KEY,
-  });
+  const { id, label, imei, lastContactAt } = tracker;
   const contact = lastContactAt
     ? t('team.lastContact', { time: formatDateTime(lastContactAt) })
     : t('tracker.status.new');
@@ -82,25 +72,16 @@ function TrackerRow({
       leading={
         <EntityBadge entity={tracker} isFresh={lastContactAt !== null} />
       }
-      title={name}
+      title={label}
       subtitle={imei ? `${imei} · ${contact}` : contact}
       trailing={
         role === 'leader' && (
-          <ConfirmedAction
-            title={t('member.removeTitle', { name })}
+          <RemoveButton
+            icon={Trash2Icon}
+            name={label}
             message={t('tracker.remove.message')}
-            confirmLabel={t('member.removeConfirm')}
-            onConfirm={removal.mutate}
-          >
-            {(openDialog) => (
-              <IconButton
-                variant="danger"
-                icon={Trash2Icon}
-                label={t('manage.removeNamed', { name })}
-                onClick={openDialog}
-              />
-            )}
-          </ConfirmedAction>
+            call={(api) => api.removeTracker(id)}
+          />
         )
       }
     />

@@ -37,7 +37,7 @@ export function SearchResults({ text }: { readonly text: string }): ReactNode {
         id: item.id,
         item,
         searchText: normalizeSearchText(
-          'note' in item ? `${item.name} ${item.note}` : item.name
+          'note' in item ? `${item.name} ${item.note}` : item.label
         ),
       })),
     [entities, objects]
