@@ -3,14 +3,19 @@ import type { ReactNode } from 'react';
 
 import { useCore } from '../core-context';
 import { t } from '../i18n/translate';
-import { IconButton } from './button';
+import { Button, IconButton } from './button';
 
 interface CopyButtonProps {
   readonly label: string;
   readonly text: string;
+  readonly showsLabel?: boolean;
 }
 
-export function CopyButton({ label, text }: CopyButtonProps): ReactNode {
+export function CopyButton({
+  label,
+  text,
+  showsLabel = false,
+}: CopyButtonProps): ReactNode {
   const { toasts } = useCore();
   // Browsers offer the clipboard only on HTTPS and on loopback.
   if (!window.isSecureContext) return null;
@@ -21,5 +26,10 @@ export function CopyButton({ label, text }: CopyButtonProps): ReactNode {
       () => toasts.showError(t('error.unexpected'))
     );
   }
-  return <IconButton icon={CopyIcon} label={label} onClick={copyText} />;
+  const props = { icon: CopyIcon, label, onClick: copyText };
+  return showsLabel ? (
+    <Button {...props} variant="secondary" />
+  ) : (
+    <IconButton {...props} />
+  );
 }

@@ -136,6 +136,13 @@ img {
   font-variant-numeric: tabular-nums;
 }
 
+.code {
+  font: var(--font-title);
+  font-variant-numeric: tabular-nums;
+  letter-spacing: 0.06em;
+  user-select: all;
+}
+
 .truncated {
   overflow: hidden;
   text-overflow: ellipsis;

@@ -26,11 +26,18 @@ export const manageTexts = {
   'invites.empty.message':
     'Everyone scans it in the phone app. It works for 24 hours.',
   'invites.create': 'Create an invite',
-  'invites.scan': 'Scan in Northing to join {name}',
+  'invites.createAnother': 'New code',
+  'invites.leadersOnly': 'Ask a group leader for an invite.',
+  'invites.title': 'Join {name}',
+  'invites.instructions': 'Scan this in the Northing app, under Menu → Group.',
+  'invites.memberCount.one': 'Only you so far',
+  'invites.memberCount.other': '{count} members so far',
   'invites.detail': 'Server {server} · Valid until {time}',
   'invites.fullscreen': 'Full screen',
-  'invites.copyLink': 'Copy the invite link',
-  'invites.revokeHint': 'Anyone with a valid code can join and see the team.',
+  'invites.print': 'Print',
+  'invites.copyLink': 'Copy link',
+  'invites.revokeHint':
+    'Anyone with a valid code can join and see the team. Someone you removed needs a new code.',
 
   'trackerList.empty.title': 'No trackers yet',
   'trackerList.empty.message':

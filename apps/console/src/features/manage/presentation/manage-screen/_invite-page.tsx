@@ -1,38 +1,35 @@
-import { formatInviteLink } from '@northing/client';
-import { formatInviteCode, type Invite } from '@northing/protocol';
-import { MaximizeIcon, QrCodeIcon } from 'lucide-react';
-import { QRCodeSVG } from 'qrcode.react';
-import { type ReactNode, useRef } from 'react';
+import type { Invite } from '@northing/protocol';
+import { QrCodeIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../../../core/components/button';
 import { ConfirmedAction } from '../../../../core/components/confirm-dialog';
-import { CopyButton } from '../../../../core/components/copy-button';
 import { EmptyState } from '../../../../core/components/empty-state';
 import { useCore } from '../../../../core/core-context';
-import { formatDateTime } from '../../../../core/i18n/format-time';
 import { t } from '../../../../core/i18n/translate';
 import { useApiMutation } from '../../../../core/server-calls/use-api-mutation';
 import { useAccount } from '../../../account/presentation/account-context';
+import { useSessionStatus } from '../../../group/presentation/group-context';
+import { InviteCard } from './_invite-card';
+import { useRetainedResponse } from './_use-retained-response';
 import styles from './manage-screen.module.css';
 
 export function InvitePage(): ReactNode {
-  const { toasts } = useCore();
   const { role } = useAccount();
-  const creation = useApiMutation({ call: (api) => api.createInvite() });
-  const revocation = useApiMutation({
-    call: (api) => api.revokeInvites(),
-    onSuccess: () => {
-      creation.reset();
-      toasts.showMessage(t('group.revoked'));
-    },
+  const nowMs = useSessionStatus('nowMs');
+  const [invite, setInvite] = useRetainedResponse<Invite>(['invite']);
+  const creation = useApiMutation({
+    call: (api) => api.createInvite(),
+    onSuccess: setInvite,
   });
   if (role !== 'leader')
-    return <p className="card">{t('serverError.leader-required')}</p>;
+    return <p className="card">{t('invites.leadersOnly')}</p>;
 
+  const isValid = invite !== null && nowMs < Date.parse(invite.expiresAt);
   return (
     <>
-      {creation.data ? (
-        <InviteCard invite={creation.data} />
+      {isValid ? (
+        <InviteCard invite={invite} />
       ) : (
         <div className="card">
           <EmptyState
@@ -48,63 +45,50 @@ export function InvitePage(): ReactNode {
           </EmptyState>
         </div>
       )}
-      <div className="card row">
-        <p className="grow secondary">{t('invites.revokeHint')}</p>
-        <ConfirmedAction
-          title={t('group.revokeTitle')}
-          message={t('group.revokeMessage')}
-          confirmLabel={t('group.revokeConfirm')}
-          onConfirm={revocation.mutate}
-        >
-          {(openDialog) => (
-            <Button
-              variant="secondary"
-              label={t('group.revoke')}
-              onClick={openDialog}
-            />
-          )}
-        </ConfirmedAction>
+      <div className={styles.actionCard}>
+        <p className="secondary">{t('invites.revokeHint')}</p>
+        {isValid && (
+          <Button
+            variant="secondary"
+            label={t('invites.createAnother')}
+            isPending={creation.isPending}
+            onClick={() => creation.mutate()}
+          />
+        )}
+        <RevokeButton onRevoked={() => setInvite(null)} />
       </div>
     </>
   );
 }
 
-function InviteCard({ invite }: { readonly invite: Invite }): ReactNode {
-  const { group } = useAccount();
-  const cardRef = useRef<HTMLDivElement>(null);
-  const link = formatInviteLink({
-    serverUrl: location.origin,
-    code: invite.code,
+function RevokeButton({
+  onRevoked,
+}: {
+  readonly onRevoked: () => void;
+}): ReactNode {
+  const { toasts } = useCore();
+  const revocation = useApiMutation({
+    call: (api) => api.revokeInvites(),
+    onSuccess: () => {
+      onRevoked();
+      toasts.showMessage(t('group.revoked'));
+    },
   });
 
-  function toggleFullscreen(): void {
-    void (document.fullscreenElement
-      ? document.exitFullscreen()
-      : cardRef.current?.requestFullscreen());
-  }
-
   return (
-    <div ref={cardRef} className={styles.invite}>
-      <h3>{t('invites.scan', { name: group.name })}</h3>
-      <QRCodeSVG value={link} marginSize={4} title={t('group.inviteQr')} />
-      <p className={styles.code}>{formatInviteCode(invite.code)}</p>
-      <p className="secondary">
-        {t('invites.detail', {
-          server: location.origin,
-          time: formatDateTime(invite.expiresAt),
-        })}
-      </p>
-      <div className="row">
-        {document.fullscreenEnabled && (
-          <Button
-            variant="secondary"
-            icon={MaximizeIcon}
-            label={t('invites.fullscreen')}
-            onClick={toggleFullscreen}
-          />
-        )}
-        <CopyButton label={t('invites.copyLink')} text={link} />
-      </div>
-    </div>
+    <ConfirmedAction
+      title={t('group.revokeTitle')}
+      message={t('group.revokeMessage')}
+      confirmLabel={t('group.revokeConfirm')}
+      onConfirm={revocation.mutate}
+    >
+      {(openDialog) => (
+        <Button
+          variant="secondary"
+          label={t('group.revoke')}
+          onClick={openDialog}
+        />
+      )}
+    </ConfirmedAction>
   );
 }

@@ -17,6 +17,7 @@ import { formatCount, t } from '../../../../core/i18n/translate';
 import { unwrapApiResult } from '../../../../core/server-calls/server-call-error';
 import { useApiMutation } from '../../../../core/server-calls/use-api-mutation';
 import { useAccount } from '../../../account/presentation/account-context';
+import { useRetainedResponse } from './_use-retained-response';
 import styles from './manage-screen.module.css';
 
 const MONTH_COUNTS = [1, 3, 6, 12, 24, 36];
@@ -50,24 +51,30 @@ export function SubscriptionPage(): ReactNode {
 
 function OrderSection(): ReactNode {
   const { api } = useCore();
-  const { role, subscriptionActive } = useAccount();
+  const { role, subscriptionActive, subscriptionEndsAt } = useAccount();
   const [monthCount, setMonthCount] = useState(12);
   const prices = useQuery({
     queryKey: ['prices'],
     queryFn: () => unwrapApiResult(api.getPrices()),
   });
-  const order = useApiMutation({
+  // A confirmed payment changes `subscriptionEndsAt`, which clears the order.
+  const [order, setOrder] = useRetainedResponse<Order>([
+    'order',
+    subscriptionEndsAt,
+  ]);
+  const { mutate, isPending } = useApiMutation({
     call: () => api.orderSubscription(monthCount),
+    onSuccess: setOrder,
   });
 
   if (prices.data === undefined) return <QueryFallback query={prices} />;
   const price = prices.data.subscriptionMonth;
   if (price === null) return <p>{t('subscription.notSold')}</p>;
   if (role !== 'leader') return <p>{t('subscription.leaderOrders')}</p>;
-  if (order.data) return <OrderDetails order={order.data} />;
+  if (order) return <OrderDetails order={order} />;
 
   return (
-    <Form onSubmit={order.mutate}>
+    <Form onSubmit={mutate}>
       <h3>
         {t(subscriptionActive ? 'subscription.extend' : 'subscription.start')}
       </h3>
@@ -83,7 +90,7 @@ function OrderSection(): ReactNode {
         <Button
           type="submit"
           label={t('subscription.order')}
-          isPending={order.isPending}
+          isPending={isPending}
         />
       </DialogActions>
     </Form>
@@ -98,7 +105,7 @@ function OrderDetails({ order }: { readonly order: Order }): ReactNode {
       <dl className={styles.columns}>
         <div>
           <dt className="label">{t('subscription.reference')}</dt>
-          <dd className={styles.code}>{order.reference}</dd>
+          <dd className="code">{order.reference}</dd>
         </div>
         <div>
           <dt className="label">{t('subscription.price')}</dt>

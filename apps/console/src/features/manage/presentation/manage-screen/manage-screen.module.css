@@ -105,29 +105,10 @@
   font: var(--font-secondaryStrong);
 }
 
-.code {
-  font: var(--font-title);
-  font-variant-numeric: tabular-nums;
-  letter-spacing: 0.06em;
-  user-select: all;
-}
+.actionCard {
+  composes: card row wrapped from global;
 
-.invite {
-  composes: card stack from global;
-  align-items: center;
-  justify-content: center;
-  text-align: center;
-
-  & > svg {
-    width: min(100%, 50dvh);
-    height: auto;
-    border-radius: var(--radius-control);
-  }
-  &:fullscreen > svg {
-    width: min(100%, 70dvh);
-  }
-  &:fullscreen .code {
-    font-size: 8dvh;
-    line-height: 1;
+  & > p {
+    flex: 1 1 240px;
   }
 }
