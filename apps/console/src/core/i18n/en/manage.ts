@@ -67,8 +67,15 @@ export const manageTexts = {
   'subscription.orderedHint':
     'The months are added once your payment is confirmed. We tell you at {email}.',
 
+  'profile.visibleName': 'Your team will see you as {name}.',
+  'profile.changeName': 'Change name',
   'profile.nameSaved': 'Name saved',
   'profile.leaveMessage':
     'You need an invite to come back. If you are the last member, the group is deleted with its objects, maps and subscription.',
+  'profile.delete': 'Delete account',
+  'profile.deleteTitle': 'Delete your account?',
+  'profile.deleteMessage':
+    'The server erases {email} and all your positions. Your objects stay with the group. A group with nobody else in it is deleted with its objects, maps and subscription. This cannot be undone.',
+  'profile.deleteConfirm': 'Delete for good',
   'display.title': 'In this browser',
 };

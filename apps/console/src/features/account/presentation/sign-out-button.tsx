@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../core/components/button';
 import { t } from '../../../core/i18n/translate';
 import { useApiMutation } from '../../../core/server-calls/use-api-mutation';
+import { reloadConsole } from './reload-console';
 
 export function SignOutButton(): ReactNode {
   const { mutate, isPending } = useApiMutation({
     call: (api) => api.signOut(),
-    // Loading the page again erases the group's data from memory.
-    onSuccess: () => location.assign('/'),
+    onSuccess: reloadConsole,
   });
   return (
     <Button
