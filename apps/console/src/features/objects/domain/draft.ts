@@ -17,6 +17,8 @@ export interface Draft {
   /** Each state of the vertices, oldest first, for undo and redo. */
   readonly shapes: readonly MapObject['coords'][];
   readonly shapeIndex: number;
+  /** Typed text that is not applied to a vertex yet. */
+  readonly coordinateText: string | null;
 }
 
 export function buildDraft(
@@ -30,10 +32,16 @@ export function buildDraft(
     isDrawing: isNew,
     shapes: [object.coords],
     shapeIndex: 0,
+    coordinateText: null,
   };
 }
 
-export function isDraftModified({ object, original }: Draft): boolean {
+export function isDraftModified({
+  object,
+  original,
+  coordinateText,
+}: Draft): boolean {
+  if (coordinateText?.trim()) return true;
   return Object.keys(selectChanges(object, original)).length > 0;
 }
 

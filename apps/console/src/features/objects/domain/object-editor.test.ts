@@ -75,6 +75,15 @@ it('does not close a changed draft as idle', () => {
   expect(getDraft().object.note).toBe('Footprints here');
 });
 
+it('asks before it discards a typed coordinate', () => {
+  editor.openObject(point);
+  editor.updateDraft((draft) => ({ ...draft, coordinateText: '13T EK 942' }));
+
+  editor.closeDraft();
+
+  expect(editor.store.getState().replacement).toEqual({ draft: null });
+});
+
 it('refuses a line of one vertex', () => {
   editor.createObject('line', POSITION);
 

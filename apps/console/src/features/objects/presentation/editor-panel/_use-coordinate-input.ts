@@ -23,12 +23,17 @@ export function useCoordinateInput(draft: Draft): CoordinateInput {
   const map = useMap();
   const editor = useEditor();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [text, setText] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
   const { coords } = draft.object;
+  const text = draft.coordinateText;
   const vertexIndex = draft.isDrawing
     ? coords.length
     : Math.max(0, Math.min(selectedIndex, coords.length - 1));
+
+  function setText(coordinateText: string | null): void {
+    editor.updateDraft((current) => ({ ...current, coordinateText }));
+    setError(null);
+  }
 
   function applyText(): Draft | null {
     if (!text?.trim()) {
@@ -41,11 +46,11 @@ export function useCoordinateInput(draft: Draft): CoordinateInput {
       return null;
     }
 
-    const nextDraft =
+    const reshapedDraft =
       vertexIndex === coords.length
         ? appendVertex(draft, position.value)
         : commitShape(draft, coords.with(vertexIndex, position.value));
-    setText(null);
+    const nextDraft = { ...reshapedDraft, coordinateText: null };
     editor.updateDraft(() => nextDraft);
     showPositions(map, nextDraft.object.coords);
     return nextDraft;
@@ -56,10 +61,7 @@ export function useCoordinateInput(draft: Draft): CoordinateInput {
     text,
     error,
     applyText,
-    setText: (newText) => {
-      setText(newText);
-      setError(null);
-    },
+    setText,
     selectVertex: (index) => {
       if (applyText()) setSelectedIndex(index);
     },
