@@ -9,6 +9,7 @@ interface Confirmation {
   readonly message: string;
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
+  readonly isDestructive?: boolean;
   readonly onConfirm: () => void;
 }
 
@@ -17,6 +18,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel = t('common.cancel'),
+  isDestructive = true,
   onConfirm,
   onClose,
 }: Confirmation & { readonly onClose: () => void }): ReactNode {
@@ -31,7 +33,7 @@ export function ConfirmDialog({
       <DialogActions>
         <Button variant="secondary" label={cancelLabel} onClick={onClose} />
         <Button
-          variant="danger"
+          variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
           onClick={confirmAndClose}
         />

@@ -23,6 +23,8 @@ import {
 
 export interface ImportCandidates {
   readonly objects: readonly MapObject[];
+  /** From "Send my position" messages. Each is also one of `objects`. */
+  readonly positions: readonly SharedPosition[];
   /** What the import leaves out or changes, in the user's words. */
   readonly remarks: readonly string[];
 }
@@ -75,6 +77,7 @@ export function readImportText(text: string): Result<ImportCandidates, string> {
     objects: [...objects, ...positions.map(convertPosition)].map(
       buildImportedObject
     ),
+    positions,
     remarks: remarks.filter((remark) => remark !== false),
   });
 }
@@ -95,6 +98,7 @@ export function omitDuplicates(
 function convertFileContent(content: ImportedContent): ImportCandidates {
   return {
     objects: convertContentToObjects(content).map(buildImportedObject),
+    positions: [],
     remarks: [
       ...content.warnings.map(({ code, count }) =>
         formatCount(`import.warning.${code}`, count)

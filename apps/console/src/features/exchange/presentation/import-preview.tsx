@@ -14,8 +14,10 @@ import { ObjectRow } from '../../objects/presentation/object-row';
 import { useUndo } from '../../objects/presentation/use-undo';
 import { type ImportCandidates, omitDuplicates } from '../domain/read-import';
 import styles from './exchange.module.css';
+import { PositionRelay } from './position-relay';
 
 const MAX_SHOWN_REMARK_COUNT = 20;
+const MAX_SHOWN_RELAY_COUNT = 10;
 
 interface ImportPreviewProps {
   readonly candidates: ImportCandidates;
@@ -34,8 +36,6 @@ export function ImportPreview({
     () => omitDuplicates(candidates.objects, [...existing.values()]),
     [candidates, existing]
   );
-  const duplicateCount = candidates.objects.length - objects.length;
-  const hiddenRemarkCount = candidates.remarks.length - MAX_SHOWN_REMARK_COUNT;
   const isOverLimit = existing.size + objects.length > MAX_GROUP_OBJECT_COUNT;
 
   function publishObjects(): void {
@@ -61,23 +61,19 @@ export function ImportPreview({
           />
         </div>
       )}
-      <ul className="secondary warning">
-        {duplicateCount > 0 && (
-          <li>{formatCount('exchange.duplicates', duplicateCount)}</li>
-        )}
-        {candidates.remarks
-          .slice(0, MAX_SHOWN_REMARK_COUNT)
-          .map((remark, index) => (
-            <li key={index}>{remark}</li>
-          ))}
-        {hiddenRemarkCount > 0 && (
-          <li>
-            {t('exchange.moreRemarks', {
-              count: formatInteger(hiddenRemarkCount),
-            })}
-          </li>
-        )}
-      </ul>
+      <RemarkList
+        duplicateCount={candidates.objects.length - objects.length}
+        remarks={candidates.remarks}
+      />
+      {candidates.positions
+        .slice(0, MAX_SHOWN_RELAY_COUNT)
+        .map((position, index) => (
+          <PositionRelay
+            key={`${index} ${position.name}`}
+            position={position}
+            onRelayed={candidates.objects.length === 1 ? onClose : undefined}
+          />
+        ))}
       {isOverLimit && (
         <p role="alert" className="danger">
           {t('exchange.overLimit')}
@@ -96,5 +92,31 @@ export function ImportPreview({
         />
       </DialogActions>
     </>
+  );
+}
+
+interface RemarkListProps {
+  readonly duplicateCount: number;
+  readonly remarks: readonly string[];
+}
+
+function RemarkList({ duplicateCount, remarks }: RemarkListProps): ReactNode {
+  const hiddenCount = remarks.length - MAX_SHOWN_REMARK_COUNT;
+  if (duplicateCount === 0 && remarks.length === 0) return null;
+
+  return (
+    <ul className="secondary warning">
+      {duplicateCount > 0 && (
+        <li>{formatCount('exchange.duplicates', duplicateCount)}</li>
+      )}
+      {remarks.slice(0, MAX_SHOWN_REMARK_COUNT).map((remark, index) => (
+        <li key={index}>{remark}</li>
+      ))}
+      {hiddenCount > 0 && (
+        <li>
+          {t('exchange.moreRemarks', { count: formatInteger(hiddenCount) })}
+        </li>
+      )}
+    </ul>
   );
 }
