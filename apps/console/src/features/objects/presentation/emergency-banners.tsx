@@ -3,7 +3,7 @@ import { sizes } from '@northing/design';
 import { isActiveEmergency, type MapObject } from '@northing/protocol';
 import { describeGeometry } from '@northing/text';
 import { SirenIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useNavigate } from 'react-router';
 
 import { Button } from '../../../core/components/button';
@@ -12,6 +12,7 @@ import { useSettings } from '../../../core/core-context';
 import { t } from '../../../core/i18n/translate';
 import { showPositions } from '../../../core/map/map-camera';
 import { useMap } from '../../../core/map/map-context';
+import { playAlarm } from '../../../core/play-alarm';
 import { useAccount } from '../../account/presentation/account-context';
 import {
   useGroupObjects,
@@ -41,18 +42,22 @@ export function EmergencyBanners(): ReactNode {
   );
 }
 
-function EmergencyBanner({
-  object,
-}: {
+interface EmergencyProps {
   readonly object: MapObject;
-}): ReactNode {
+}
+
+function EmergencyBanner({ object }: EmergencyProps): ReactNode {
   const map = useMap();
-  const editor = useEditor();
   const navigate = useNavigate();
-  const { offerUndo } = useUndo();
   const { name, note, coords, createdAt } = object;
   const age = formatAge(useSessionStatus('nowMs') - Date.parse(createdAt));
   const position = describeGeometry(object, useSettings());
+
+  useEffect(() => {
+    // A full-screen invite would cover the banner.
+    if (document.fullscreenElement) void document.exitFullscreen();
+    return playAlarm().stopAlarm;
+  }, []);
 
   function showEmergency(): void {
     void navigate('/');
@@ -75,26 +80,33 @@ function EmergencyBanner({
             onClick={showEmergency}
           />
         )}
-        <ConfirmedAction
-          title={t('alert.resolveTitle', { name })}
-          message={t('alert.resolveMessage')}
-          confirmLabel={t('alert.resolveConfirm')}
-          onConfirm={() =>
-            offerUndo(
-              t('alert.resolved', { name }),
-              editor.deleteObject(object)
-            )
-          }
-        >
-          {(openDialog) => (
-            <Button
-              variant="secondary"
-              label={t('alert.resolve')}
-              onClick={openDialog}
-            />
-          )}
-        </ConfirmedAction>
+        <ResolveButton object={object} />
       </div>
     </div>
+  );
+}
+
+function ResolveButton({ object }: EmergencyProps): ReactNode {
+  const editor = useEditor();
+  const { offerUndo } = useUndo();
+  const { name } = object;
+
+  return (
+    <ConfirmedAction
+      title={t('alert.resolveTitle', { name })}
+      message={t('alert.resolveMessage')}
+      confirmLabel={t('alert.resolveConfirm')}
+      onConfirm={() =>
+        offerUndo(t('alert.resolved', { name }), editor.deleteObject(object))
+      }
+    >
+      {(openDialog) => (
+        <Button
+          variant="secondary"
+          label={t('alert.resolve')}
+          onClick={openDialog}
+        />
+      )}
+    </ConfirmedAction>
   );
 }
