@@ -6,6 +6,7 @@ export const monitorTexts = {
 
   'team.tracker': 'Tracker',
   'team.noPosition': 'No position',
+  'team.nonReporting': 'Only those not reporting ({count})',
   'team.batteryWas': 'Battery was at {battery}',
   'team.stationary': 'Not moving',
   'team.positionAge': 'Position from {age} ago',

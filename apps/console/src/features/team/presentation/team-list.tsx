@@ -1,5 +1,7 @@
+import { classifyReportAge } from '@northing/client';
+import { formatInteger } from '@northing/geo';
 import { UsersIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useNavigate } from 'react-router';
 
 import { Button } from '../../../core/components/button';
@@ -11,22 +13,21 @@ import { VirtualList } from '../../../core/components/virtual-list';
 import { t } from '../../../core/i18n/translate';
 import { useEntitiesQuery } from '../../group/presentation/group-context';
 import { EntityRow } from './entity-row';
+import styles from './team.module.css';
 import { useTeam } from './team-context';
+
+/** A shorter list needs no filter. */
+const MIN_FILTERED_COUNT = 10;
 
 export function TeamList(): ReactNode {
   const query = useEntitiesQuery();
-  const { entities } = useTeam();
   const navigate = useNavigate();
   if (query.data === undefined) return <QueryFallback query={query} />;
 
   return (
     <>
-      <VirtualList
-        label={t('sidebar.team')}
-        items={entities}
-        renderItem={(entity) => <EntityRow entity={entity} />}
-      />
-      {entities.length === 1 && (
+      <FilteredEntityList />
+      {query.data.length === 1 && (
         <EmptyState
           icon={UsersIcon}
           title={t('team.empty.title')}
@@ -39,6 +40,37 @@ export function TeamList(): ReactNode {
           />
         </EmptyState>
       )}
+    </>
+  );
+}
+
+function FilteredEntityList(): ReactNode {
+  const { entities, findReport, timeMs } = useTeam();
+  const [isFiltered, setIsFiltered] = useState(false);
+  const nonReporting = entities.filter(({ id }) => {
+    const report = findReport(id);
+    return !report || classifyReportAge(timeMs - report.timeMs) !== 'fresh';
+  });
+
+  return (
+    <>
+      {(entities.length >= MIN_FILTERED_COUNT || isFiltered) && (
+        <label className={styles.filter}>
+          <input
+            type="checkbox"
+            checked={isFiltered}
+            onChange={({ target }) => setIsFiltered(target.checked)}
+          />
+          {t('team.nonReporting', {
+            count: formatInteger(nonReporting.length),
+          })}
+        </label>
+      )}
+      <VirtualList
+        label={t('sidebar.team')}
+        items={isFiltered ? nonReporting : entities}
+        renderItem={(entity) => <EntityRow entity={entity} />}
+      />
     </>
   );
 }

@@ -12,6 +12,20 @@
   }
 }
 
+.filter {
+  composes: row secondary tabular from global;
+  flex: none;
+  min-height: var(--size-control);
+  padding: 0 var(--space-lg);
+  border-bottom: var(--border);
+  cursor: pointer;
+
+  & > input {
+    width: var(--size-smallIcon);
+    height: var(--size-smallIcon);
+  }
+}
+
 .coordinate {
   display: flex;
   align-items: center;
