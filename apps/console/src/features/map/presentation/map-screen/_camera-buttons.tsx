@@ -1,4 +1,4 @@
-import { getReportFreshness } from '@northing/client';
+import { classifyReportAge } from '@northing/client';
 import { MinusIcon, PlusIcon, ScanIcon } from 'lucide-react';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
@@ -12,39 +12,14 @@ import {
   useGroupSession,
   useSessionStatus,
 } from '../../../group/presentation/group-context';
+import { useTeam } from '../../../team/presentation/team-context';
 import styles from './map-screen.module.css';
+
+/** Up to this zoom, the user has not chosen a view yet. */
+const MAX_WORLD_ZOOM = 3;
 
 export function CameraButtons(): ReactNode {
   const map = useMap();
-  const session = useGroupSession();
-  const { data: groupMaps, isPending } = useGroupMapsQuery();
-  const isReady = useSessionStatus('isSynced') && !isPending;
-
-  function showEverything(): void {
-    const reports = [...session.reports.store.getState().values()].flatMap(
-      (recent) => recent.slice(-1)
-    );
-    const positions = [
-      ...reports.filter(
-        (report) =>
-          getReportFreshness(report, session.clock.getNowMs()) !== 'expired'
-      ),
-      ...[...session.objects.store.getState().values()].flatMap(
-        ({ coords }) => coords
-      ),
-    ];
-    const [newestMap] = groupMaps ?? [];
-    if (positions.length > 0) showPositions(map, positions);
-    else if (newestMap) showBounds(map, newestMap);
-    else showPositions(map, reports);
-  }
-  useShortcut('f', { run: showEverything });
-
-  const showInitialView = useEffectEvent(showEverything);
-  useEffect(() => {
-    if (isReady) showInitialView();
-  }, [isReady]);
-
   return (
     <div className={styles.cameraButtons}>
       <IconButton
@@ -57,11 +32,46 @@ export function CameraButtons(): ReactNode {
         label={t('camera.zoomOut')}
         onClick={() => map.zoomOut()}
       />
-      <IconButton
-        icon={ScanIcon}
-        label={t('camera.showEverything')}
-        onClick={showEverything}
-      />
+      <ShowEverythingButton />
     </div>
+  );
+}
+
+/** Also sets the initial view, and follows the first position of a new group. */
+function ShowEverythingButton(): ReactNode {
+  const map = useMap();
+  const { objects } = useGroupSession();
+  const { entities, findReport, timeMs } = useTeam();
+  const { data: groupMaps = [], isPending } = useGroupMapsQuery();
+  const isLoaded =
+    useSessionStatus('isSynced') && !isPending && entities.length > 0;
+  const hasReports = entities.some(({ id }) => findReport(id));
+
+  function showEverything(): void {
+    const reports = entities.flatMap(({ id }) => findReport(id) ?? []);
+    const positions = [
+      ...reports.filter(
+        (report) => classifyReportAge(timeMs - report.timeMs) !== 'expired'
+      ),
+      ...[...objects.store.getState().values()].flatMap(({ coords }) => coords),
+    ];
+    const [newestMap] = groupMaps;
+    if (positions.length > 0) showPositions(map, positions);
+    else if (newestMap) showBounds(map, newestMap);
+    else showPositions(map, reports);
+  }
+  useShortcut('f', { run: showEverything });
+
+  const showInitialView = useEffectEvent(showEverything);
+  useEffect(() => {
+    if (isLoaded && map.getZoom() <= MAX_WORLD_ZOOM) showInitialView();
+  }, [map, isLoaded, hasReports]);
+
+  return (
+    <IconButton
+      icon={ScanIcon}
+      label={t('camera.showEverything')}
+      onClick={showEverything}
+    />
   );
 }
