@@ -30,6 +30,10 @@ export function useGroupObjects(): ReadonlyMap<string, GroupObject> {
   return useStore(useGroupSession().objects.store);
 }
 
+export function useEmergencies(): GroupObject[] {
+  return [...useStore(useGroupSession().objects.emergencyStore).values()];
+}
+
 export function useEntitiesQuery(): UseQueryResult<Entity[]> {
   const { api } = useCore();
   const { userId, group } = useAccount();

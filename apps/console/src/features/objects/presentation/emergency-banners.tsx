@@ -1,6 +1,6 @@
 import { formatAge } from '@northing/client';
 import { sizes } from '@northing/design';
-import { isActiveEmergency, type MapObject } from '@northing/protocol';
+import type { MapObject } from '@northing/protocol';
 import { describeGeometry } from '@northing/text';
 import { SirenIcon } from 'lucide-react';
 import { type ReactNode, useEffect } from 'react';
@@ -15,7 +15,7 @@ import { useMap } from '../../../core/map/map-context';
 import { playAlarm } from '../../../core/play-alarm';
 import { useAccount } from '../../account/presentation/account-context';
 import {
-  useGroupObjects,
+  useEmergencies,
   useSessionStatus,
 } from '../../group/presentation/group-context';
 import { useEditor } from './editor-context';
@@ -25,7 +25,7 @@ import { useUndo } from './use-undo';
 /** Shows each emergency until someone deletes its object. */
 export function EmergencyBanners(): ReactNode {
   const { group } = useAccount();
-  const emergencies = [...useGroupObjects().values()].filter(isActiveEmergency);
+  const emergencies = useEmergencies();
   const [first] = emergencies;
 
   return (

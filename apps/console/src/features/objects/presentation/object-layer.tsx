@@ -6,7 +6,10 @@ import { useMapView } from '../../../core/map/map-camera';
 import { LabeledMarker } from '../../../core/map/map-marker';
 import { selectMarkers } from '../../../core/map/select-markers';
 import { useItemLayers } from '../../../core/map/use-feature-layers';
-import { useGroupObjects } from '../../group/presentation/group-context';
+import {
+  useEmergencies,
+  useGroupObjects,
+} from '../../group/presentation/group-context';
 import { isDraftInProgress } from '../domain/draft';
 import { useEditor, useEditorState } from './editor-context';
 import { ObjectBadge } from './object-badge';
@@ -16,6 +19,7 @@ import { buildShapeLayers, convertObject } from './shape-layers';
 export function ObjectLayer(): ReactNode {
   const editor = useEditor();
   const allObjects = useGroupObjects();
+  const emergencies = useEmergencies();
   const draftId = useEditorState(({ draft }) => draft?.object.id);
   const view = useMapView();
 
@@ -38,13 +42,16 @@ export function ObjectLayer(): ReactNode {
     },
   });
 
-  const anchors = useMemo(() => listAnchors(objects), [objects]);
-  const markedAnchors = new Set([
-    ...selectMarkers(anchors, view),
-    ...anchors.filter(({ object }) => isActiveEmergency(object)),
-  ]);
+  const spacedAnchors = useMemo(
+    () => selectMarkers(listAnchors(objects.values()), view),
+    [objects, view]
+  );
+  const markedAnchors = [
+    ...spacedAnchors.filter(({ object }) => !isActiveEmergency(object)),
+    ...listAnchors(emergencies.filter(({ id }) => id !== draftId)),
+  ];
 
-  return Array.from(markedAnchors, ({ object, ...position }) => (
+  return markedAnchors.map(({ object, ...position }) => (
     <LabeledMarker
       key={object.id}
       position={position}
@@ -64,9 +71,9 @@ interface ObjectAnchor extends LatLon {
 /** A version of an object is immutable, so its anchor is calculated once. */
 const anchorCache = new WeakMap<MapObject, ObjectAnchor | null>();
 
-function listAnchors(objects: ReadonlyMap<string, MapObject>): ObjectAnchor[] {
+function listAnchors(objects: Iterable<MapObject>): ObjectAnchor[] {
   const anchors: ObjectAnchor[] = [];
-  for (const object of objects.values()) {
+  for (const object of objects) {
     const anchor = findAnchor(object);
     if (anchor !== null) anchors.push(anchor);
   }
