@@ -16,7 +16,7 @@ import {
 } from './features/account/presentation/account-context';
 import { EnrolmentScreen } from './features/account/presentation/enrolment-screen';
 import { SignInScreen } from './features/account/presentation/sign-in-screen';
-import { MapUploaderContext } from './features/base-maps/presentation/map-upload';
+import { MapUploaderContext } from './features/base-maps/presentation/map-uploader-context';
 import { GroupContext } from './features/group/presentation/group-context';
 import { ManageScreen } from './features/manage/presentation/manage-screen';
 import { MapScreen } from './features/map/presentation/map-screen';

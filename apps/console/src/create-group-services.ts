@@ -9,7 +9,7 @@ import {
   createMapUploader,
   type MapUploader,
 } from './features/base-maps/domain/map-uploader';
-import { reportRefusedEdits } from './features/exchange/presentation/export-objects';
+import { reportRefusedEdits } from './features/exchange/presentation/report-refused-edits';
 import { openEditStorage } from './features/group/data/open-edit-storage';
 import { GroupSession } from './features/group/domain/group-session';
 import { EditHistory } from './features/objects/domain/edit-history';

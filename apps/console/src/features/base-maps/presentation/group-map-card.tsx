@@ -15,29 +15,16 @@ import { useAccount } from '../../account/presentation/account-context';
 import { GROUP_MAPS_QUERY_KEY } from './base-map-queries';
 import styles from './base-maps.module.css';
 
-export function GroupMapCard({
-  groupMap,
-}: {
+interface GroupMapProps {
   readonly groupMap: GroupMap;
-}): ReactNode {
+}
+
+export function GroupMapCard({ groupMap }: GroupMapProps): ReactNode {
   const map = useMap();
   const { settingsStore } = useCore();
   const { hiddenMapIds } = useSettings();
   const isLeader = useAccount().role === 'leader';
   const { id, name, minZoom, maxZoom, sizeBytes } = groupMap;
-
-  const deletion = useApiMutation({
-    call: (api) => api.deleteGroupMap(id),
-    queryKey: GROUP_MAPS_QUERY_KEY,
-  });
-  const rowFlip = useApiMutation({
-    call: (api) =>
-      api.updateGroupMap(id, {
-        rowOrder: groupMap.rowOrder === 'xyz' ? 'tms' : 'xyz',
-      }),
-    queryKey: GROUP_MAPS_QUERY_KEY,
-    onSuccess: (flippedMap) => showBounds(map, flippedMap),
-  });
 
   function setShown(isShown: boolean): void {
     const otherIds = hiddenMapIds.filter((hiddenId) => hiddenId !== id);
@@ -69,40 +56,65 @@ export function GroupMapCard({
         />
         <span className="grow" />
         {isLeader && !groupMap.isRowOrderStated && (
-          <ConfirmedAction
-            title={t('offlineMaps.flipRowsHint')}
-            message={t('groupMaps.flipMessage')}
-            confirmLabel={t('offlineMaps.flipRows')}
-            onConfirm={rowFlip.mutate}
-          >
-            {(openDialog) => (
-              <IconButton
-                variant="secondary"
-                icon={ArrowDownUpIcon}
-                label={t('offlineMaps.flipRows')}
-                onClick={openDialog}
-              />
-            )}
-          </ConfirmedAction>
+          <FlipRowsButton groupMap={groupMap} />
         )}
-        {isLeader && (
-          <ConfirmedAction
-            title={t('offlineMaps.deleteTitle', { name })}
-            message={t('groupMaps.deleteMessage')}
-            confirmLabel={t('common.delete')}
-            onConfirm={deletion.mutate}
-          >
-            {(openDialog) => (
-              <IconButton
-                variant="danger"
-                icon={Trash2Icon}
-                label={t('offlineMaps.delete', { name })}
-                onClick={openDialog}
-              />
-            )}
-          </ConfirmedAction>
-        )}
+        {isLeader && <DeleteMapButton groupMap={groupMap} />}
       </div>
     </li>
+  );
+}
+
+function FlipRowsButton({ groupMap }: GroupMapProps): ReactNode {
+  const map = useMap();
+  const rowFlip = useApiMutation({
+    call: (api) =>
+      api.updateGroupMap(groupMap.id, {
+        rowOrder: groupMap.rowOrder === 'xyz' ? 'tms' : 'xyz',
+      }),
+    queryKey: GROUP_MAPS_QUERY_KEY,
+    onSuccess: (flippedMap) => showBounds(map, flippedMap),
+  });
+
+  return (
+    <ConfirmedAction
+      title={t('offlineMaps.flipRowsHint')}
+      message={t('groupMaps.flipMessage')}
+      confirmLabel={t('offlineMaps.flipRows')}
+      onConfirm={rowFlip.mutate}
+    >
+      {(openDialog) => (
+        <IconButton
+          variant="secondary"
+          icon={ArrowDownUpIcon}
+          label={t('offlineMaps.flipRows')}
+          onClick={openDialog}
+        />
+      )}
+    </ConfirmedAction>
+  );
+}
+
+function DeleteMapButton({ groupMap: { id, name } }: GroupMapProps): ReactNode {
+  const deletion = useApiMutation({
+    call: (api) => api.deleteGroupMap(id),
+    queryKey: GROUP_MAPS_QUERY_KEY,
+  });
+
+  return (
+    <ConfirmedAction
+      title={t('offlineMaps.deleteTitle', { name })}
+      message={t('groupMaps.deleteMessage')}
+      confirmLabel={t('common.delete')}
+      onConfirm={deletion.mutate}
+    >
+      {(openDialog) => (
+        <IconButton
+          variant="danger"
+          icon={Trash2Icon}
+          label={t('offlineMaps.delete', { name })}
+          onClick={openDialog}
+        />
+      )}
+    </ConfirmedAction>
   );
 }

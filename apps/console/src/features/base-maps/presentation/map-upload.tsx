@@ -1,5 +1,5 @@
 import { UploadIcon } from 'lucide-react';
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../core/components/button';
@@ -8,24 +8,14 @@ import { useCore } from '../../../core/core-context';
 import { t } from '../../../core/i18n/translate';
 import { showBounds } from '../../../core/map/map-camera';
 import { useMap } from '../../../core/map/map-context';
-import { useRequiredContext } from '../../../core/use-required-context';
-import type { MapUploader } from '../domain/map-uploader';
 import { GROUP_MAPS_QUERY_KEY } from './base-map-queries';
 import styles from './base-maps.module.css';
-
-export const MapUploaderContext = createContext<MapUploader | null>(null);
-
-export function useIsUploading(): boolean {
-  return useStore(
-    useRequiredContext(MapUploaderContext).store,
-    ({ upload }) => upload !== null
-  );
-}
+import { useMapUploader } from './map-uploader-context';
 
 export function MapUpload(): ReactNode {
   const map = useMap();
   const { toasts, queryClient } = useCore();
-  const { store, uploadArchive } = useRequiredContext(MapUploaderContext);
+  const { store, uploadArchive } = useMapUploader();
   const { upload } = useStore(store);
 
   async function uploadFile(file: File): Promise<void> {

@@ -9,7 +9,7 @@ import { useUnloadWarning } from '../../../../core/use-unload-warning';
 import { useAccount } from '../../../account/presentation/account-context';
 import { BaseLayers } from '../../../base-maps/presentation/base-layers';
 import { GridLayer } from '../../../base-maps/presentation/grid-layer';
-import { useIsUploading } from '../../../base-maps/presentation/map-upload';
+import { useIsUploading } from '../../../base-maps/presentation/map-uploader-context';
 import { useGroupSession } from '../../../group/presentation/group-context';
 import { DraftLayer } from '../../../objects/presentation/draft-layer';
 import { useIsDrawing } from '../../../objects/presentation/editor-context';

@@ -30,7 +30,7 @@ export function DrawingLayer({
   useMapEvent('mousemove', ({ lngLat }) => setPointer(convertLngLat(lngLat)));
   useMapEvent('mouseout', () => setPointer(null));
 
-  function addOrFinish(lngLat: LngLat): void {
+  function handleVertexInput(lngLat: LngLat): void {
     const { kind, coords } = object;
     const endVertices = [coords.at(-1), kind === 'area' && coords[0]];
     const position = convertLngLat(lngLat);
@@ -43,10 +43,10 @@ export function DrawingLayer({
       isAtEnd ? finishDrawing(draft) : appendVertex(draft, position)
     );
   }
-  useMapEvent('click', ({ lngLat }) => addOrFinish(lngLat));
+  useMapEvent('click', ({ lngLat }) => handleVertexInput(lngLat));
 
   const handleKeyDown = useEffectEvent(({ key }: KeyboardEvent) => {
-    if (key === ' ') addOrFinish(map.getCenter());
+    if (key === ' ') handleVertexInput(map.getCenter());
     if (key === 'Enter') editor.updateDraft(finishDrawing);
   });
   useEffect(() => {
