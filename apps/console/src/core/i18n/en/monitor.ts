@@ -65,6 +65,7 @@ export const monitorTexts = {
   'layers.historyOfAll': 'Everyone’s last 30 minutes',
   'layers.historyOfSelection': 'The last 30 minutes of whoever you select',
   'layers.naturalEarth': 'Made with Natural Earth',
+  'layers.noMapInView': 'No detailed map here: see Maps',
   'layers.noOnlineMap':
     'This server has no online map. Beyond the group’s maps you see rough country outlines.',
   'layers.onlineMapFailed':

@@ -10,7 +10,9 @@ import styles from './base-maps.module.css';
 
 export function Attribution(): ReactNode {
   const view = useMapView();
-  const groupMaps = useShownGroupMaps();
+  const groupMaps = useShownGroupMaps().filter(({ bounds }) =>
+    isOverlappingBounds(bounds, view.bounds)
+  );
   const { data: session } = useGoogleSessionQuery();
   const { data: copyright } = useQuery({
     queryKey: ['google-copyright', session, view],
@@ -20,9 +22,8 @@ export function Attribution(): ReactNode {
   });
 
   const credits = new Set([
-    ...groupMaps
-      .filter(({ bounds }) => isOverlappingBounds(bounds, view.bounds))
-      .map(({ attribution }) => attribution),
+    !session && groupMaps.length === 0 && t('layers.noMapInView'),
+    ...groupMaps.map(({ attribution }) => attribution),
     session ? copyright : t('layers.naturalEarth'),
   ]);
   return (
