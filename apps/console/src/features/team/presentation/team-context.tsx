@@ -9,6 +9,7 @@ import {
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '../../../core/use-required-context';
+import type { Entity } from '../../group/domain/entity';
 import type { TimedReport } from '../../group/domain/timed-report';
 import {
   useEntitiesQuery,
@@ -19,7 +20,6 @@ import { useEditor } from '../../objects/presentation/editor-context';
 import { selectReportsAt } from '../../replay/domain/position-history';
 import { usePlayback } from '../../replay/presentation/replay-context';
 import { usePositionHistories } from '../../replay/presentation/use-position-histories';
-import type { Entity } from '../../group/domain/entity';
 
 interface EntitySelection {
   readonly selectedId: string | null;

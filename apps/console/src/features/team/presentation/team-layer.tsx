@@ -14,8 +14,8 @@ import { LabeledMarker } from '../../../core/map/map-marker';
 import { selectMarkers } from '../../../core/map/select-markers';
 import { useItemLayers } from '../../../core/map/use-feature-layers';
 import type { LayerStyle } from '../../../core/map/use-map-layers';
-import type { TimedReport } from '../../group/domain/timed-report';
 import type { Entity } from '../../group/domain/entity';
+import type { TimedReport } from '../../group/domain/timed-report';
 import { EntityBadge } from './entity-badge';
 import { useTeam } from './team-context';
 
