@@ -1,11 +1,8 @@
 import type { Feature } from 'geojson';
-import type {
-  GeoJSONSource,
-  MapMouseEvent,
-  SourceSpecification,
-} from 'maplibre-gl';
+import type { GeoJSONSource, SourceSpecification } from 'maplibre-gl';
 import { useEffect, useRef } from 'react';
 
+import { findClickedId } from './find-clicked-id';
 import { useMap, useMapEvent } from './map-context';
 import { type LayerOptions, useMapLayers } from './use-map-layers';
 
@@ -14,7 +11,6 @@ const EMPTY_SOURCE: SourceSpecification = {
   promoteId: 'id',
   data: { type: 'FeatureCollection', features: [] },
 };
-const CLICK_TOLERANCE_PX = 8;
 
 interface ItemLayerOptions<T> extends LayerOptions {
   readonly convertItem: (item: T) => Pick<Feature, 'geometry' | 'properties'>;
@@ -86,19 +82,4 @@ function diffItems<T>(
       ? [...previous.keys()].filter((id) => !next.has(id))
       : [];
   return { remove: [...replacedIds, ...deletedIds], changedItems };
-}
-
-/** Returns the topmost item of any source. A marker handles its own clicks. */
-function findClickedId({
-  target: map,
-  point,
-  originalEvent,
-}: MapMouseEvent): string | undefined {
-  if (originalEvent.target !== map.getCanvas()) return undefined;
-
-  const features = map.queryRenderedFeatures([
-    [point.x - CLICK_TOLERANCE_PX, point.y - CLICK_TOLERANCE_PX],
-    [point.x + CLICK_TOLERANCE_PX, point.y + CLICK_TOLERANCE_PX],
-  ]);
-  return features.find(({ properties }) => 'id' in properties)?.properties.id;
 }

@@ -18,8 +18,18 @@ import {
 } from '../../group/presentation/group-context';
 import { useEditor } from '../../objects/presentation/editor-context';
 import { selectReportsAt } from '../../replay/domain/position-history';
+import type { Playback } from '../../replay/domain/replay-store';
 import { usePlayback } from '../../replay/presentation/replay-context';
 import { usePositionHistories } from '../../replay/presentation/use-position-histories';
+import {
+  groupReportsByFreshness,
+  type VisibleReports,
+} from '../domain/visible-reports';
+
+/** The clock ticks every second, which is too often to classify every report. */
+const CLASSIFICATION_INTERVAL_MS = 10_000;
+
+const NO_ENTITIES: readonly Entity[] = [];
 
 interface EntitySelection {
   readonly selectedId: string | null;
@@ -32,10 +42,9 @@ interface TeamView extends EntitySelection {
   readonly entitiesById: ReadonlyMap<string, Entity>;
   /** The latest report of each entity at `timeMs`. */
   readonly findReport: (entityId: string) => TimedReport | undefined;
+  readonly visibleReports: VisibleReports;
   readonly timeMs: number;
 }
-
-const NO_ENTITIES: readonly Entity[] = [];
 
 const TeamContext = createContext<TeamView | null>(null);
 
@@ -45,34 +54,48 @@ export function useTeam(): TeamView {
 
 export function TeamProvider({ children }: PropsWithChildren): ReactNode {
   const { data: entities = NO_ENTITIES } = useEntitiesQuery();
-  const recentReports = useStore(useGroupSession().reports.store);
   const nowMs = useSessionStatus('nowMs');
   const playback = usePlayback();
-  const { histories } = usePositionHistories(playback);
+  const findReport = useReportLookup(playback);
   const selection = useEntitySelection();
+  const timeMs = playback?.timeMs ?? nowMs;
 
   const entitiesById = useMemo(
     () => new Map(entities.map((entity) => [entity.id, entity])),
     [entities]
   );
-  const pastReports = useMemo(
-    () => playback && selectReportsAt(histories, playback.timeMs),
-    [histories, playback]
-  );
-  const findReport = useCallback(
-    (id: string) =>
-      pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1),
-    [pastReports, recentReports]
+  const roundedTimeMs = timeMs - (timeMs % CLASSIFICATION_INTERVAL_MS);
+  const visibleReports = useMemo(
+    () =>
+      groupReportsByFreshness(
+        entities.map(({ id }) => findReport(id)),
+        roundedTimeMs
+      ),
+    [entities, findReport, roundedTimeMs]
   );
 
   const view: TeamView = {
     entities,
     entitiesById,
     findReport,
-    timeMs: playback?.timeMs ?? nowMs,
+    visibleReports,
+    timeMs,
     ...selection,
   };
   return <TeamContext value={view}>{children}</TeamContext>;
+}
+
+function useReportLookup(playback: Playback | null): TeamView['findReport'] {
+  const recentReports = useStore(useGroupSession().reports.store);
+  const { histories } = usePositionHistories(playback);
+  const pastReports = useMemo(
+    () => playback && selectReportsAt(histories, playback.timeMs),
+    [histories, playback]
+  );
+  return useCallback(
+    (id) => (pastReports ? pastReports.get(id) : recentReports.get(id)?.at(-1)),
+    [pastReports, recentReports]
+  );
 }
 
 function useEntitySelection(): EntitySelection {

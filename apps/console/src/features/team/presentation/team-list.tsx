@@ -1,4 +1,3 @@
-import { classifyReportAge } from '@northing/client';
 import { formatInteger } from '@northing/geo';
 import { UsersIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -11,6 +10,7 @@ import {
 } from '../../../core/components/empty-state';
 import { VirtualList } from '../../../core/components/virtual-list';
 import { t } from '../../../core/i18n/translate';
+import type { Entity } from '../../group/domain/entity';
 import { useEntitiesQuery } from '../../group/presentation/group-context';
 import { EntityRow } from './entity-row';
 import styles from './team.module.css';
@@ -45,12 +45,16 @@ export function TeamList(): ReactNode {
 }
 
 function FilteredEntityList(): ReactNode {
-  const { entities, findReport, timeMs } = useTeam();
+  const { entities, visibleReports } = useTeam();
   const [isFiltered, setIsFiltered] = useState(false);
-  const nonReporting = entities.filter(({ id }) => {
-    const report = findReport(id);
-    return !report || classifyReportAge(timeMs - report.timeMs) !== 'fresh';
-  });
+  const nonReportingCount = entities.length - visibleReports.fresh.length;
+
+  function listNonReportingEntities(): Entity[] {
+    const reportingIds = new Set(
+      visibleReports.fresh.map(({ entityId }) => entityId)
+    );
+    return entities.filter(({ id }) => !reportingIds.has(id));
+  }
 
   return (
     <>
@@ -62,13 +66,13 @@ function FilteredEntityList(): ReactNode {
             onChange={({ target }) => setIsFiltered(target.checked)}
           />
           {t('team.nonReporting', {
-            count: formatInteger(nonReporting.length),
+            count: formatInteger(nonReportingCount),
           })}
         </label>
       )}
       <VirtualList
         label={t('sidebar.team')}
-        items={isFiltered ? nonReporting : entities}
+        items={isFiltered ? listNonReportingEntities() : entities}
         renderItem={(entity) => <EntityRow entity={entity} />}
       />
     </>

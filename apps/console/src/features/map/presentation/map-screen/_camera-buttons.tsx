@@ -1,4 +1,4 @@
-import { classifyReportAge } from '@northing/client';
+import type { GroupMap } from '@northing/protocol';
 import { MinusIcon, PlusIcon, ScanIcon } from 'lucide-react';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
@@ -20,6 +20,7 @@ const MAX_WORLD_ZOOM = 3;
 
 export function CameraButtons(): ReactNode {
   const map = useMap();
+  const { data: groupMaps, isPending } = useGroupMapsQuery();
   return (
     <div className={styles.cameraButtons}>
       <IconButton
@@ -32,30 +33,38 @@ export function CameraButtons(): ReactNode {
         label={t('camera.zoomOut')}
         onClick={() => map.zoomOut()}
       />
-      <ShowEverythingButton />
+      <ShowEverythingButton
+        newestMap={groupMaps?.[0]}
+        areMapsLoading={isPending}
+      />
     </div>
   );
 }
 
+interface ShowEverythingButtonProps {
+  readonly newestMap: GroupMap | undefined;
+  readonly areMapsLoading: boolean;
+}
+
 /** Also sets the initial view, and follows the first position of a new group. */
-function ShowEverythingButton(): ReactNode {
+function ShowEverythingButton({
+  newestMap,
+  areMapsLoading,
+}: ShowEverythingButtonProps): ReactNode {
   const map = useMap();
   const { objects } = useGroupSession();
-  const { entities, findReport, timeMs } = useTeam();
-  const { data: groupMaps = [], isPending } = useGroupMapsQuery();
+  const { entities, findReport, visibleReports } = useTeam();
   const isLoaded =
-    useSessionStatus('isSynced') && !isPending && entities.length > 0;
+    useSessionStatus('isSynced') && !areMapsLoading && entities.length > 0;
   const hasReports = entities.some(({ id }) => findReport(id));
 
   function showEverything(): void {
     const reports = entities.flatMap(({ id }) => findReport(id) ?? []);
     const positions = [
-      ...reports.filter(
-        (report) => classifyReportAge(timeMs - report.timeMs) !== 'expired'
-      ),
+      ...visibleReports.fresh,
+      ...visibleReports.stale,
       ...[...objects.store.getState().values()].flatMap(({ coords }) => coords),
     ];
-    const [newestMap] = groupMaps;
     if (positions.length > 0) showPositions(map, positions);
     else if (newestMap) showBounds(map, newestMap);
     else showPositions(map, reports);
