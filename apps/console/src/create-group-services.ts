@@ -10,6 +10,7 @@ import {
   type MapUploader,
 } from './features/base-maps/domain/map-uploader';
 import { reportRefusedEdits } from './features/exchange/presentation/report-refused-edits';
+import { batchPositionFrames } from './features/group/data/batch-position-frames';
 import { openEditStorage } from './features/group/data/open-edit-storage';
 import { GroupSession } from './features/group/domain/group-session';
 import { EditHistory } from './features/objects/domain/edit-history';
@@ -56,7 +57,9 @@ function createGroupServices(
       groupId: group.id,
       onSaveError: () => toasts.showError(t('connection.storageFailed')),
     }),
-    openSocket: (request) => bindWebSocket(new WebSocket(request.url), request),
+    openSocket: batchPositionFrames((request) =>
+      bindWebSocket(new WebSocket(request.url), request)
+    ),
     getAccount: () => api.getAccount(),
     onGroupChange: () => void invalidateMembership(queryClient),
     onEditsRefused: (objects) => reportRefusedEdits(toasts, objects),
