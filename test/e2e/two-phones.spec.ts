@@ -12,6 +12,7 @@ async function createInviteCode({ app, controlPanel }) {
   await clickButton(app, 'Invite people');
   const code = await app.getByText(/^\w{5}-\w{5}$/).textContent();
   await clickButton(app, 'Back');
+  await clickButton(app, 'Back');
   return code;
 }
 

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { buildFix } from '../../apps/mobile/test/support/builders';
 import { addSecondsToNow } from '../../apps/server/test/test-objects';
@@ -153,6 +153,22 @@ it('ignores a roster response from before a removal', async () => {
   await earlierLoad;
 
   expect(phone.group.store.getState().roster.members).toHaveLength(2);
+});
+
+it('disconnects on sign-out after an overtaken start has failed', async () => {
+  let failStart;
+  vi.spyOn(phone.core.database, 'runTransaction').mockReturnValueOnce(
+    new Promise((_resolve, reject) => (failStart = reject))
+  );
+  await phone.account.clearGroup();
+  await phone.account.refreshAccount();
+  await phone.waitUntilLive();
+  failStart(new Error('database or disk is full'));
+  await waitUntil(() => phone.core.toasts.store.getState().toast);
+
+  await phone.account.discardRevokedSession();
+
+  expect(phone.group.store.getState().connection.reason).toBe('signed-out');
 });
 
 describe('after a restart without a network', () => {
