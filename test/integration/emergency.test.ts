@@ -50,10 +50,10 @@ async function sendPendingObjects() {
   await waitUntil(() => phone.countPending() === 0);
 }
 
-async function emitFixWithScreenOff() {
+async function emitFixWithScreenOff(overrides) {
   await phone.location.setForeground(false);
   await phone.device.locationProvider.emitBackgroundFixes([
-    buildFix({ lat: 7, timeMs: Date.now() }),
+    buildFix({ lat: 7, ...overrides }),
   ]);
 }
 
@@ -99,6 +99,12 @@ describe('an emergency without coverage, a fix or position sharing', () => {
       .toMatchObject([{ coords: [{ lat: 7 }], note: '' }]);
   });
 
+  it('states the accuracy of an approximate fix', async () => {
+    await emitFixWithScreenOff({ accuracyM: 800 });
+
+    expect(phone.listObjects()[0].note).toBe('Rough position, ±800 m');
+  });
+
   it('keeps a written note when the first fix arrives', async () => {
     const [emergency] = phone.listObjects();
     await phone.objects.updateObject(emergency, { note: 'Broken leg' });
@@ -137,6 +143,19 @@ describe('an emergency without coverage, a fix or position sharing', () => {
   });
 });
 
+it('replaces the approximate fix of an emergency with a precise one', async () => {
+  phone.device.locationProvider.emitFix(
+    buildFix({ accuracyM: 800, timeMs: Date.now() - 1000 })
+  );
+  await raiseEmergency();
+
+  await emitFixWithScreenOff();
+
+  await expect
+    .poll(leaderPhone.listObjects)
+    .toMatchObject([{ coords: [{ lat: 7 }], note: '' }]);
+});
+
 describe('a delivered emergency whose sender has no fix and is offline', () => {
   beforeEach(async () => {
     await raiseEmergency();
@@ -165,17 +184,23 @@ describe('a delivered emergency whose sender has no fix and is offline', () => {
     expect(phone.listObjects()).toEqual([]);
   });
 
-  it('gets the next fix after an edit superseded the first', async () => {
-    await editAsLeader({ note: 'Team 2 is coming' });
-    await emitFixWithScreenOff();
-    await sendPendingObjects();
+  it.each([
+    [{ note: 'Team 2 is coming' }, 'Team 2 is coming'],
+    [{ name: 'Casualty' }, ''],
+  ])(
+    'gets the next fix after the edit %j superseded the first',
+    async (changes, note) => {
+      await editAsLeader(changes);
+      await emitFixWithScreenOff();
+      await sendPendingObjects();
 
-    await emitFixWithScreenOff();
+      await emitFixWithScreenOff();
 
-    await expect
-      .poll(leaderPhone.listObjects)
-      .toMatchObject([{ coords: [{ lat: 7 }], note: 'Team 2 is coming' }]);
-  });
+      await expect
+        .poll(leaderPhone.listObjects)
+        .toMatchObject([{ coords: [{ lat: 7 }], note }]);
+    }
+  );
 
   it('warns the sender of a cancellation', async () => {
     await editAsLeader({ deleted: true });

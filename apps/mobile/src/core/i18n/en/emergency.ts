@@ -34,6 +34,7 @@ export const emergency = {
   'emergency.cancelMessage': 'It disappears for everyone in the group.',
   'emergency.cancelConfirm': 'Cancel for everyone',
   'emergency.keep': 'Keep the alert',
+  'emergency.approximate': 'Rough position, ±{distance}',
   'emergency.needsHelp': '{name} needs help',
   'emergency.cancelledBy.sender': '{name} cancelled their alert.',
   'emergency.cancelledBy.teammate': '{editor} cancelled the alert for {name}.',

@@ -12,7 +12,9 @@ import type { SharingConsent } from '../domain/group-state';
 const ownEmergencySchema = z.object({
   id: z.string(),
   isAwaitingFix: z.boolean(),
+  accuracyM: z.number().nullable().default(null),
   generatedNote: z.string(),
+  accuracyNotes: z.array(z.string()).readonly().default([]),
   isAssumedActive: z.boolean().default(false),
 });
 

@@ -12,6 +12,11 @@ import type {
   ObjectsStore,
 } from '@/features/objects/domain/objects-store';
 
+import {
+  buildAccuracyNote,
+  isFixApproximate,
+  isFixImprovement,
+} from './emergency-accuracy';
 import { selectOwnObject } from './emergency-state';
 import type { EmergencyStore } from './emergency-store';
 
@@ -24,7 +29,7 @@ interface CompletionDependencies extends EmergencyStore {
 }
 
 /**
- * Adds the first fresh fix to an own emergency that lacks one. Until the server
+ * Adds fresh fixes to an own emergency until one is precise. Until the server
  * has the emergency with that fix, background location updates are held,
  * because only they make a locked phone reconnect.
  */
@@ -48,19 +53,32 @@ export function startEmergencyCompletion({
     const { ownEmergency } = emergencyStore.getState();
     const object = selectOwnObject(emergencyStore.getState());
     if (!object || !ownEmergency) return;
+    const { accuracyM, generatedNote, accuracyNotes } = ownEmergency;
+    if (!isFixImprovement(fix, { position: object.coords[0], accuracyM })) {
+      return;
+    }
 
+    const note = buildAccuracyNote(fix);
+    const isNoteGenerated = [generatedNote, ...accuracyNotes].includes(
+      object.note
+    );
     await objects.writeObjects(transaction, [
       {
         ...object,
         coords: [{ lat: fix.lat, lon: fix.lon }],
-        note: object.note === ownEmergency.generatedNote ? '' : object.note,
+        note: isNoteGenerated ? note : object.note,
         // The earliest possible stamp loses to a cancellation that this phone
         // has not received yet.
         updatedAt: stampEdit(object, 0),
       },
     ]);
     transaction.afterCommit(() =>
-      setOwnEmergency({ ...ownEmergency, isAwaitingFix: false })
+      setOwnEmergency({
+        ...ownEmergency,
+        isAwaitingFix: isFixApproximate(fix),
+        accuracyM: fix.accuracyM,
+        accuracyNotes: [...accuracyNotes, note],
+      })
     );
   }
 
@@ -84,7 +102,11 @@ export function startEmergencyCompletion({
 
     const sentVersion = previous.pendingById.get(object.id);
     if (sentVersion && !shallow(sentVersion.coords[0], object.coords[0])) {
-      setOwnEmergency({ ...ownEmergency, isAwaitingFix: true });
+      setOwnEmergency({
+        ...ownEmergency,
+        isAwaitingFix: true,
+        accuracyM: null,
+      });
     }
   }
 

@@ -2,10 +2,14 @@ import type { MapObject } from '@northing/protocol';
 
 export interface OwnEmergency {
   readonly id: string;
-  /** Whether the emergency still lacks a fresh fix. */
+  /** Whether the emergency still lacks a fresh and precise fix. */
   readonly isAwaitingFix: boolean;
-  /** The note about the position's age, as opposed to one that a user wrote. */
+  /** Of the fresh fix that the emergency has, if any. */
+  readonly accuracyM: number | null;
+  /** The initial note about the position, which no user wrote. */
   readonly generatedNote: string;
+  /** The notes that later fixes generated. A teammate's edit can restore any. */
+  readonly accuracyNotes: readonly string[];
   /** Stays `true` until the user cancels the emergency or confirms its end. */
   readonly isAssumedActive: boolean;
 }

@@ -15,6 +15,7 @@ import type { LocationFeature } from '@/features/location/create-location-featur
 import { isFixFresh } from '@/features/location/domain/fix';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
 
+import { buildAccuracyNote, isFixApproximate } from './emergency-accuracy';
 import type { EmergencyStore } from './emergency-store';
 import type { GroupState } from './group-state';
 import { convertToOwnPosition } from './position-sender';
@@ -55,17 +56,23 @@ export function createRaiseEmergency(
       nowMs: serverClock.now(),
     });
     const { fix } = location.store.getState();
+    const isFresh = fix !== null && isFixFresh(fix, clock.now());
+    const note = [emergency.note, fix && buildAccuracyNote(fix)]
+      .filter(Boolean)
+      .join('. ');
     dependencies.setOwnEmergency({
       id,
-      isAwaitingFix: !fix || !isFixFresh(fix, clock.now()),
-      generatedNote: emergency.note,
+      isAwaitingFix: !isFresh || isFixApproximate(fix),
+      accuracyM: isFresh ? fix.accuracyM : null,
+      generatedNote: note,
+      accuracyNotes: [],
       // The commit sets this.
       isAssumedActive: false,
     });
 
     return catchAsError('emergency.error.raise', () =>
       database.runTransaction((transaction) =>
-        objects.writeObjects(transaction, [emergency])
+        objects.writeObjects(transaction, [{ ...emergency, note }])
       )
     );
   };
