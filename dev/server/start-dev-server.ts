@@ -25,7 +25,7 @@ export async function startDevServer(
   );
   const httpPort = Number(new URL(baseUrl).port);
   const config = parseConfig(serverConfigSchema, {
-    LOG_LEVEL: 'warn',
+    LOG_LEVEL: 'error',
     GT06_PORT: String(httpPort + 1),
     H02_PORT: String(httpPort + 2),
     GPS103_PORT: String(httpPort + 3),
