@@ -39,8 +39,7 @@ export const tracks = {
     'The track is saved and cannot be continued. For a break, pause instead.',
   'tracks.stop.confirm': 'Stop and save',
 
-  'tracks.recovery.message':
-    'Northing was closed while recording. Your track so far is saved.',
+  'tracks.recovery.message': 'Recording was interrupted. Your track is saved.',
   'tracks.recovery.resume': 'Resume',
   'tracks.recovery.finish': 'Finish',
 

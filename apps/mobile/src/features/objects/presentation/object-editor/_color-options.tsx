@@ -55,7 +55,7 @@ export function ColorOptions({
             <View
               style={[
                 styles.swatch,
-                { backgroundColor: color, borderColor: stale },
+                { backgroundColor: color, borderColor: isNight ? text : stale },
                 isNight && styles.dimmed,
               ]}
             />
