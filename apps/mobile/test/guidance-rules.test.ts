@@ -190,6 +190,14 @@ describe('with the screen off, between Gate and Saddle', () => {
     expect(getTargetName()).toBe('Saddle');
   });
 
+  it('closes the planner when the same route is continued', async () => {
+    routes.planner.openRoute(buildRoute());
+
+    await followRoute(buildRoute());
+
+    expect(routes.planner.store.getState().draft).toBeNull();
+  });
+
   it('ends when the route is deleted', async () => {
     await routes.deleteRoute('ridge-id');
 

@@ -48,7 +48,7 @@ export interface GuidanceController {
     update: (guidance: Guidance) => Guidance | null
   ) => void;
   readonly stopGuidance: () => void;
-  /** Calls `listener` whenever guidance to another route or target starts. */
+  /** Calls `listener` whenever the user starts or continues guidance. */
   readonly subscribeToStart: (listener: () => void) => void;
 }
 
@@ -75,6 +75,8 @@ export async function createGuidanceController({
     guidance: restoredGuidance && applyStoredRoute(restoredGuidance),
     averageSpeed: null,
   }));
+
+  const startListeners = new Set<() => void>();
 
   function applyStoredRoute(guidance: Guidance): Guidance | null {
     return synchronizeWithRoutes(guidance, routesStore.getState().routesById);
@@ -122,6 +124,7 @@ export async function createGuidanceController({
   async function startGuidance(guidance: Guidance): Promise<boolean> {
     if (!(await location.ensureAccess('guidance'))) return false;
 
+    for (const listener of startListeners) listener();
     await setGuidance(applyStoredRoute(guidance));
     const { fix } = location.store.getState();
     if (fix !== null) await handleFix(fix);
@@ -146,12 +149,7 @@ export async function createGuidanceController({
     },
     goTo: (target) => startGuidance(buildTargetGuidance(target)),
     stopGuidance: () => void setGuidance(null),
-    subscribeToStart: (listener) =>
-      store.subscribe(({ guidance }, previous) => {
-        if (guidance && guidance.sourceId !== previous.guidance?.sourceId) {
-          listener();
-        }
-      }),
+    subscribeToStart: (listener) => startListeners.add(listener),
     moveTarget: (move) =>
       updateGuidance((guidance) =>
         guidance.sourceId === move.targetId && isGuiding(guidance)
