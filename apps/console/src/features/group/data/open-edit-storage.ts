@@ -1,8 +1,11 @@
 import { type MapObject, mapObjectSchema } from '@northing/protocol';
-import { createStore, del, setMany, values } from 'idb-keyval';
+import { createStore, delMany, setMany, values } from 'idb-keyval';
 import { fromAsyncThrowable } from 'neverthrow';
 
 import type { EditStorage } from '../domain/edit-storage';
+
+/** A transaction for each edit would lag behind the answers to an import. */
+const DELETION_DELAY_MS = 100;
 
 interface EditStorageOptions {
   readonly userId: string;
@@ -18,6 +21,12 @@ export function openEditStorage({
   onSaveError,
 }: EditStorageOptions): EditStorage {
   const store = createStore(`pending-edits.v1/${userId}/${groupId}`, 'edits');
+  const obsoleteKeys: IDBValidKey[] = [];
+
+  function flushDeletions(): void {
+    // An edit that fails to be deleted is sent again, which changes nothing.
+    void fromAsyncThrowable(delMany)(obsoleteKeys.splice(0), store);
+  }
 
   return {
     loadEdits: async () => {
@@ -31,8 +40,11 @@ export function openEditStorage({
         edits.map((edit) => [buildKey(edit), edit]),
         store
       ).orTee(onSaveError),
-    // An edit that fails to be deleted is sent again, which changes nothing.
-    deleteEdit: (edit) => void fromAsyncThrowable(del)(buildKey(edit), store),
+    deleteEdit: (edit) => {
+      obsoleteKeys.push(buildKey(edit));
+      if (obsoleteKeys.length === 1)
+        setTimeout(flushDeletions, DELETION_DELAY_MS);
+    },
   };
 }
 
