@@ -37,7 +37,7 @@
 
 .fields {
   display: grid;
-  grid-template-columns: 3fr 2fr;
+  grid-template-columns: 1fr 1fr;
   gap: var(--space-md);
   font: var(--font-secondary);
 }
