@@ -28,8 +28,8 @@ const LAYER_OPTIONS: LayerOptions = {
 };
 
 /**
- * Draws `reports` as two MultiPoint features, which MapLibre's worker receives
- * several times faster than a feature for each entity.
+ * Draws `reports` as two MultiPoint features, so that an update needs no
+ * comparison with the previous one.
  */
 export function useTeamDots(
   reports: VisibleReports,
