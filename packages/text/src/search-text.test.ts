@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { filterBySearchText, normalizeSearchText } from './search-text';
+import {
+  filterBySearchText,
+  normalizeSearchText,
+  sortByNameMatch,
+} from './search-text';
 
 function countMatches(name, text) {
   const entries = [{ searchText: normalizeSearchText(name) }];
@@ -22,4 +26,14 @@ it.each([
 
 it('requires every word', () => {
   expect(countMatches('Alex Kim', 'alex berg')).toBe(0);
+});
+
+it('sorts the entry with the most words of a name first', () => {
+  const [ada, berg, kim] = ['ada', 'alex berg', 'kim, alex'].map(
+    (searchText) => ({ searchText })
+  );
+
+  const entries = sortByNameMatch([ada, berg, kim], 'Alex Kim');
+
+  expect(entries).toEqual([kim, berg, ada]);
 });

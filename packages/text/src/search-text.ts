@@ -32,3 +32,14 @@ export function filterBySearchText<T extends { readonly searchText: string }>(
   }
   return matches;
 }
+
+/** Sorts the `entries` that contain the most words of `name` first. */
+export function sortByNameMatch<T extends { readonly searchText: string }>(
+  entries: readonly T[],
+  name: string
+): T[] {
+  const words: string[] = normalizeSearchText(name).match(/\S+/g) ?? [];
+  const countMatches = ({ searchText }: T): number =>
+    words.filter((word) => searchText.includes(word)).length;
+  return [...entries].sort((a, b) => countMatches(b) - countMatches(a));
+}

@@ -24,6 +24,15 @@ export const common = {
 
   'publish.waiting': 'Waiting to send',
 
+  'relay.confirmTitle': 'Move {name} here?',
+  'relay.confirmMessage':
+    'Everyone in {group} will see this position, marked as relayed by you.',
+  'relay.olderTitle': 'Add this to the history of {name}?',
+  'relay.olderMessage':
+    'The group has a newer position, so the icon stays. This one goes into the history that {group} can see.',
+  'relay.confirm': 'Relay to group',
+  'relay.done': 'The group has this position of {name}.',
+
   'settings.coordFormat': 'Coordinates',
   'settings.coordFormat.decimal': 'Decimal',
   'settings.coordFormat.degrees-minutes': 'Deg, min',

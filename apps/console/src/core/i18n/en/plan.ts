@@ -45,9 +45,4 @@ export const planTexts = {
   'relay.member': 'Or relay it as the position of',
   'relay.noMember': 'Choose a member',
   'relay.hint': 'Position from {name}, {age} old',
-  'relay.confirmTitle': 'Is this the position of {name}?',
-  'relay.confirmMessage':
-    'The whole group will see it, marked as relayed by you. The icon moves unless there is a newer position.',
-  'relay.confirm': 'Relay to group',
-  'relay.done': 'The group has this position of {name}.',
 };

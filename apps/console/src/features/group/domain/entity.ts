@@ -1,11 +1,11 @@
 import type { Group, Member, Tracker } from '@northing/protocol';
-
-const ID_TAG_LENGTH = 4;
+import { buildEntityLabels, normalizeSearchText } from '@northing/text';
 
 interface Identity {
   readonly id: string;
   /** The name, with the start of the id if another entity has that name too. */
   readonly label: string;
+  readonly searchText: string;
 }
 
 export interface MemberEntity extends Member, Identity {
@@ -23,11 +23,11 @@ export function listEntities({
   members,
   trackers,
 }: Pick<Group, 'members' | 'trackers'>): Entity[] {
-  const duplicateNames = findDuplicateNames([...members, ...trackers]);
+  const labelsById = buildEntityLabels({ members, trackers });
 
   function buildIdentity(id: string, name: string): Identity {
-    const tag = id.slice(0, ID_TAG_LENGTH);
-    return { id, label: duplicateNames.has(name) ? `${name} #${tag}` : name };
+    const label = labelsById.get(id) ?? name;
+    return { id, label, searchText: normalizeSearchText(label) };
   }
 
   const memberEntities = members.map((member): Entity => ({
@@ -44,16 +44,6 @@ export function listEntities({
     ...memberEntities.sort(compareLabels),
     ...trackerEntities.sort(compareLabels),
   ];
-}
-
-function findDuplicateNames(items: readonly { name: string }[]): Set<string> {
-  const names = new Set<string>();
-  const duplicateNames = new Set<string>();
-  for (const { name } of items) {
-    if (names.has(name)) duplicateNames.add(name);
-    names.add(name);
-  }
-  return duplicateNames;
 }
 
 const collator = new Intl.Collator(undefined, { numeric: true });

@@ -126,14 +126,6 @@ export const group = {
   'relay.from': 'Message from {name}',
   'relay.summary': '{coordinate}\n{age} ago',
   'relay.pickMember': 'Whose position is this?',
-  'relay.confirmTitle': 'Move {name} here?',
-  'relay.confirmMessage':
-    'Everyone in {group} will see this position, marked as relayed by you.',
-  'relay.olderTitle': 'Add this to the history of {name}?',
-  'relay.olderMessage':
-    'The group has a newer position, so the icon stays. This one goes into the history that {group} can see.',
-  'relay.confirm': 'Relay to group',
-  'relay.done': 'The group has this position of {name}.',
   'relay.invalid.title': 'This position cannot be read',
   'relay.invalid.message': 'Import the whole message again.',
   'relay.invalid.action': 'Open Import',

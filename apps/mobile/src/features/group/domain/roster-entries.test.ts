@@ -1,8 +1,4 @@
-import {
-  buildRosterEntries,
-  filterNonReporting,
-  sortByNameMatch,
-} from './roster-entries';
+import { buildRosterEntries, filterNonReporting } from './roster-entries';
 
 function buildEntries(names, lastSeenAt = null) {
   const members = names.map((name) => ({ userId: name, name, lastSeenAt }));
@@ -35,13 +31,3 @@ it.each([
     expect(listNames(entries)).toEqual(expected);
   }
 );
-
-it('sorts the member with the most words of a name first', () => {
-  const entries = buildEntries(['Ada', 'Alex Berg', 'Kim, Alex']);
-
-  expect(listNames(sortByNameMatch(entries, 'alex kim'))).toEqual([
-    'Kim, Alex',
-    'Alex Berg',
-    'Ada',
-  ]);
-});

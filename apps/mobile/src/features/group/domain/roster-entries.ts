@@ -56,17 +56,6 @@ export function filterNonReporting(
   });
 }
 
-/** Sorts the `entries` that contain the most words of `name` first. */
-export function sortByNameMatch(
-  entries: readonly RosterEntry[],
-  name: string
-): RosterEntry[] {
-  const words: string[] = normalizeSearchText(name).match(/\S+/g) ?? [];
-  const countMatches = ({ searchText }: RosterEntry): number =>
-    words.filter((word) => searchText.includes(word)).length;
-  return [...entries].sort((a, b) => countMatches(b) - countMatches(a));
-}
-
 // On Android, each `localeCompare` call of Hermes crosses into Java.
 function compareNames(a: RosterEntry, b: RosterEntry): number {
   if (a.searchText === b.searchText) return a.entityId < b.entityId ? -1 : 1;

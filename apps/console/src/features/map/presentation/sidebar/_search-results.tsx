@@ -36,9 +36,10 @@ export function SearchResults({ text }: { readonly text: string }): ReactNode {
       [...entities, ...objects.values()].map((item) => ({
         id: item.id,
         item,
-        searchText: normalizeSearchText(
-          'note' in item ? `${item.name} ${item.note}` : item.label
-        ),
+        searchText:
+          'note' in item
+            ? normalizeSearchText(`${item.name} ${item.note}`)
+            : item.searchText,
       })),
     [entities, objects]
   );

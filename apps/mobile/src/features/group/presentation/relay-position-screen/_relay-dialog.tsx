@@ -1,3 +1,4 @@
+import { buildRelayQuestion } from '@northing/text';
 import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/core/components/confirm-dialog';
@@ -21,16 +22,13 @@ export function RelayDialog({
   at,
   ...handlers
 }: RelayDialogProps): ReactNode {
-  const latest = useGroupState((state) =>
+  const latestReport = useGroupState((state) =>
     state.reportsByEntityId.get(entityId)
   );
-  const isOlder = latest && Date.parse(at) <= Date.parse(latest.at);
-  const question = isOlder ? 'older' : 'confirm';
 
   return (
     <ConfirmDialog
-      title={t(`relay.${question}Title`, { name })}
-      message={t(`relay.${question}Message`, { group: groupName })}
+      {...buildRelayQuestion({ name, groupName, at, latestReport })}
       confirmLabel={t('relay.confirm')}
       {...handlers}
     />

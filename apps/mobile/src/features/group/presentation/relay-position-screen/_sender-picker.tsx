@@ -2,6 +2,7 @@ import { spacing } from '@northing/design';
 import type { SharedPosition } from '@northing/formats';
 import { formatCoordinate } from '@northing/geo';
 import type { GroupSummary } from '@northing/protocol';
+import { sortByNameMatch } from '@northing/text';
 import { FlashList } from '@shopify/flash-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { type ReactNode, useState } from 'react';
@@ -26,7 +27,6 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 import {
   buildRosterEntries,
   type RosterEntry,
-  sortByNameMatch,
 } from '../../domain/roster-entries';
 import { EntityRow } from '../entity-row';
 import { QueryStatus } from '../query-status';
