@@ -42,7 +42,7 @@ export async function createDeviceAdapters(
       fetch,
       keyValueStorage: AsyncStorage,
     }),
-    locationProvider: createExpoLocationProvider(Date),
+    locationProvider: await createExpoLocationProvider(Date, AsyncStorage),
     mapArchiveStorage: deviceMapArchiveStorage,
     mapEngine: createGoogleMapEngine(buildConfig),
     messageComposer: deviceMessageComposer,

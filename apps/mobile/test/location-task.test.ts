@@ -35,11 +35,19 @@ const START_MS = Date.parse('2027-01-01T10:00:00Z');
 
 let device;
 
+async function createAdapters() {
+  const locationProvider = await createExpoLocationProvider(
+    Date,
+    device.keyValueStorage
+  );
+  return { ...device, locationProvider };
+}
+
 /** Does what the entry module does in a process that mounts no component. */
 function launchInBackground() {
   jest.clearAllTimers();
   AppState.currentState = 'background';
-  defineLocationTask(createServiceLoader(async () => device));
+  defineLocationTask(createServiceLoader(createAdapters));
 }
 
 function runTask(event) {
@@ -63,11 +71,10 @@ function deliverLocations(minutes, timestampOffsetMs = 0) {
 beforeEach(async () => {
   device = await createTestDevice({
     isLicensed: false,
-    locationProvider: createExpoLocationProvider({ now: () => Date.now() }),
     recordingNotifier: deviceRecordingNotifier,
   });
   jest.useFakeTimers({ now: START_MS });
-  const { tracks } = await createServices(device);
+  const { tracks } = await createServices(await createAdapters());
   await tracks.recorder.startRecording();
   jest.clearAllMocks();
   launchInBackground();
@@ -109,6 +116,16 @@ it('dates points by a clock that is an hour behind the satellites', async () => 
   expect(await readStoredPoints(device)).toMatchObject([
     { t: '2027-01-01T10:02:00.000Z' },
   ]);
+});
+
+it('keeps the offset of the clock in the next background launch', async () => {
+  await deliverLocations([1], 3_600_000);
+  await deliverLocations([2], 3_600_000);
+
+  launchInBackground();
+  await deliverLocations([3, 4], 3_600_000);
+
+  expect(await readStoredPoints(device)).toHaveLength(3);
 });
 
 it('applies the 30:00 limit inside a batch', async () => {

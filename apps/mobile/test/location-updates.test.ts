@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createToasts } from '@/core/toasts/toasts';
 import { createLocationFeature } from '@/features/location/create-location-feature';
+import { isFixFresh } from '@/features/location/domain/fix';
 
 import { FakeLocationProvider } from '../../../dev/fakes/fake-location-provider';
 import { buildFix } from './support/builders';
@@ -154,6 +155,15 @@ it('displays new fixes after the clock is set back', () => {
   provider.emitFix(fix);
 
   expect(location.store.getState().fix).toBe(fix);
+});
+
+it('keeps a fix old when a clock that was set back reaches its time', async () => {
+  const timeMs = Date.now() + 3_600_000;
+  provider.emitFix(buildFix({ timeMs }));
+
+  await location.refreshAccess();
+
+  expect(isFixFresh(location.store.getState().fix, timeMs)).toBe(false);
 });
 
 it('delivers a whole batch while another listener is pending', async () => {

@@ -1,36 +1,14 @@
-import { z } from 'zod';
-
-import {
-  createStoredValue,
-  type KeyValueStorage,
-} from '../storage/stored-value';
+import type { KeyValueStorage } from '../storage/stored-value';
 import type { Clock } from './clock';
+import { loadStoredOffset, type StoredOffset } from './stored-offset';
 
-/** The phone's clock, corrected by its last known offset from the server's. */
-export interface ServerClock extends Clock {
-  /** The server's clock minus the phone's. */
-  readonly getOffsetMs: () => number;
-  /** Takes effect at once, and resolves when `offsetMs` is stored. */
-  readonly setOffsetMs: (offsetMs: number) => Promise<void>;
-}
+/** The phone's clock plus the offset, which is the server's minus the phone's. */
+export interface ServerClock extends Clock, StoredOffset {}
 
 export async function createServerClock(
   clock: Clock,
   keyValueStorage: KeyValueStorage
 ): Promise<ServerClock> {
-  const storedOffsetMs = createStoredValue(keyValueStorage, {
-    key: 'clockOffsetMs.v1',
-    schema: z.number(),
-    defaultValue: 0,
-  });
-  let currentOffsetMs = await storedOffsetMs.read();
-
-  return {
-    now: () => clock.now() + currentOffsetMs,
-    getOffsetMs: () => currentOffsetMs,
-    setOffsetMs: (offsetMs) => {
-      currentOffsetMs = offsetMs;
-      return storedOffsetMs.write(offsetMs);
-    },
-  };
+  const offset = await loadStoredOffset(keyValueStorage, 'clockOffsetMs.v1');
+  return { ...offset, now: () => clock.now() + offset.getOffsetMs() };
 }

@@ -16,7 +16,15 @@ jest.mock('expo-location', () => ({
 }));
 
 const clock = { now: jest.fn() };
-const expoLocationProvider = createExpoLocationProvider(clock);
+
+let expoLocationProvider;
+
+beforeEach(async () => {
+  expoLocationProvider = await createExpoLocationProvider(clock, {
+    getItem: async () => null,
+    setItem: jest.fn(),
+  });
+});
 
 it.each([
   [{ granted: true }, true, 'granted'],

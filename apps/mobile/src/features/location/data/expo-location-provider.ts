@@ -3,7 +3,9 @@ import * as Location from 'expo-location';
 import { AppState, Dimensions } from 'react-native';
 
 import type { Clock } from '@/core/clock/clock';
+import { loadStoredOffset } from '@/core/clock/stored-offset';
 import { t } from '@/core/i18n/translate';
+import type { KeyValueStorage } from '@/core/storage/stored-value';
 
 import { createFixTimeConverter } from '../domain/fix-time-converter';
 import type {
@@ -40,10 +42,15 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-export function createExpoLocationProvider(clock: Clock): LocationProvider {
+export async function createExpoLocationProvider(
+  clock: Clock,
+  keyValueStorage: KeyValueStorage
+): Promise<LocationProvider> {
   // Android dates a satellite fix by the satellites, however `clock` is set.
-  const { convertLiveFixes, convertDeferredFixes } =
-    createFixTimeConverter(clock);
+  const { convertLiveFixes, convertDeferredFixes } = createFixTimeConverter(
+    clock,
+    await loadStoredOffset(keyValueStorage, 'fixTimeOffsetMs.v1')
+  );
 
   return {
     getAccess,

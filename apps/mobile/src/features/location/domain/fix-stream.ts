@@ -3,7 +3,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from '@/core/clock/clock';
 import { createTaskQueue } from '@/core/create-task-queue';
 
-import { type Fix, isFixSuperseded } from './fix';
+import {
+  type Fix,
+  isFixSuperseded,
+  isInFuture,
+  MAX_FRESH_FIX_AGE_MS,
+} from './fix';
 import type { LocationState } from './location-state';
 
 type FixListener = (fix: Fix) => void | Promise<void>;
@@ -18,6 +23,11 @@ export interface FixStream {
   readonly publishFixes: (fixes: readonly Fix[]) => Promise<void>;
   /** Shows `fix` as the own position, unless a later one is shown. */
   readonly displayFix: (fix: Fix) => void;
+  /**
+   * Dates the shown fix as old if the clock was set back past it. It would
+   * otherwise turn fresh again when the clock reaches its time.
+   */
+  readonly expireFutureFix: () => void;
 }
 
 export function createFixStream(
@@ -31,6 +41,13 @@ export function createFixStream(
     const latestFix = store.getState().fix;
     if (isFixSuperseded(fix, { latestFix, nowMs: clock.now() })) return;
     store.setState({ fix });
+  }
+
+  function expireFutureFix(): void {
+    const { fix } = store.getState();
+    if (fix === null || !isInFuture(fix.timeMs, clock.now())) return;
+    const timeMs = clock.now() - MAX_FRESH_FIX_AGE_MS - 1;
+    store.setState({ fix: { ...fix, timeMs } });
   }
 
   function notifyListeners(fix: Fix): Promise<void>[] {
@@ -47,6 +64,7 @@ export function createFixStream(
 
   return {
     displayFix,
+    expireFutureFix,
     subscribeUnqueued,
     subscribe: (listener) => {
       // With a queue each, a slow or failing listener affects no other.

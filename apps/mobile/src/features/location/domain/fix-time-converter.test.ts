@@ -7,7 +7,16 @@ let converter;
 
 beforeEach(() => {
   nowMs = START_MS;
-  converter = createFixTimeConverter({ now: () => nowMs });
+  let offsetMs = 0;
+  converter = createFixTimeConverter(
+    { now: () => nowMs },
+    {
+      getOffsetMs: () => offsetMs,
+      setOffsetMs: async (value) => {
+        offsetMs = value;
+      },
+    }
+  );
 });
 
 /** Delivers a fix for each lag, and returns the converted ages in seconds. */
@@ -31,8 +40,8 @@ describe('live fixes', () => {
     expect(deliverLiveFixes([300, 300, 300, 300])).toEqual([300, 300, 300, 0]);
   });
 
-  it('are dropped for 3 s on a clock that is behind', () => {
-    expect(deliverLiveFixes([-7200, -7200, -7200, -7200])).toEqual([0]);
+  it('exclude a cached first fix on a clock that is behind', () => {
+    expect(deliverLiveFixes([-6600, -7200])).toEqual([0]);
   });
 
   it('keep the age of a cached fix that is repeated', () => {
@@ -43,10 +52,36 @@ describe('live fixes', () => {
     expect(deliverLiveFixes([60, 59, 58, 57, 56], 0).at(-1)).toBe(56);
   });
 
+  it('keep their age in a stream that falls behind', () => {
+    const lagsSec = Array.from({ length: 161 }, (_, index) => index / 4);
+
+    expect(deliverLiveFixes([...lagsSec, 40, 40, 40, 40]).at(-1)).toBe(40);
+  });
+
+  it('keep their age in a stream that catches up slowly', () => {
+    const lagsSec = Array.from({ length: 9 }, (_, index) => 60 - index / 4);
+    deliverLiveFixes([0]);
+    nowMs += 60_000;
+
+    expect(deliverLiveFixes(lagsSec).at(-1)).toBe(58);
+  });
+
+  it('keep the age of two cached fixes that are equally old', () => {
+    expect(deliverLiveFixes([600, 600], 900)).toEqual([600, 600]);
+  });
+
+  it('become current after a GNSS week rollover', () => {
+    expect(deliverLiveFixes(Array(4).fill(7168 * 86_400)).at(-1)).toBe(0);
+  });
+
   it('follow a correction of the clock', () => {
     deliverLiveFixes([300, 300, 300, 300]);
 
-    expect(deliverLiveFixes([0, 0, 0, 0])).toEqual([0]);
+    expect(deliverLiveFixes([0, 0], 20)).toEqual([0, 0]);
+  });
+
+  it('become current after a network fix that a clock ahead has dated', () => {
+    expect(deliverLiveFixes([0, 300, 300, 300, 300]).at(-1)).toBe(0);
   });
 
   it('set the offset between the deliveries of delayed fixes', () => {
@@ -71,7 +106,19 @@ describe('deferred fixes', () => {
     expect(deliverDeferredFixes([-240])).toEqual([60]);
   });
 
-  it('become current on a clock that is behind', () => {
-    expect(deliverDeferredFixes([-300, -300, -300, -300])).toEqual([0]);
+  it('follow the correction of a clock that was behind', () => {
+    deliverDeferredFixes([-3600, -3600, -3600, -3600]);
+
+    expect(deliverDeferredFixes([0, 0, 0, 0]).at(-1)).toBe(0);
+  });
+
+  it('are kept under a varying delay on a clock that is behind', () => {
+    expect(deliverDeferredFixes([-300, -295, -299, -292], 60)).toHaveLength(3);
+  });
+
+  it('keep their age when one delay equals the offset', () => {
+    deliverDeferredFixes([-300, -300]);
+
+    expect(deliverDeferredFixes([0], 400)).toEqual([300]);
   });
 });

@@ -1,6 +1,6 @@
 import type { LatLon } from '@northing/geo';
 
-const MAX_FRESH_FIX_AGE_MS = 30_000;
+export const MAX_FRESH_FIX_AGE_MS = 30_000;
 export const MAX_CLOCK_SKEW_MS = 10_000;
 
 /** One position from the receiver. A value that it did not report is `null`. */

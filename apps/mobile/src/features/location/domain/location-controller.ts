@@ -60,6 +60,7 @@ export function createLocationController({
   }
 
   async function synchronizeUpdates(): Promise<void> {
+    fixStream.expireFutureFix();
     const access = await locationProvider.getAccess();
     store.setState({ access });
     if (!hasSubscribers()) await background.stopUpdates();
