@@ -11,6 +11,44 @@ const VERTEX_LENGTH = '59.00000,10.00000;'.length;
 const RIDGE = buildLine(5, { name: 'Blåbær' });
 const RIDGE_TEXT = formatCheckedShareText([RIDGE]);
 
+const buildDegreesArbitrary = (limitDeg) =>
+  fc.oneof(
+    fc
+      .integer({ min: -limitDeg * 1e7, max: limitDeg * 1e7 })
+      .map((value) => value / 1e7),
+    fc.constantFrom(
+      -0,
+      -0.000004,
+      0.000005,
+      limitDeg - 1e-6,
+      limitDeg,
+      -limitDeg
+    )
+  );
+
+/** Unrounded vertices, of which the first is repeated and closes the ring. */
+const closedAreaArbitrary = fc
+  .array(
+    fc.record({
+      lat: buildDegreesArbitrary(90),
+      lon: buildDegreesArbitrary(180),
+    }),
+    { minLength: 1, maxLength: 70, size: 'max' }
+  )
+  .map((vertices) => ({
+    ...RIDGE,
+    kind: 'area',
+    coords: [vertices[0], ...vertices, vertices[0]],
+  }));
+
+const storedObjectsArbitrary = fc.array(
+  fc.oneof(
+    closedAreaArbitrary,
+    fc.constantFrom(CAMP, { ...CAMP, symbol: 'emergency', coords: [] })
+  ),
+  { minLength: 2, maxLength: 4 }
+);
+
 const splitObjects = (objects) =>
   splitSmsParts(formatCheckedShareText(objects));
 const parseParts = (parts) => parseShareText(parts.join('\n'));
@@ -48,11 +86,40 @@ describe('the checksum comment', () => {
   });
 
   it.each([
-    ['another separator', RIDGE_TEXT.replaceAll('|', '@')],
+    ['no change', (text) => text],
+    ['wrapped lines', (text) => text.replace(/.{72}/g, '$&\n')],
+    ['quoted lines', (text) => text.replace(/^/gm, '> ')],
+    ['no line breaks', (text) => text.replaceAll('\n', '')],
+    ['spaces for line breaks', (text) => text.replaceAll('\n', ' ')],
+    ['a replaced # and separator', (text) => text.replace(/[#|]/g, '?')],
+    ['# as the separator', (text) => text.replaceAll('|', '#')],
+  ])('rejects no stored object in a message with %s', (_, transformText) => {
+    fc.assert(
+      fc.property(storedObjectsArbitrary, (objects) => {
+        expect(parseParts(splitObjects(objects).map(transformText))).toEqual({
+          objects: objects.map(({ kind }) => expect.objectContaining({ kind })),
+          positions: [],
+          skippedLines: [],
+          missingParts: [],
+        });
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 30 }
+    );
+  });
+
+  it.each([
+    ['a point', CAMP_LINE],
+    ['a position', 'T1|position|Alex|2027-01-01T10:00:00Z|59.91273,10.74609'],
+  ])('does not apply to %s', (_, line) => {
+    expect(parseShareText(`# check 0000\n${line}`).skippedLines).toEqual([]);
+  });
+
+  it.each([
     ['a transliterated name', RIDGE_TEXT.replace('Blåbær', 'Blabaer')],
-    ['upper case', RIDGE_TEXT.toUpperCase()],
-    ['no line break', RIDGE_TEXT.replace('\n', '')],
-    ['wrapped lines', RIDGE_TEXT.replace(/.{72}/g, '$&\n')],
+    [
+      'upper case and no line break',
+      RIDGE_TEXT.toUpperCase().replace('\n', ''),
+    ],
   ])('accepts a line with %s', (_, text) => {
     expect(parseShareText(text).objects).toMatchObject([
       { coords: RIDGE.coords },

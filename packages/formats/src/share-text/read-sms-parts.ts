@@ -14,8 +14,9 @@ export interface TextSections {
   readonly parts: readonly SmsPart[];
 }
 
+/** An operator may replace the `#`, or remove the line break after the tag. */
 const HEADER_PATTERN =
-  /^\( ?(\d{1,4}) ?\/ ?(\d{1,4}) ?\)\s*(?:#([0-9a-f]{4})\b\s*)?/i;
+  /^\( ?(\d{1,4}) ?\/ ?(\d{1,4}) ?\)\s*(?:[^\w\s]([0-9a-f]{4})\s*)?/i;
 
 /** Splits `text` at its part headers. */
 export function readSmsParts(text: string): TextSections {

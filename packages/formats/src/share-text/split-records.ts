@@ -1,4 +1,3 @@
-import { CHECKSUM_PREFIX } from './checksums';
 import {
   DECIMAL_COUNT,
   FIELD_COUNT,
@@ -11,9 +10,13 @@ import {
 
 /** The start of a T1 line, or a part header with its tag. */
 const RECORD_START_PATTERN = new RegExp(
-  String.raw`T1(?! )(${SEPARATOR})(?:point|line|area|position)\1|\(\d{1,4}/\d{1,4}\) #[0-9a-f]{4}`,
+  String.raw`T1(?! )(${SEPARATOR})(?:point|line|area|position)\1|\(\d{1,4}/\d{1,4}\) [^\w\s][0-9a-f]{4}`,
   'gi'
 );
+
+/** A checksum comment, whose `#` an operator may have replaced or removed. */
+const CHECKSUM_COMMENT_PATTERN =
+  /(?:^|[^\w\s.,;:-] )(check [0-9a-f]{4})(?=$|\s*T1.(?:line|area))/i;
 
 /** Exceeds the length of a T1 line without its coordinates. */
 const MAX_FIELDS_LENGTH = 120;
@@ -32,12 +35,21 @@ const TERMINATED_COORDINATES_PATTERN = new RegExp(
 );
 
 /**
- * Splits `line` into T1 lines, part headers and the text around them. Gateways
- * remove line breaks, and chat apps add the sender's name and signature.
+ * Splits `line` into T1 lines, checksum comments, part headers and the text
+ * around them. Gateways remove line breaks, and chat apps add the sender's name
+ * and signature.
  */
 export function splitRecords(line: string): string[] {
-  if (isComment(line) && !line.startsWith(CHECKSUM_PREFIX)) return [line];
+  const substrings = line.split(CHECKSUM_COMMENT_PATTERN);
+  if (isComment(substrings[0] ?? '')) return [line];
 
+  // `split` returns the captured group at each odd index.
+  return substrings.flatMap((text, index) =>
+    index % 2 === 1 ? `# ${text}` : splitAtRecordStarts(text)
+  );
+}
+
+function splitAtRecordStarts(line: string): string[] {
   const records: string[] = [];
   let startIndex = 0;
   for (const { index } of line.matchAll(RECORD_START_PATTERN)) {
