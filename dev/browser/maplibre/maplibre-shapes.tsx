@@ -1,4 +1,4 @@
-import { calculateDestination } from '@northing/geo';
+import { calculateDestination, densifyLine } from '@northing/geo';
 import type {
   FillLayerSpecification,
   GeoJSONSource,
@@ -47,7 +47,10 @@ function useShapeLayer(
   }, [map, id, onPress]);
 
   useEffect(() => {
-    const coordinates = positions.map(({ lat, lon }) => [lon, lat]);
+    const coordinates = densifyLine(positions).map(({ lat, lon }) => [
+      lon,
+      lat,
+    ]);
     void map
       .getSource<GeoJSONSource>(id)
       ?.setData(

@@ -1,15 +1,6 @@
-import {
-  calculateBearingDeg,
-  calculateDestination,
-  calculateDistanceM,
-  type LatLon,
-  normalizeLongitude,
-} from '@northing/geo';
+import { densifyLine, type LatLon, normalizeLongitude } from '@northing/geo';
 import type { MapObject } from '@northing/protocol';
 import type { Geometry, Position } from 'geojson';
-
-/** A shorter leg differs from its great circle by a few metres at most. */
-const MAX_STRAIGHT_LEG_DEG = 0.2;
 
 export function convertLngLat({
   lng,
@@ -51,22 +42,5 @@ export function unwrapLongitudes(positions: readonly LatLon[]): Position[] {
 
 /** Follows great circles, as the phone does. */
 function convertToPath(positions: readonly LatLon[]): Position[] {
-  return unwrapLongitudes(
-    positions.flatMap((to, index) =>
-      interpolateLeg(positions[index - 1] ?? to, to)
-    )
-  );
-}
-
-/** Returns the positions after `from`, up to and including `to`. */
-function interpolateLeg(from: LatLon, to: LatLon): LatLon[] {
-  const spanDeg = Math.abs(normalizeLongitude(to.lon - from.lon));
-  const stepCount = Math.min(64, Math.ceil(spanDeg / MAX_STRAIGHT_LEG_DEG));
-  if (stepCount <= 1) return [to];
-
-  const bearingDeg = calculateBearingDeg(from, to);
-  const stepM = calculateDistanceM(from, to) / stepCount;
-  return Array.from({ length: stepCount }, (_, index) =>
-    calculateDestination(from, { bearingDeg, distanceM: stepM * (index + 1) })
-  );
+  return unwrapLongitudes(densifyLine(positions));
 }

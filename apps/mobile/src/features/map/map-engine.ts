@@ -63,6 +63,7 @@ export interface MarkerProps {
 }
 
 export interface LineProps {
+  /** Joined by great circles, along which lengths and areas are measured. */
   readonly positions: readonly LatLon[];
   readonly color: string;
   readonly width: number;

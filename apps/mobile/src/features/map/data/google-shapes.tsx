@@ -1,3 +1,4 @@
+import { densifyLine } from '@northing/geo';
 import type { ReactNode } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 
@@ -87,13 +88,14 @@ export function GoogleArea({
   onPress,
 }: AreaProps): ReactNode {
   if (positions.length < 3) return null;
+  // iOS ignores `geodesic` for a polygon.
+  const ring = densifyLine([...positions, ...positions.slice(0, 1)]);
   return (
     <Polygon
-      coordinates={positions.map(convertToLatLng)}
+      coordinates={ring.slice(0, -1).map(convertToLatLng)}
       strokeColor={color}
       strokeWidth={width}
       fillColor={fillColor}
-      geodesic
       zIndex={Z_INDEX.area}
       {...buildPressProps(onPress)}
     />
