@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components/text';
 import { t } from '@/core/i18n/translate';
-import { useIsNarrowWindow } from '@/core/use-window-size';
 import { canReceiveFixes } from '@/features/location/domain/location-provider';
 import {
   useFreshFix,
@@ -17,15 +16,16 @@ import { getTarget, type Guidance } from '../../domain/guidance';
 /** The distance and bearing to the target, or why they are unknown. */
 export function TargetReadout({
   guidance,
+  isStacked,
 }: {
   readonly guidance: Guidance;
+  readonly isStacked: boolean;
 }): ReactNode {
   const fix = useFreshFix();
   const hasAccess = useLocationState(
     ({ access }) => access === null || canReceiveFixes(access)
   );
   const formatLeg = useLegFormatter();
-  const isNarrowWindow = useIsNarrowWindow();
   if (fix === null) {
     return (
       <Text variant="heading" color="warning">
@@ -36,7 +36,7 @@ export function TargetReadout({
 
   const { distance, bearing } = formatLeg(fix, getTarget(guidance));
   return (
-    <View accessible style={!isNarrowWindow && styles.row}>
+    <View accessible style={!isStacked && styles.row}>
       <Text variant="readout" isTabular>
         {distance}
       </Text>

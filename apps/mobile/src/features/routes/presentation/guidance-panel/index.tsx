@@ -8,7 +8,6 @@ import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
 import { t } from '@/core/i18n/translate';
 import { useFontScale } from '@/core/theme/font-scale';
-import { useIsNarrowWindow } from '@/core/use-window-size';
 
 import type { Guidance } from '../../domain/guidance';
 import { useGuidanceState } from '../routes-context';
@@ -22,6 +21,9 @@ import { TargetReadout } from './_target-readout';
 
 /** In a lower window, the figures appear only with the options. */
 const MIN_FIGURES_WINDOW_HEIGHT = 640;
+
+/** In a narrower window, the caption, the distance and the bearing are stacked. */
+const MIN_ROW_WINDOW_WIDTH = 360;
 
 export function GuidancePanel(): ReactNode {
   const guidance = useGuidanceState((state) => state.guidance);
@@ -48,19 +50,20 @@ function ActiveGuidance({
   readonly guidance: Guidance;
 }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const scaledHeight = useWindowDimensions().height / useFontScale();
-  const isTallWindow = scaledHeight >= MIN_FIGURES_WINDOW_HEIGHT;
-  const isNarrowWindow = useIsNarrowWindow();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isTallWindow = height / fontScale >= MIN_FIGURES_WINDOW_HEIGHT;
+  const isStacked = width / fontScale < MIN_ROW_WINDOW_WIDTH;
 
   return (
     <>
       <View style={styles.summary}>
-        {isNarrowWindow && <TargetCaption guidance={guidance} />}
+        {isStacked && <TargetCaption guidance={guidance} />}
         <View style={styles.header}>
           <DirectionArrow guidance={guidance} />
           <View style={styles.target}>
-            {!isNarrowWindow && <TargetCaption guidance={guidance} />}
-            <TargetReadout guidance={guidance} />
+            {!isStacked && <TargetCaption guidance={guidance} />}
+            <TargetReadout guidance={guidance} isStacked={isStacked} />
           </View>
           <IconButton
             icon={isExpanded ? ChevronUp : Ellipsis}
@@ -82,5 +85,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.md },
   summary: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  target: { flex: 1, marginLeft: spacing.xs },
+  target: { flex: 1 },
 });

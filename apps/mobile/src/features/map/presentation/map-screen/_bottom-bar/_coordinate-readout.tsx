@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/core/components/text';
 import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
-import type { TextVariant } from '@/core/theme/fonts';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-/** The width of an MGRS reference or a decimal pair, in font sizes. */
-const COORDINATE_WIDTH_EM = 11.2;
+/** The width of the longest MGRS reference or decimal pair, in font sizes. */
+const COORDINATE_WIDTH_EM = 12.2;
 
 interface CoordinateReadoutProps {
   readonly caption: string;
@@ -17,7 +16,7 @@ interface CoordinateReadoutProps {
   readonly isOld?: boolean;
 }
 
-/** Large text grows only as far as one line holds. Degrees and minutes may take two. */
+/** The coordinate is as large as one line holds. Degrees and minutes may take two. */
 export function CoordinateReadout({
   caption,
   position,
@@ -25,13 +24,15 @@ export function CoordinateReadout({
 }: CoordinateReadoutProps): ReactNode {
   const coordFormat = useSetting('coordFormat');
   const [width, setWidth] = useState(0);
-  const maxFontSize = width / COORDINATE_WIDTH_EM;
-  const getMaxFontScale = (variant: TextVariant): number =>
-    Math.max(1, maxFontSize / typeScale[variant].fontSize);
-  const isCompact =
-    maxFontSize < typeScale.readout.fontSize ||
-    coordFormat === 'degrees-minutes';
-  const variant = isCompact ? 'heading' : 'readout';
+  const maxFontSize = Math.max(
+    typeScale.heading.fontSize,
+    width / COORDINATE_WIDTH_EM
+  );
+  const variant = coordFormat === 'degrees-minutes' ? 'heading' : 'readout';
+  const fontSize = Math.min(
+    typeScale[variant].fontSize,
+    Math.floor(maxFontSize)
+  );
 
   return (
     <View
@@ -42,8 +43,8 @@ export function CoordinateReadout({
       <Text
         variant="label"
         color={isOld ? 'warning' : 'secondaryText'}
-        // A full caption is as wide as a compact coordinate.
-        maxFontSizeMultiplier={getMaxFontScale('heading')}
+        // A full caption is as wide as a coordinate in the heading style.
+        maxFontSizeMultiplier={maxFontSize / typeScale.heading.fontSize}
         isTabular
       >
         {caption}
@@ -51,7 +52,8 @@ export function CoordinateReadout({
       <Text
         variant={variant}
         color={isOld ? 'secondaryText' : 'text'}
-        maxFontSizeMultiplier={getMaxFontScale(variant)}
+        maxFontSizeMultiplier={maxFontSize / fontSize}
+        style={{ fontSize }}
         isTabular
       >
         {preventAngleWrapping(formatCoordinate(position, coordFormat))}
