@@ -16,8 +16,7 @@ import { EmergencyBanner } from '@/features/group/presentation/emergency-control
 import { GuidancePanel } from '@/features/routes/presentation/guidance-panel';
 
 import { useCameraState } from '../map-context';
-import { useSheetPositionHandler } from '../use-active-sheet';
-import { Attribution } from './_attribution';
+import { Attribution, GOOGLE_LOGO_SIZE } from './_attribution';
 import { BlankMapNotice } from './_blank-map-notice';
 import { BottomBar } from './_bottom-bar';
 import { MapButtons } from './_map-buttons';
@@ -48,7 +47,6 @@ export function MapControls({
   const isWide = useCameraState(
     ({ viewportSize }) => viewportSize.width >= MIN_WIDE_VIEWPORT_WIDTH
   );
-  const isPickingPositions = useSheetPositionHandler() !== null;
   const hasSheet = sheetHeight > 0;
   const buttons = <MapButtons hasSheet={hasSheet} />;
 
@@ -74,7 +72,7 @@ export function MapControls({
               }
             >
               <EmergencyBanner />
-              {!isPickingPositions && <GuidancePanel />}
+              {!hasSheet && <GuidancePanel />}
               <BlankMapNotice isHidden={hasSheet} />
             </ScrollView>
             <View style={styles.mapArea}>
@@ -91,7 +89,7 @@ export function MapControls({
               <Attribution />
             </View>
           </View>
-          {isWide && buttons}
+          {isWide && <View style={styles.sideButtons}>{buttons}</View>}
         </View>
       </SafeAreaView>
     </MaxFontScaleContext>
@@ -104,6 +102,7 @@ const styles = StyleSheet.create({
     inset: 0,
     gap: spacing.sm,
     padding: spacing.md,
+    paddingBottom: 0,
     pointerEvents: 'box-none',
   },
   columns: {
@@ -119,6 +118,11 @@ const styles = StyleSheet.create({
     width: '46%',
     minWidth: sizes.drawerWidth + spacing.xxl,
     maxWidth: sizes.mapPanelWidth,
+  },
+  sideButtons: {
+    flexDirection: 'row',
+    marginBottom: GOOGLE_LOGO_SIZE.height,
+    pointerEvents: 'box-none',
   },
   topPanels: { flexGrow: 0, borderRadius: radius.panel },
   topPanelsContent: { gap: spacing.sm },

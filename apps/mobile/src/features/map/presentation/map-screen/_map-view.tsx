@@ -29,12 +29,15 @@ interface MapViewProps {
   readonly padding: MapCanvasProps['padding'];
   /** The distance from the top edge to the end of the top controls. */
   readonly topControlsHeight: number;
+  /** The distance from the bottom edge to the top of the bar or the sheet. */
+  readonly bottomControlsHeight: number;
 }
 
 /** Each layer subscribes to its own state, so an update skips the others. */
 export function MapView({
   padding,
   topControlsHeight,
+  bottomControlsHeight,
 }: MapViewProps): ReactNode {
   const { engine, cameraController, setSelection, saveCamera } =
     useMapFeature();
@@ -67,19 +70,23 @@ export function MapView({
     if (!isForeground) void saveCamera();
   }, [isForeground, saveCamera]);
 
+  const cameraCenterY = (padding.top + height - padding.bottom) / 2;
+  // The height around the camera's centre that no control covers.
+  const uncoveredHeight =
+    2 *
+    Math.min(
+      cameraCenterY - topControlsHeight,
+      height - bottomControlsHeight - cameraCenterY
+    );
+
   useMapFocusRequests((focus) => {
     setSelection(focus.selection ?? null);
-    // The focused item adds a row to the bottom bar, and so to both paddings.
-    const coveredHeight = padding.top + padding.bottom + 2 * sizes.listRow;
     cameraController.fitFocus(focus, {
       width: width - sizes.mapButton,
-      height: Math.max(height / 3, height - coveredHeight),
+      // The focused item adds a row to the bottom bar.
+      height: Math.max(height / 3, uncoveredHeight - 2 * sizes.listRow),
     });
   });
-
-  const cameraCenterY = (padding.top + height - padding.bottom) / 2;
-  const labelAreaHeight =
-    2 * Math.max(0, cameraCenterY - Math.max(padding.top, topControlsHeight));
 
   return (
     <engine.MapCanvas
@@ -102,7 +109,7 @@ export function MapView({
       onOnlineLoad={recordOnlineMapLoad}
     >
       <OptionalLayer settingName="showGrid">
-        <GridLayer labelAreaHeight={labelAreaHeight} />
+        <GridLayer labelAreaHeight={Math.max(0, uncoveredHeight)} />
       </OptionalLayer>
       <OptionalLayer settingName="showTracks">
         <TrackLayer />

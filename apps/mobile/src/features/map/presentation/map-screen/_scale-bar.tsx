@@ -11,12 +11,11 @@ import { useSetting } from '@/features/settings/presentation/settings-context';
 import { useCameraState } from '../map-context';
 
 const MAX_BAR_WIDTH_DP = 110;
-const GOOGLE_LOGO_HEIGHT_DP = 24;
 
 /** In a smaller area, the bar would cover the controls above or beside it. */
-const MIN_AREA_SIZE_DP = GOOGLE_LOGO_HEIGHT_DP + spacing.xxl;
+const MIN_AREA_SIZE = { width: 56, height: 24 };
 
-/** Takes the free part of the map area, and draws the bar above Google's logo. */
+/** Takes the part of the map area that the buttons leave free. */
 export function ScaleBar(): ReactNode {
   const [area, setArea] = useState({ width: Infinity, height: Infinity });
 
@@ -25,9 +24,12 @@ export function ScaleBar(): ReactNode {
       style={styles.area}
       onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
     >
-      {Math.min(area.width, area.height) >= MIN_AREA_SIZE_DP && (
-        <Bar maxWidthDp={Math.min(MAX_BAR_WIDTH_DP, area.width - spacing.lg)} />
-      )}
+      {area.width >= MIN_AREA_SIZE.width &&
+        area.height >= MIN_AREA_SIZE.height && (
+          <Bar
+            maxWidthDp={Math.min(MAX_BAR_WIDTH_DP, area.width - spacing.lg)}
+          />
+        )}
     </View>
   );
 }
@@ -60,7 +62,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   backing: {
-    marginBottom: GOOGLE_LOGO_HEIGHT_DP,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
   },

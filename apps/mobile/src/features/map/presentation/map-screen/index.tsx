@@ -1,4 +1,4 @@
-import { sizes, spacing } from '@northing/design';
+import { sizes } from '@northing/design';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,14 +13,11 @@ import {
   useMapFeature,
   useMapScreenState,
 } from '../map-context';
+import { GOOGLE_LOGO_SIZE } from './_attribution';
 import { Crosshair } from './_crosshair';
 import { MapControls } from './_map-controls';
 import { MapOverlays } from './_map-overlays';
 import { MapView } from './_map-view';
-
-// Both leave the camera some area between the paddings.
-const MAX_SHEET_PADDING_FRACTION = 0.7;
-const MAX_BAR_PADDING_FRACTION = 0.45;
 
 export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -34,15 +31,9 @@ export function MapScreen(): ReactNode {
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const topBarHeight = insets.top + sizes.topBar;
-  // Equal padding keeps the camera centre fixed when the bottom bar grows.
-  const barPadding = Math.min(
-    insets.bottom + spacing.md + bottomBarHeight,
-    viewportHeight * MAX_BAR_PADDING_FRACTION
-  );
-  const sheetPadding = Math.min(
-    sheetHeight,
-    viewportHeight * MAX_SHEET_PADDING_FRACTION
-  );
+  // The camera needs some area between the paddings.
+  const maxPadding = viewportHeight - topBarHeight - GOOGLE_LOGO_SIZE.height;
+  const sheetPadding = Math.max(0, Math.min(sheetHeight, maxPadding));
 
   return (
     <View
@@ -57,12 +48,14 @@ export function MapScreen(): ReactNode {
         style={styles.screen}
       >
         <MapView
+          // Equal padding keeps the camera centre under the crosshair.
           padding={
             sheetHeight > 0
               ? { top: topBarHeight, bottom: sheetPadding }
-              : { top: barPadding, bottom: barPadding }
+              : { top: insets.bottom, bottom: insets.bottom }
           }
           topControlsHeight={topBarHeight + topPanelsHeight}
+          bottomControlsHeight={sheetPadding || insets.bottom + bottomBarHeight}
         />
         {sheetHeight === 0 && <Crosshair />}
         <MapControls
