@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { formatAge, getReportFreshness } from './report-age';
+import { formatAge, getReportFreshness, isReporting } from './report-age';
 
 it.each([
   ['10:05:00', 'fresh'],
@@ -24,4 +24,12 @@ it.each([
   [50 * 3_600_000, '2 d'],
 ])('formats an age of %d ms as %s', (ageMs, expected) => {
   expect(formatAge(ageMs)).toBe(expected);
+});
+
+it.each([
+  [-300_000, true],
+  [-300_001, false],
+  [null, false],
+])('at time 0, isReporting(%s) is %s', (fixTimeMs, expected) => {
+  expect(isReporting(fixTimeMs, 0)).toBe(expected);
 });

@@ -12,6 +12,8 @@ export const common = {
 
   'fatalError.title': 'Northing had to stop',
 
+  'group.allReporting': 'Everyone has reported in the last 5 minutes.',
+
   'member.relayedBy': 'Sent by SMS, relayed by {name}',
   'member.relayedName': 'SMS · {name}',
   'member.lastPosition': 'Last known position',

@@ -1,3 +1,4 @@
+import { isReporting } from '@northing/client';
 import { formatInteger } from '@northing/geo';
 import { UsersIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -10,7 +11,6 @@ import {
 } from '../../../core/components/empty-state';
 import { VirtualList } from '../../../core/components/virtual-list';
 import { t } from '../../../core/i18n/translate';
-import type { Entity } from '../../group/domain/entity';
 import { useEntitiesQuery } from '../../group/presentation/group-context';
 import { EntityRow } from './entity-row';
 import styles from './team.module.css';
@@ -45,16 +45,11 @@ export function TeamList(): ReactNode {
 }
 
 function FilteredEntityList(): ReactNode {
-  const { entities, visibleReports } = useTeam();
+  const { entities, findReport, timeMs } = useTeam();
   const [isFiltered, setIsFiltered] = useState(false);
-  const nonReportingCount = entities.length - visibleReports.fresh.length;
-
-  function listNonReportingEntities(): Entity[] {
-    const reportingIds = new Set(
-      visibleReports.fresh.map(({ entityId }) => entityId)
-    );
-    return entities.filter(({ id }) => !reportingIds.has(id));
-  }
+  const nonReportingEntities = entities.filter(
+    ({ id }) => !isReporting(findReport(id)?.timeMs ?? null, timeMs)
+  );
 
   return (
     <>
@@ -66,13 +61,16 @@ function FilteredEntityList(): ReactNode {
             onChange={({ target }) => setIsFiltered(target.checked)}
           />
           {t('team.nonReporting', {
-            count: formatInteger(nonReportingCount),
+            count: formatInteger(nonReportingEntities.length),
           })}
         </label>
       )}
+      {isFiltered && nonReportingEntities.length === 0 && (
+        <p className={styles.emptyText}>{t('group.allReporting')}</p>
+      )}
       <VirtualList
         label={t('sidebar.team')}
-        items={isFiltered ? listNonReportingEntities() : entities}
+        items={isFiltered ? nonReportingEntities : entities}
         renderItem={(entity) => <EntityRow entity={entity} />}
       />
     </>

@@ -26,6 +26,11 @@
   }
 }
 
+.emptyText {
+  composes: secondary from global;
+  padding: var(--space-lg);
+}
+
 .coordinate {
   display: flex;
   align-items: center;

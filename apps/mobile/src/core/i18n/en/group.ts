@@ -39,7 +39,6 @@ export const group = {
   'group.filter': 'Who to list',
   'group.filter.all': 'All ({count})',
   'group.filter.non-reporting': 'Not reporting ({count})',
-  'group.allReporting': 'Everyone has reported in the last 5 minutes.',
   'group.invite': 'Invite people',
   'group.inviteInstructions':
     'Scan it in Northing, under Menu → Group. It works for any number of people for 24 hours.',

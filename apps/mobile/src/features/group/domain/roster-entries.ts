@@ -1,4 +1,4 @@
-import { getReportFreshness } from '@northing/client';
+import { isReporting } from '@northing/client';
 import type { Group, PositionReport } from '@northing/protocol';
 import { normalizeSearchText } from '@northing/text';
 
@@ -52,7 +52,7 @@ export function filterNonReporting(
 ): RosterEntry[] {
   return entries.filter(({ entityId, lastSeenAt }) => {
     const at = reportsByEntityId.get(entityId)?.at ?? lastSeenAt;
-    return at === null || getReportFreshness({ at }, serverNowMs) !== 'fresh';
+    return !isReporting(at === null ? null : Date.parse(at), serverNowMs);
   });
 }
 
