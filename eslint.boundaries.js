@@ -19,7 +19,8 @@ const CONSOLE_FEATURE_ROWS = [
   ['account'],
   ['group', 'base-maps'],
   ['objects', 'replay'],
-  ['exchange', 'team'],
+  ['team'],
+  ['exchange'],
   ['manage', 'map'],
 ];
 

@@ -18,6 +18,7 @@ import {
   useGroupSession,
   useSessionStatus,
 } from '../../group/presentation/group-context';
+import { useTeam } from '../../team/presentation/team-context';
 
 interface PositionRelayProps {
   readonly position: SharedPosition;
@@ -61,6 +62,7 @@ function RelayButton({
 }: RelayButtonProps): ReactNode {
   const map = useMap();
   const { toasts } = useCore();
+  const { selectEntity } = useTeam();
   const groupName = useAccount().group.name;
   const latestReport = useStore(useGroupSession().reports.store, (reports) =>
     reports.get(entityId)?.at(-1)
@@ -69,6 +71,8 @@ function RelayButton({
     call: (api) => api.relayPosition({ entityId, lat, lon, at }),
     onSuccess: () => {
       toasts.showMessage(t('relay.done', { name }));
+      // The map draws an expired position only while it is selected.
+      selectEntity(entityId);
       showPositions(map, [{ lat, lon }]);
       onRelayed?.();
     },
