@@ -19,6 +19,22 @@ test('makes a member a leader', async ({ page, server, group }) => {
     .toMatchObject({ body: { role: 'leader' } });
 });
 
+test('steps down as leader', async ({ page, server, group }) => {
+  const mira = await group.addMember();
+  await server.sendRequest(`PATCH /group/members/${mira.userId}`, {
+    token: group.leader.token,
+    body: { role: 'leader' },
+  });
+  await group.openConsole('/manage/members', mira);
+
+  await page.getByLabel('Role of Mira').selectOption('Member');
+  await clickButton(page, 'Step down');
+
+  await expect
+    .poll(() => server.sendRequest('GET /me', mira))
+    .toMatchObject({ body: { role: 'member' } });
+});
+
 test('removes a member', async ({ page, server, group }) => {
   const mira = await group.addMember();
   await group.openConsole('/manage/members');

@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { FakeEditStorage } from '../../../../test/support/fake-edit-storage';
 import { GroupObjects } from '../../group/domain/group-objects';
-import { appendVertex, commitShape } from './draft';
+import { appendVertex, commitShape, moveInShapeHistory } from './draft';
 import { EditHistory } from './edit-history';
 import { ObjectEditor } from './object-editor';
 
@@ -56,6 +56,26 @@ it('keeps a changed draft whose object is deleted', () => {
   objects.publishObjects([{ ...point, deleted: true }]);
 
   expect(getDraft().object.note).toBe('Footprints here');
+});
+
+it('keeps a teammate’s change to another field', () => {
+  editor.openObject(point);
+  editor.updateFields({ note: 'Water at 14:00' });
+  objects.publishObjects([{ ...point, name: 'Base' }]);
+
+  editor.saveDraft(getDraft());
+
+  expect(objects.findObject(point.id)).toMatchObject({
+    name: 'Base',
+    note: 'Water at 14:00',
+  });
+});
+
+it('undoes the last vertex', () => {
+  editor.createObject('line', POSITION);
+  const draft = appendVertex(getDraft(), { lat: 44.43, lon: -103.82 });
+
+  expect(moveInShapeHistory(draft, -1).object.coords).toEqual([POSITION]);
 });
 
 it('closes an idle draft', () => {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { convertToTimedReport } from '../../group/domain/timed-report';
-import { splitLiveHistory } from './position-history';
+import { convertHistoryToTrack, splitLiveHistory } from './position-history';
 
 function buildReports(...timesSec) {
   return timesSec.map((timeSec) =>
@@ -25,4 +25,10 @@ it('detects an outage between the stored and the live reports', () => {
   });
 
   expect(segments).toEqual([buildReports(30), buildReports(150)]);
+});
+
+it('starts a new track segment after a gap', () => {
+  const { points } = convertHistoryToTrack('Mira', buildReports(0, 60, 7200));
+
+  expect(points.map(({ segmentIndex }) => segmentIndex)).toEqual([0, 0, 1]);
 });
