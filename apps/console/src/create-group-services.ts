@@ -1,5 +1,6 @@
 import { bindWebSocket } from '@northing/client';
 
+import { createAlarm } from './core/create-alarm';
 import type { CoreServices } from './core/create-core';
 import { t } from './core/i18n/translate';
 import { invalidateMembership } from './core/server-calls/create-query-client';
@@ -64,6 +65,8 @@ function createGroupServices(
     onGroupChange: () => void invalidateMembership(queryClient),
     onEditsRefused: (objects) => reportRefusedEdits(toasts, objects),
   });
+  session.objects.emergencies.subscribeToAdditions(createAlarm());
+
   return {
     session,
     editor: new ObjectEditor(new EditHistory(session.objects)),

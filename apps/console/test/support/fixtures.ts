@@ -101,9 +101,13 @@ export const test = baseTest.extend({
   },
 
   /** A subscribed group with its leader. */
-  group: async ({ server, page }, provide) => {
+  group: async ({ server, context, page }, provide) => {
     const leader = await server.signInLeader();
     const members = [];
+    const setSessionCookie = ({ token }) =>
+      context.addCookies([
+        { name: 'northing-session', value: token, url: server.baseUrl },
+      ]);
     await provide({
       leader,
       addMember: async (name = 'Mira') => {
@@ -119,12 +123,9 @@ export const test = baseTest.extend({
           },
           body: body ?? (await readFile(DEMO_MAP_PATH)),
         }),
-      openConsole: async (pagePath = '/', { token } = leader) => {
-        await page
-          .context()
-          .addCookies([
-            { name: 'northing-session', value: token, url: server.baseUrl },
-          ]);
+      setSessionCookie,
+      openConsole: async (pagePath = '/', user = leader) => {
+        await setSessionCookie(user);
         await page.goto(pagePath);
         await page.getByText('Live', { exact: true }).waitFor();
       },

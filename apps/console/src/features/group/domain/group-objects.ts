@@ -3,14 +3,10 @@ import {
   resolvePublishResult,
   stampEdit,
 } from '@northing/client';
-import {
-  isActiveEmergency,
-  type MapObject,
-  type ObjectEvent,
-  type PublishResult,
-} from '@northing/protocol';
+import type { MapObject, ObjectEvent, PublishResult } from '@northing/protocol';
 import { createStore } from 'zustand/vanilla';
 
+import { ActiveEmergencies } from './active-emergencies';
 import { BatchedMap } from './batched-map';
 import type { EditStorage } from './edit-storage';
 
@@ -36,11 +32,9 @@ export class GroupObjects {
   private readonly visible = new BatchedMap<GroupObject>(() =>
     this.options.getFlushDelayMs()
   );
-  /** Not delayed by a catch-up, and readable without a pass over `visible`. */
-  private readonly emergencies = new BatchedMap<GroupObject>(() => 0);
   /** The objects that are not deleted, by id. */
   readonly store = this.visible.store;
-  readonly emergencyStore = this.emergencies.store;
+  readonly emergencies = new ActiveEmergencies();
   readonly pendingCountStore = createStore(() => 0);
 
   private readonly confirmed = new Map<string, GroupObject>();
@@ -179,8 +173,7 @@ export class GroupObjects {
   private updateVisibleObject(id: string): void {
     const object = this.findObject(id);
     this.visible.set(id, object?.deleted ? undefined : object);
-    if (object && isActiveEmergency(object)) this.emergencies.set(id, object);
-    else if (this.emergencies.get(id)) this.emergencies.set(id, undefined);
+    this.emergencies.handleObjectChange(id, object);
   }
 }
 

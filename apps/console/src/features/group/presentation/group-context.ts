@@ -1,3 +1,4 @@
+import type { MapObject } from '@northing/protocol';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
@@ -30,8 +31,8 @@ export function useGroupObjects(): ReadonlyMap<string, GroupObject> {
   return useStore(useGroupSession().objects.store);
 }
 
-export function useEmergencies(): GroupObject[] {
-  return [...useStore(useGroupSession().objects.emergencyStore).values()];
+export function useEmergencies(): MapObject[] {
+  return [...useStore(useGroupSession().objects.emergencies.store).values()];
 }
 
 export function useEntitiesQuery(): UseQueryResult<Entity[]> {

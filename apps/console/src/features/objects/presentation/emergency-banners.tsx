@@ -12,8 +12,6 @@ import { useSettings } from '../../../core/core-context';
 import { t } from '../../../core/i18n/translate';
 import { showPositions } from '../../../core/map/map-camera';
 import { useMap } from '../../../core/map/map-context';
-import { playAlarm } from '../../../core/play-alarm';
-import { useAccount } from '../../account/presentation/account-context';
 import {
   useEmergencies,
   useSessionStatus,
@@ -24,21 +22,15 @@ import { useUndo } from './use-undo';
 
 /** Shows each emergency until someone deletes its object. */
 export function EmergencyBanners(): ReactNode {
-  const { group } = useAccount();
   const emergencies = useEmergencies();
-  const [first] = emergencies;
+  if (emergencies.length === 0) return null;
 
   return (
-    <>
-      <title>{`${first ? t('alert.title', { name: first.name }) : group.name} · ${t('common.appName')}`}</title>
-      {first && (
-        <section aria-label={t('alert.list')} className={styles.banners}>
-          {emergencies.map((object) => (
-            <EmergencyBanner key={object.id} object={object} />
-          ))}
-        </section>
-      )}
-    </>
+    <section aria-label={t('alert.list')} className={styles.banners}>
+      {emergencies.map((object) => (
+        <EmergencyBanner key={object.id} object={object} />
+      ))}
+    </section>
   );
 }
 
@@ -56,7 +48,6 @@ function EmergencyBanner({ object }: EmergencyProps): ReactNode {
   useEffect(() => {
     // A full-screen invite would cover the banner.
     if (document.fullscreenElement) void document.exitFullscreen();
-    return playAlarm().stopAlarm;
   }, []);
 
   function showEmergency(): void {

@@ -19,6 +19,7 @@ import { PositionHistoryLayer } from '../../../team/presentation/position-histor
 import { TeamProvider } from '../../../team/presentation/team-context';
 import { TeamLayer } from '../../../team/presentation/team-layer';
 import { MapPanels } from './_map-panels';
+import { PageTitle } from './_page-title';
 import styles from './map-screen.module.css';
 
 /** The map under its panels. A management page covers it without closing it. */
@@ -46,6 +47,7 @@ export function MapScreen(): ReactNode {
 
   return (
     <main>
+      <PageTitle />
       <MapCanvas isInert={page !== null} isDrawing={useIsDrawing()}>
         <TeamProvider>
           <BaseLayers />
