@@ -14,6 +14,7 @@ import { reportRefusedEdits } from './features/exchange/presentation/report-refu
 import { batchPositionFrames } from './features/group/data/batch-position-frames';
 import { openEditStorage } from './features/group/data/open-edit-storage';
 import { GroupSession } from './features/group/domain/group-session';
+import { persistDraft } from './features/objects/data/persist-draft';
 import { EditHistory } from './features/objects/domain/edit-history';
 import { ObjectEditor } from './features/objects/domain/object-editor';
 import {
@@ -50,12 +51,12 @@ function createGroupServices(
   { userId, group }: MemberAccount
 ): GroupServices {
   const { api, queryClient, toasts } = core;
+  const owner = { userId, groupId: group.id };
   const session = new GroupSession({
     baseUrl: location.origin,
     groupId: group.id,
     editStorage: openEditStorage({
-      userId,
-      groupId: group.id,
+      owner,
       onSaveError: () => toasts.showError(t('connection.storageFailed')),
     }),
     openSocket: batchPositionFrames((request) =>
@@ -67,9 +68,12 @@ function createGroupServices(
   });
   session.objects.emergencies.subscribeToAdditions(createAlarm());
 
+  const editor = new ObjectEditor(new EditHistory(session.objects));
+  persistDraft(editor.store, owner);
+
   return {
     session,
-    editor: new ObjectEditor(new EditHistory(session.objects)),
+    editor,
     replayStore: createReplayStore(session.clock.getNowMs),
     mapUploader: createMapUploader(sendMapArchive),
   };

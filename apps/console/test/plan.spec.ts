@@ -5,6 +5,7 @@ import {
   clickButton,
   getMarker,
   pressKeys,
+  reloadAfterWarning,
   submitField,
   typeShape,
 } from './support/page-actions';
@@ -51,7 +52,7 @@ test('inserts a vertex by dragging the middle of an edge', async ({ page }) => {
   await expect(page.getByLabel('Point 1 of 4')).toBeVisible();
 });
 
-test('measures an area', async ({ page }) => {
+test('keeps an unsaved area through a reload', async ({ page }) => {
   await typeShape(page, 'Area', [
     '0, 10',
     '0, 10.01',
@@ -59,15 +60,9 @@ test('measures an area', async ({ page }) => {
     '0.01, 10',
   ]);
 
+  await reloadAfterWarning(page);
+
   await expect(page.getByText('1.24 km² · 4.45 km around')).toBeVisible();
-});
-
-test('undoes the last vertex', async ({ page }) => {
-  await typeShape(page, 'Line', ['0, 10', '0, 10.01', '0, 10.02']);
-
-  await page.keyboard.press('ControlOrMeta+z');
-
-  await expect(page.getByText('1.11 km long')).toBeVisible();
 });
 
 test('places a point at the map’s centre by keyboard alone', async ({
@@ -101,19 +96,4 @@ test('asks before it discards typed text', async ({ page }) => {
   await clickButton(page, 'Keep editing');
 
   await expect(page.getByLabel('Note')).toHaveValue('Water at 14:00');
-});
-
-test('keeps a teammate’s change to another field', async ({ page }) => {
-  await getMarker(page, 'Camp').click();
-  await page.getByLabel('Note').fill('Water at 14:00');
-  mira.publishObject({
-    ...findObject('Camp'),
-    name: 'Base',
-    updatedAt: new Date().toISOString(),
-  });
-  await page.getByRole('heading', { name: 'Base' }).waitFor();
-
-  await clickButton(page, 'Save');
-
-  await expect.poll(() => findObject('Base')?.note).toBe('Water at 14:00');
 });

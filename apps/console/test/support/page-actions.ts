@@ -40,3 +40,11 @@ export async function readDownload(page, buttonName) {
   await clickButton(page, buttonName);
   return text(await (await download).createReadStream());
 }
+
+/** Fails if the browser does not ask before it reloads. */
+export async function reloadAfterWarning(page) {
+  await Promise.all([
+    page.waitForEvent('dialog').then((dialog) => dialog.accept()),
+    page.reload(),
+  ]);
+}

@@ -70,6 +70,10 @@ export const manageTexts = {
   'profile.visibleName': 'Your team will see you as {name}.',
   'profile.changeName': 'Change name',
   'profile.nameSaved': 'Name saved',
+  'profile.signOutTitle': 'Discard your unsent changes?',
+  'profile.signOutMessage':
+    'Some of your changes have not reached the group. Signing out erases them from this browser.',
+  'profile.signOutConfirm': 'Discard and sign out',
   'profile.leaveMessage':
     'You need an invite to come back. If you are the last member, the group is deleted with its objects, maps and subscription.',
   'profile.delete': 'Delete account',

@@ -1,19 +1,19 @@
+import type { Account } from '@northing/protocol';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../core/components/button';
 import { ConfirmedAction } from '../../../core/components/confirm-dialog';
 import { t } from '../../../core/i18n/translate';
 import { useApiMutation } from '../../../core/server-calls/use-api-mutation';
-import { reloadConsole } from './reload-console';
+import { useConsoleReset } from './use-console-reset';
 
 export function DeleteAccountButton({
+  userId,
   email,
-}: {
-  readonly email: string;
-}): ReactNode {
+}: Pick<Account, 'userId' | 'email'>): ReactNode {
   const { mutate, isPending } = useApiMutation({
     call: (api) => api.deleteAccount(),
-    onSuccess: reloadConsole,
+    onSuccess: useConsoleReset(userId),
   });
 
   return (

@@ -48,9 +48,9 @@ export function EnrolmentScreen({
         call={(api, name) => api.createGroup(name)}
       />
       <div className="row wrapped">
-        <SignOutButton />
+        <SignOutButton userId={account.userId} />
         <span className="grow" />
-        <DeleteAccountButton email={account.email} />
+        <DeleteAccountButton userId={account.userId} email={account.email} />
       </div>
     </CardScreen>
   );

@@ -1,26 +1,24 @@
 import { type MapObject, mapObjectSchema } from '@northing/protocol';
-import { createStore, delMany, setMany, values } from 'idb-keyval';
+import { delMany, setMany, values } from 'idb-keyval';
 import { fromAsyncThrowable } from 'neverthrow';
 
+import { openEditStore, type StorageOwner } from '../../../core/user-storage';
 import type { EditStorage } from '../domain/edit-storage';
 
 /** A transaction for each edit would lag behind the answers to an import. */
 const DELETION_DELAY_MS = 100;
 
 interface EditStorageOptions {
-  readonly userId: string;
-  readonly groupId: string;
+  readonly owner: StorageOwner;
   /** The browser's storage is full or blocked. */
   readonly onSaveError: () => void;
 }
 
-/** Opens an IndexedDB database that belongs to one user in one group. */
 export function openEditStorage({
-  userId,
-  groupId,
+  owner,
   onSaveError,
 }: EditStorageOptions): EditStorage {
-  const store = createStore(`pending-edits.v1/${userId}/${groupId}`, 'edits');
+  const store = openEditStore(owner);
   const obsoleteKeys: IDBValidKey[] = [];
 
   function flushDeletions(): void {

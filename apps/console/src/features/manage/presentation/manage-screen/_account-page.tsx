@@ -11,13 +11,15 @@ import { THEME_CHOICES } from '../../../../core/settings-store';
 import { useAccount } from '../../../account/presentation/account-context';
 import { DeleteAccountButton } from '../../../account/presentation/delete-account-button';
 import { DisplayNameForm } from '../../../account/presentation/display-name-form';
-import { reloadConsole } from '../../../account/presentation/reload-console';
 import { SignOutButton } from '../../../account/presentation/sign-out-button';
+import { useConsoleReset } from '../../../account/presentation/use-console-reset';
+import { useHasUnsentChanges } from '../../../objects/presentation/editor-context';
 import styles from './manage-screen.module.css';
 
 export function AccountPage(): ReactNode {
   const { toasts } = useCore();
-  const { email, name } = useAccount();
+  const { userId, email, name } = useAccount();
+  const hasUnsentChanges = useHasUnsentChanges();
 
   return (
     <>
@@ -30,9 +32,9 @@ export function AccountPage(): ReactNode {
       <DisplaySettings />
       <div className={styles.actionCard}>
         <p className="secondary">{t('signIn.signedInAs', { email })}</p>
-        <SignOutButton />
+        <SignOutButton userId={userId} hasUnsentChanges={hasUnsentChanges} />
         <LeaveGroupButton />
-        <DeleteAccountButton email={email} />
+        <DeleteAccountButton userId={userId} email={email} />
       </div>
     </>
   );
@@ -42,7 +44,7 @@ function LeaveGroupButton(): ReactNode {
   const { userId, group } = useAccount();
   const { mutate, isPending } = useApiMutation({
     call: (api) => api.removeMember(userId),
-    onSuccess: reloadConsole,
+    onSuccess: useConsoleReset(userId),
   });
 
   return (

@@ -12,6 +12,7 @@ import {
   useGroupSession,
   useSessionStatus,
 } from '../../../group/presentation/group-context';
+import { useEditor } from '../../../objects/presentation/editor-context';
 import { useTeam } from '../../../team/presentation/team-context';
 import styles from './map-screen.module.css';
 
@@ -53,6 +54,7 @@ function ShowEverythingButton({
 }: ShowEverythingButtonProps): ReactNode {
   const map = useMap();
   const { objects } = useGroupSession();
+  const editor = useEditor();
   const { entities, findReport, visibleReports } = useTeam();
   const isLoaded =
     useSessionStatus('isSynced') && !areMapsLoading && entities.length > 0;
@@ -64,6 +66,7 @@ function ShowEverythingButton({
       ...visibleReports.fresh,
       ...visibleReports.stale,
       ...[...objects.store.getState().values()].flatMap(({ coords }) => coords),
+      ...(editor.store.getState().draft?.object.coords ?? []),
     ];
     if (positions.length > 0) showPositions(map, positions);
     else if (newestMap) showBounds(map, newestMap);

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { useOutlet } from 'react-router';
-import { useStore } from 'zustand';
 
 import { useCore, useSettings } from '../../../../core/core-context';
 import { MapCanvas } from '../../../../core/map/map-canvas';
@@ -12,7 +11,10 @@ import { GridLayer } from '../../../base-maps/presentation/grid-layer';
 import { useIsUploading } from '../../../base-maps/presentation/map-uploader-context';
 import { useGroupSession } from '../../../group/presentation/group-context';
 import { DraftLayer } from '../../../objects/presentation/draft-layer';
-import { useIsDrawing } from '../../../objects/presentation/editor-context';
+import {
+  useHasUnsentChanges,
+  useIsDrawing,
+} from '../../../objects/presentation/editor-context';
 import { EmergencyBanners } from '../../../objects/presentation/emergency-banners';
 import { ObjectLayer } from '../../../objects/presentation/object-layer';
 import { PositionHistoryLayer } from '../../../team/presentation/position-history-layer';
@@ -30,11 +32,8 @@ export function MapScreen(): ReactNode {
   const { showGrid } = useSettings();
   const page = useOutlet();
   const isUploading = useIsUploading();
-  const hasPendingEdits = useStore(
-    session.objects.pendingCountStore,
-    (count) => count > 0
-  );
-  useUnloadWarning(isUploading || hasPendingEdits);
+  const hasUnsentChanges = useHasUnsentChanges();
+  useUnloadWarning(isUploading || hasUnsentChanges);
   useShortcut('g', {
     run: () => settingsStore.setState({ showGrid: !showGrid }),
   });

@@ -3,15 +3,12 @@ import { useStore } from 'zustand';
 
 import { ConfirmDialog } from '../../../../core/components/confirm-dialog';
 import { t } from '../../../../core/i18n/translate';
-import { useUnloadWarning } from '../../../../core/use-unload-warning';
-import { isDraftModified } from '../../domain/draft';
 import { useEditor } from '../editor-context';
 import { DraftForm } from './_draft-form';
 
 export function EditorPanel(): ReactNode {
   const editor = useEditor();
   const { draft, replacement } = useStore(editor.store);
-  useUnloadWarning(draft !== null && isDraftModified(draft));
   if (draft === null) return null;
 
   return (
