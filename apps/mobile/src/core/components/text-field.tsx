@@ -82,6 +82,7 @@ export function TextField({
             selectionColor={applyAlpha(palette.primary, SELECTION_ALPHA)}
             style={[
               styles.input,
+              inputProps.multiline ? styles.multiline : styles.singleLine,
               { fontFamily, fontSize, color: palette.text },
             ]}
             {...inputProps}
@@ -126,14 +127,19 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.md,
     textTransform: 'uppercase',
   },
-  // The input extends over the label, so the whole field is its touch target.
   input: {
-    marginTop: -spacing.xl,
-    paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  // The input extends over the label, so the whole field is its touch target.
+  singleLine: { marginTop: -spacing.xl, paddingTop: spacing.xl },
+  // Text scrolls through the padding, so this input starts beneath the label.
+  multiline: {
+    minHeight: sizes.touchTarget,
+    paddingTop: 0,
+    textAlignVertical: 'top',
   },
   footnote: { marginHorizontal: spacing.xs },
 });
