@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     minHeight: GOOGLE_LOGO_SIZE.height,
+    // Like the logo, the text extends into the screen's margin.
+    marginRight: -spacing.sm,
     paddingLeft: GOOGLE_LOGO_SIZE.width - spacing.md,
     pointerEvents: 'none',
   },
