@@ -2,10 +2,17 @@ import { isSamePosition, type LatLon } from '@northing/geo';
 import type { Route } from '@northing/protocol';
 
 import {
-  getPreviousWaypoint,
+  countPassedWaypoints,
+  hasOppositeOrder,
+  hasSamePositions,
+} from './compare-waypoints';
+import {
+  getLegStart,
   getTarget,
   type Guidance,
   hasRoute,
+  listRemainingWaypoints,
+  reverseDirection,
 } from './guidance';
 
 /**
@@ -28,63 +35,45 @@ export function synchronizeWithRoutes(
   }
   if (guidance.status === 'arrived') return null;
 
-  const index = selectTargetIndex(guidance, waypoints);
-  const targetIndex = Math.max(0, Math.min(index, waypoints.length - 1));
-  const editedGuidance = { ...guidance, name, waypoints, targetIndex };
+  const alignedGuidance = hasOppositeOrder(waypoints, guidance.waypoints)
+    ? reverseOrder(guidance)
+    : guidance;
+  const targetIndex = selectTargetIndex(alignedGuidance, waypoints);
+  const editedGuidance = { ...alignedGuidance, name, waypoints, targetIndex };
+  // `origin` keeps the leg if the edit removed every waypoint before it.
   return isSamePosition(getTarget(editedGuidance), getTarget(guidance))
-    ? editedGuidance
+    ? { ...editedGuidance, origin: getLegStart(guidance) }
     : { ...editedGuidance, origin: null, status: 'approaching' };
 }
 
-/** Selects the waypoint that now follows the last one passed. */
+/** Reverses the waypoints, and travels the current leg in their new order. */
+function reverseOrder(guidance: Guidance): Guidance {
+  const { waypoints, targetIndex } =
+    guidance.direction === 1 ? reverseDirection(guidance) : guidance;
+  return {
+    ...guidance,
+    waypoints: [...waypoints].reverse(),
+    targetIndex: waypoints.length - 1 - targetIndex,
+    direction: 1,
+  };
+}
+
+/** Selects the waypoint that follows those passed, or else the last one. */
 function selectTargetIndex(
   guidance: Guidance,
   waypoints: readonly LatLon[]
 ): number {
-  const { targetIndex: oldTargetIndex, direction } = guidance;
+  const isForward = guidance.direction === 1;
+  const listInTravelOrder = (
+    positions: readonly LatLon[]
+  ): readonly LatLon[] => (isForward ? positions : [...positions].reverse());
+
+  const remaining = listRemainingWaypoints(guidance);
+  const passedCount = countPassedWaypoints(listInTravelOrder(waypoints), {
+    passed: listInTravelOrder(guidance.waypoints).slice(0, -remaining.length),
+    remaining,
+  });
   const lastIndex = waypoints.length - 1;
-  const previous = getPreviousWaypoint(guidance);
-  if (previous === null) return direction === 1 ? 0 : lastIndex;
-
-  // The user stays on the current leg, which now runs the other way.
-  const oldPreviousIndex = oldTargetIndex - direction;
-  if (hasSamePositions(waypoints, [...guidance.waypoints].reverse())) {
-    return lastIndex - oldPreviousIndex;
-  }
-
-  const previousIndex = findNearestIndex(waypoints, {
-    position: previous,
-    oldIndex: oldPreviousIndex,
-  });
-  const targetIndex = findNearestIndex(waypoints, {
-    position: getTarget(guidance),
-    oldIndex: oldTargetIndex,
-  });
-  if (previousIndex === undefined) return targetIndex ?? oldTargetIndex;
-
-  const isTargetBeforePrevious =
-    targetIndex !== undefined && (targetIndex - previousIndex) * direction < 0;
-  return isTargetBeforePrevious ? targetIndex : previousIndex + direction;
-}
-
-/** A route can visit `position` twice, so the index nearest `oldIndex` wins. */
-function findNearestIndex(
-  waypoints: readonly LatLon[],
-  { position, oldIndex }: { position: LatLon; oldIndex: number }
-): number | undefined {
-  return waypoints
-    .flatMap((waypoint, index) =>
-      isSamePosition(waypoint, position) ? [index] : []
-    )
-    .sort((a, b) => Math.abs(a - oldIndex) - Math.abs(b - oldIndex))[0];
-}
-
-function hasSamePositions(
-  first: readonly LatLon[],
-  second: readonly LatLon[]
-): boolean {
-  return (
-    first.length === second.length &&
-    first.every((position, index) => isSamePosition(position, second[index]))
-  );
+  const travelIndex = Math.min(passedCount, lastIndex);
+  return isForward ? travelIndex : lastIndex - travelIndex;
 }
