@@ -52,6 +52,21 @@ it('deletes a swiped route', async () => {
   expect(listStoredRoutes()).toEqual([]);
 });
 
+it('resumes guidance when the deletion of its route is undone', async () => {
+  await startApp({ routes: [buildRoute()] });
+  await runAction(() =>
+    services.routes.guidanceController.followRoute(buildRoute())
+  );
+  await emitFix(device, buildPosition(0, 0));
+  await pressControl('Delete Ridge');
+
+  await pressControl('Undo');
+
+  expect(
+    services.routes.guidanceController.store.getState().guidance
+  ).toMatchObject({ targetIndex: 1 });
+});
+
 it('replaces an open object editor', async () => {
   await startApp();
   await runAction(() => services.objects.editor.openObject(null));

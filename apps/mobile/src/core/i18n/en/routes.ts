@@ -18,6 +18,7 @@ export const routes = {
   'routes.navigating': 'Navigating',
   'routes.saved': '{name} saved',
   'routes.deleted': '{name} deleted',
+  'routes.deletedWhileGuiding': '{name} deleted. Guidance ended.',
 
   'routes.planner.title.overview': 'Plan route',
   'routes.planner.title.details': 'Route details',

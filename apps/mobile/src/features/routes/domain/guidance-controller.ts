@@ -15,7 +15,7 @@ import {
   buildTargetGuidance,
   type GuidanceTarget,
 } from './build-guidance';
-import { type Guidance, isGuiding } from './guidance';
+import { type Guidance, isActiveSource, isGuiding } from './guidance';
 import { type GuidanceHaptics, selectSignal } from './guidance-haptics';
 import { reduceFix } from './reduce-fix';
 import type { RoutesState } from './routes-store';
@@ -142,7 +142,7 @@ export async function createGuidanceController({
     followRoute: (route) => {
       const { guidance } = store.getState();
       return startGuidance(
-        guidance?.sourceId === route.id && isGuiding(guidance)
+        guidance && isActiveSource(guidance, route.id)
           ? guidance
           : buildRouteGuidance(route)
       );
@@ -152,7 +152,7 @@ export async function createGuidanceController({
     subscribeToStart: (listener) => startListeners.add(listener),
     moveTarget: (move) =>
       updateGuidance((guidance) =>
-        guidance.sourceId === move.targetId && isGuiding(guidance)
+        isActiveSource(guidance, move.targetId)
           ? buildTargetGuidance({ name: guidance.name, ...move })
           : guidance
       ),

@@ -34,6 +34,14 @@ export function isGuiding(guidance: Guidance | null): boolean {
   return guidance !== null && guidance.status !== 'arrived';
 }
 
+/** Returns `true` while `guidance` follows the route or target `sourceId`. */
+export function isActiveSource(
+  guidance: Guidance | null,
+  sourceId: string
+): boolean {
+  return guidance?.sourceId === sourceId && isGuiding(guidance);
+}
+
 /** Returns `false` for guidance to a single position. */
 export function hasRoute({ waypoints }: Guidance): boolean {
   return waypoints.length > 1;

@@ -14,7 +14,7 @@ import { t } from '@/core/i18n/translate';
 import { openShareScreen } from '@/core/navigation/open-share-screen';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
-import { isGuiding } from '../../domain/guidance';
+import { isActiveSource } from '../../domain/guidance';
 import { formatRouteSummary } from '../route-text';
 import { useGuidanceState, useRoutesFeature } from '../routes-context';
 import { useOpenRoute } from '../use-open-route';
@@ -23,8 +23,8 @@ export function RouteRow({ route }: { readonly route: Route }): ReactNode {
   const summary = formatRouteSummary(route.waypoints, useSetting('units'));
   const openRoute = useOpenRoute();
   const { followRoute } = useRoutesFeature().guidanceController;
-  const isActive = useGuidanceState(
-    ({ guidance }) => isGuiding(guidance) && guidance?.sourceId === route.id
+  const isActive = useGuidanceState(({ guidance }) =>
+    isActiveSource(guidance, route.id)
   );
 
   async function startNavigation(): Promise<void> {

@@ -54,6 +54,8 @@ export function RoutesScreen(): ReactNode {
       <FlashList
         data={routes}
         keyExtractor={({ id }) => id}
+        // The default would keep a restored first route out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
           <CardSegment index={index} rowCount={routes.length}>
