@@ -1,8 +1,10 @@
+import { FlashList } from '@shopify/flash-list';
 import { screen } from 'expo-router/testing-library';
 
 import { getMapCenter } from './support/map-actions';
 import { OSLO, storeObjects } from './support/object-actions';
 import {
+  advanceTime,
   emitFix,
   enterText,
   pressControl,
@@ -51,6 +53,47 @@ it('shows the distance and bearing to an object', async () => {
   await emitFix(device, OSLO);
 
   expect(screen.getByText(/111 m away · 000° T/)).toBeOnTheScreen();
+});
+
+it('replaces the distance once the fix is older than 30 s', async () => {
+  await storeObjects(services, [{}]);
+  await emitFix(device, OSLO);
+
+  await advanceTime(31_000);
+
+  expect(screen.getByText(/Distance unknown$/)).toBeOnTheScreen();
+});
+
+it('keeps the order by distance while the user moves', async () => {
+  await storeObjects(services, [
+    { name: 'Far hut', coords: [POSITIONS[1]] },
+    { name: 'Near hut', coords: [OSLO] },
+  ]);
+  await emitFix(device, OSLO);
+  await pressControl('Newest first');
+
+  await advanceTime(1000);
+  await emitFix(device, POSITIONS[1]);
+
+  // Recycled rows are not mounted in their visual order.
+  const [firstEntry] = screen.UNSAFE_getByType(FlashList.type).props.data;
+  expect(firstEntry.item.name).toBe('Near hut');
+});
+
+it('withdraws the deletion question when a teammate deletes the object', async () => {
+  const [object] = await storeObjects(services, [{ groupId: 'group-id' }]);
+  await pressControl('Delete Camp');
+
+  await runAction(() =>
+    services.core.database.runTransaction((transaction) =>
+      services.objects.writeObjects(transaction, [
+        { ...object, deleted: true },
+        { ...object, id: 'bridge-id', name: 'Bridge' },
+      ])
+    )
+  );
+
+  expect(screen.queryByText(/^Delete .*\?$/)).toBeNull();
 });
 
 it('explains that sorting by distance needs a fix', async () => {

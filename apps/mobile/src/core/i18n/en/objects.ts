@@ -19,6 +19,7 @@ export const objects = {
   'objects.list.order.noFix': 'Sorting by distance needs a GPS fix.',
   'objects.list.shape': '{kind} · {summary}',
   'objects.list.leg': '{distance} away · {bearing}',
+  'objects.list.unknownLeg': 'Distance unknown',
   'objects.list.route': 'Route · {summary}',
   'objects.list.track': 'Track · {distance} · {date}',
   'objects.list.empty.title': 'Nothing saved yet',

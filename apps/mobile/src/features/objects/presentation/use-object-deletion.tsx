@@ -16,7 +16,8 @@ interface ObjectDeletion {
 export function useObjectDeletion(object: MapObject): ObjectDeletion {
   const { toasts } = useCore();
   const { deleteObject, restoreObject, editor } = useObjectsFeature();
-  const [isConfirming, setIsConfirming] = useState(false);
+  // An id, because a recycled list row keeps its state for another `object`.
+  const [requestedId, setRequestedId] = useState<string | null>(null);
   const { id, name, groupId } = object;
 
   async function deleteWithUndo(): Promise<void> {
@@ -33,15 +34,15 @@ export function useObjectDeletion(object: MapObject): ObjectDeletion {
 
   return {
     requestDeletion:
-      groupId === null ? deleteWithUndo : () => setIsConfirming(true),
-    dialog: isConfirming && (
+      groupId === null ? deleteWithUndo : () => setRequestedId(id),
+    dialog: requestedId === id && (
       <ConfirmDialog
         title={t('objects.groupDeletion.title', { name })}
         message={t('objects.groupDeletion.message')}
         confirmLabel={t('objects.groupDeletion.confirm')}
         isDestructive
         onConfirm={deleteWithUndo}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setRequestedId(null)}
       />
     ),
   };

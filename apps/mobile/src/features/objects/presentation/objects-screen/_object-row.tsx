@@ -90,7 +90,11 @@ function ObjectSummary({
     object.kind === 'point'
       ? summary
       : t('objects.list.shape', { kind, summary }),
-    fix && anchor && t('objects.list.leg', formatLeg(fix, anchor)),
+    // The line stays without a fix, so that losing one does not move the rows.
+    anchor &&
+      (fix
+        ? t('objects.list.leg', formatLeg(fix, anchor))
+        : t('objects.list.unknownLeg')),
   ];
 
   return (
