@@ -3,12 +3,18 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { radius, sizes, spacing } from '@northing/design';
+import {
+  MAX_OVERLAY_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@northing/design';
 import {
   createContext,
   type ReactNode,
   useContext,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -19,6 +25,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../navigation/use-back-button';
+import { MaxFontScaleContext } from '../theme/font-scale';
 import { usePalette } from '../theme/theme-context';
 import { OverlayHeader } from './overlay-header';
 
@@ -37,6 +44,8 @@ interface SheetProps {
   readonly isSwipeToCloseEnabled?: boolean;
   /** The content scrolls or drags by itself, so only the handle moves the sheet. */
   readonly hasNestedScroll?: boolean;
+  /** The main action. It stays in view while `children` scroll. */
+  readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
@@ -46,16 +55,25 @@ export function Sheet({
   onClose,
   isSwipeToCloseEnabled = true,
   hasNestedScroll = false,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const { divider } = usePalette();
   const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   // The SOS button, at the right end of the map's top bar, stays uncovered.
   const isBesideSosButton =
     frame.width - insets.left - insets.right >= sizes.sheetWidth + sizes.topBar;
   const topInset = insets.top + (isBesideSosButton ? spacing.md : sizes.topBar);
-  useHeightReport(Math.min(contentHeight, frame.height - topInset));
+  const maxHeight = frame.height - topInset;
+  const height =
+    HANDLE_AREA_HEIGHT + contentHeight + (footer ? footerHeight : 0);
+  const snapPoints = useMemo(() => [height], [height]);
+  const bottomPadding = insets.bottom + spacing.lg;
+  const isLaidOut = contentHeight > 0 && (!footer || footerHeight > 0);
+  useHeightReport(isLaidOut ? Math.min(height, maxHeight) : 0);
   useBackButton(onClose);
 
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -72,6 +90,9 @@ export function Sheet({
       <BottomSheet
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
+        // The library would measure the scrolling content without `footer`.
+        enableDynamicSizing={false}
+        snapPoints={snapPoints}
         enablePanDownToClose={isSwipeToCloseEnabled}
         enableContentPanningGesture={!hasNestedScroll}
         keyboardBlurBehavior="restore"
@@ -87,17 +108,33 @@ export function Sheet({
         >
           <View
             onLayout={({ nativeEvent }) =>
-              setContentHeight(nativeEvent.layout.height + HANDLE_AREA_HEIGHT)
+              setContentHeight(nativeEvent.layout.height)
             }
             style={[
               styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
+              { paddingBottom: footer ? spacing.sm : bottomPadding },
             ]}
           >
             <OverlayHeader title={title} onClose={onClose} />
             {children}
           </View>
         </BottomSheetScrollView>
+        {footer && (
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+            style={[
+              styles.footer,
+              { paddingBottom: bottomPadding },
+              height > maxHeight && { borderTopColor: divider },
+            ]}
+          >
+            <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+              {footer}
+            </MaxFontScaleContext>
+          </View>
+        )}
       </BottomSheet>
     </View>
   );
@@ -150,4 +187,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: sizes.divider,
+    borderTopColor: 'transparent',
+  },
 });

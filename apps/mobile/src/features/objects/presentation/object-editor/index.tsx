@@ -36,6 +36,9 @@ export function ObjectEditorSheet({
           picker ? `objects.picker.${picker}` : `objects.${mode}.${draft.kind}`
         )}
         isSwipeToCloseEnabled={picker === null && !isDraftModified(draft)}
+        footer={
+          picker === null && <EditorActions draft={draft} onSaved={onSaved} />
+        }
         onClose={picker ? closePicker : requestClose}
       >
         {picker === 'symbol' && (
@@ -45,14 +48,11 @@ export function ObjectEditorSheet({
           <PositionPicker draft={draft} onDone={closePicker} />
         )}
         {picker === null && (
-          <>
-            <EditorFields
-              draft={draft}
-              onOpenPicker={setPicker}
-              onCoordinateEntered={onCoordinateEntered}
-            />
-            <EditorActions draft={draft} onSaved={onSaved} />
-          </>
+          <EditorFields
+            draft={draft}
+            onOpenPicker={setPicker}
+            onCoordinateEntered={onCoordinateEntered}
+          />
         )}
       </Sheet>
       <DiscardDialog />

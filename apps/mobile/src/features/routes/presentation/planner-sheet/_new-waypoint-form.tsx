@@ -5,7 +5,6 @@ import { Button } from '@/core/components/button';
 import { t } from '@/core/i18n/translate';
 import { CoordinateField } from '@/features/settings/presentation/coordinate-field';
 
-import { PageActions } from './_page-actions';
 import { useCoordinateInput } from './_use-coordinate-input';
 
 /** Appends one typed waypoint after another. */
@@ -14,8 +13,7 @@ export function NewWaypointForm({
 }: {
   readonly onCoordinateEntered: () => void;
 }): ReactNode {
-  const { fieldProps, commitText, commitAndClose } =
-    useCoordinateInput(onCoordinateEntered);
+  const { fieldProps, commitText } = useCoordinateInput(onCoordinateEntered);
 
   return (
     <>
@@ -27,7 +25,6 @@ export function NewWaypointForm({
         isDisabled={!fieldProps.typedText}
         onPress={commitText}
       />
-      <PageActions onDone={commitAndClose} />
     </>
   );
 }

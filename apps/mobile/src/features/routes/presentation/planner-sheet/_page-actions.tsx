@@ -8,16 +8,24 @@ import { IconButton } from '@/core/components/icon-button';
 import { t } from '@/core/i18n/translate';
 import type { LabeledAction } from '@/core/toasts/toasts';
 
-interface PageActionsProps {
-  readonly deleteAction?: LabeledAction;
-  readonly onDone: () => void;
-}
+import { removeWaypoint } from '../../domain/route-draft';
+import {
+  usePlannerState,
+  useRoutesFeature,
+  useRoutesState,
+} from '../routes-context';
+import { useDeleteRoute } from '../use-delete-route';
+import { useCoordinateInput } from './_use-coordinate-input';
 
-/** The last row of a page that returns to the overview. */
+/** The footer of a page that returns to the overview. */
 export function PageActions({
-  deleteAction,
-  onDone,
-}: PageActionsProps): ReactNode {
+  onCoordinateEntered,
+}: {
+  readonly onCoordinateEntered: () => void;
+}): ReactNode {
+  const { commitAndClose } = useCoordinateInput(onCoordinateEntered);
+  const deleteAction = useDeleteAction();
+
   return (
     <View style={styles.row}>
       {deleteAction && (
@@ -31,10 +39,38 @@ export function PageActions({
       <Button
         label={t('routes.planner.done')}
         style={styles.doneButton}
-        onPress={onDone}
+        onPress={commitAndClose}
       />
     </View>
   );
+}
+
+/** Deletes what the page shows: a waypoint, or a stored route. */
+function useDeleteAction(): LabeledAction | null {
+  const { updateDraft, showOverview } = useRoutesFeature().planner;
+  const page = usePlannerState((state) => state.page);
+  const routeId = usePlannerState(({ draft }) => draft?.original.id);
+  const storedRoute = useRoutesState(({ routesById }) =>
+    routeId ? routesById.get(routeId) : undefined
+  );
+  const deleteRoute = useDeleteRoute();
+
+  if (page.name === 'waypoint') {
+    return {
+      label: t('routes.planner.removeWaypoint'),
+      onPress: () => {
+        showOverview();
+        updateDraft((draft) => removeWaypoint(draft, page.key));
+      },
+    };
+  }
+  if (page.name === 'details' && storedRoute) {
+    return {
+      label: t('routes.planner.deleteRoute'),
+      onPress: () => deleteRoute(storedRoute),
+    };
+  }
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -11,9 +11,7 @@ import { t } from '@/core/i18n/translate';
 import { PublishButton } from '@/features/account/presentation/publish-button';
 
 import { reverseWaypoints, type RouteDraft } from '../../domain/route-draft';
-import { useRoutesFeature, useRoutesState } from '../routes-context';
-import { useDeleteRoute } from '../use-delete-route';
-import { PageActions } from './_page-actions';
+import { useRoutesFeature } from '../routes-context';
 
 /** The route's name, and the actions on the route as a whole. */
 export function RouteDetails({
@@ -24,10 +22,6 @@ export function RouteDetails({
   const { toasts } = useCore();
   const { updateDraft, showOverview, showNewWaypoint, saveDraft, setDraft } =
     useRoutesFeature().planner;
-  const deleteRoute = useDeleteRoute();
-  const storedRoute = useRoutesState(({ routesById }) =>
-    routesById.get(draft.original.id)
-  );
 
   async function saveAndClose(): Promise<boolean> {
     const result = await saveDraft(draft);
@@ -67,15 +61,6 @@ export function RouteDetails({
       {draft.waypoints.length >= MIN_WAYPOINT_COUNT && (
         <PublishButton id={draft.original.id} saveChanges={saveAndClose} />
       )}
-      <PageActions
-        onDone={showOverview}
-        deleteAction={
-          storedRoute && {
-            label: t('routes.planner.deleteRoute'),
-            onPress: () => deleteRoute(storedRoute),
-          }
-        }
-      />
     </>
   );
 }

@@ -21,7 +21,6 @@ import {
 } from '../../domain/route-draft';
 import { formatRouteSummary } from '../route-text';
 import { useRoutesFeature } from '../routes-context';
-import { PlannerActions } from './_planner-actions';
 import { WaypointList } from './_waypoint-list';
 
 interface RouteOverviewProps {
@@ -73,7 +72,6 @@ export function RouteOverview({
         />
       </View>
       {isListOpen && <WaypointList waypoints={waypoints} />}
-      <PlannerActions draft={draft} />
     </View>
   );
 }

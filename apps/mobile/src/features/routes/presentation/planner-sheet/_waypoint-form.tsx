@@ -6,13 +6,8 @@ import { TextField } from '@/core/components/text-field';
 import { t } from '@/core/i18n/translate';
 import { CoordinateField } from '@/features/settings/presentation/coordinate-field';
 
-import {
-  type DraftWaypoint,
-  removeWaypoint,
-  renameWaypoint,
-} from '../../domain/route-draft';
+import { type DraftWaypoint, renameWaypoint } from '../../domain/route-draft';
 import { useRoutesFeature } from '../routes-context';
-import { PageActions } from './_page-actions';
 import { useCoordinateInput } from './_use-coordinate-input';
 
 interface WaypointFormProps {
@@ -24,7 +19,7 @@ export function WaypointForm({
   waypoint,
   onCoordinateEntered,
 }: WaypointFormProps): ReactNode {
-  const { updateDraft, showOverview } = useRoutesFeature().planner;
+  const { updateDraft } = useRoutesFeature().planner;
   const { fieldProps, commitText, commitAndClose } =
     useCoordinateInput(onCoordinateEntered);
   const { key } = waypoint;
@@ -47,16 +42,6 @@ export function WaypointForm({
         {...fieldProps}
         position={waypoint}
         onBlur={commitText}
-      />
-      <PageActions
-        onDone={commitAndClose}
-        deleteAction={{
-          label: t('routes.planner.removeWaypoint'),
-          onPress: () => {
-            showOverview();
-            updateDraft((draft) => removeWaypoint(draft, key));
-          },
-        }}
       />
     </>
   );

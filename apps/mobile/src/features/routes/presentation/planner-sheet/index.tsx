@@ -13,6 +13,8 @@ import {
 } from '../../domain/route-draft';
 import { usePlannerState, useRoutesFeature } from '../routes-context';
 import { NewWaypointForm } from './_new-waypoint-form';
+import { PageActions } from './_page-actions';
+import { PlannerActions } from './_planner-actions';
 import { RouteDetails } from './_route-details';
 import { RouteOverview } from './_route-overview';
 import { WaypointForm } from './_waypoint-form';
@@ -45,6 +47,13 @@ export function PlannerSheet({
           page.name === 'overview' && !isDraftModified(draft)
         }
         hasNestedScroll
+        footer={
+          page.name === 'overview' ? (
+            <PlannerActions draft={draft} />
+          ) : (
+            <PageActions onCoordinateEntered={onCoordinateEntered} />
+          )
+        }
         onClose={page.name === 'overview' ? requestClose : showOverview}
       >
         <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
