@@ -28,9 +28,12 @@ export function ObjectEditor(): ReactNode {
     if (!bounds) return;
 
     const { camera, viewportSize } = cameraController.store.getState();
+    const uncoveredHeight = viewportSize.height - sheetHeight - 2 * MARGIN;
     const size = {
       width: viewportSize.width - MARGIN,
-      height: Math.max(MARGIN, viewportSize.height - sheetHeight - 2 * MARGIN),
+      // If the form hides the map, the zoom suits the position picker instead.
+      height:
+        uncoveredHeight < MARGIN ? viewportSize.height / 2 : uncoveredHeight,
     };
     const minZoom = Math.min(camera.zoom, fitCameraToBounds(bounds, size).zoom);
     cameraController.fitFocus({ bounds, minZoom }, size);
