@@ -34,21 +34,24 @@ export function ActionRow({
         onPress={() => showTrackOnMap(track)}
         style={styles.mainButton}
       />
-      {track.pointCount > 0 && (
+      {/* With large text, the two buttons wrap together. */}
+      <View style={styles.iconButtons}>
+        {track.pointCount > 0 && (
+          <IconButton
+            variant="square"
+            icon={ShareIcon}
+            label={t('share.title')}
+            onPress={() => openShareScreen(track.id)}
+          />
+        )}
         <IconButton
           variant="square"
-          icon={ShareIcon}
-          label={t('share.title')}
-          onPress={() => openShareScreen(track.id)}
+          icon={Trash}
+          color="danger"
+          label={t('common.delete')}
+          onPress={handleDelete}
         />
-      )}
-      <IconButton
-        variant="square"
-        icon={Trash}
-        color="danger"
-        label={t('common.delete')}
-        onPress={handleDelete}
-      />
+      </View>
     </View>
   );
 }
@@ -61,4 +64,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   mainButton: { flexGrow: 1 },
+  iconButtons: { flexDirection: 'row', gap: spacing.sm },
 });
