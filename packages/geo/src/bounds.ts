@@ -11,26 +11,31 @@ export interface Bounds {
 
 /** Returns the narrowest box around `positions`, or `null` if it is empty. */
 export function calculateBounds(positions: readonly LatLon[]): Bounds | null {
-  const longitudes = positions.map(({ lon }) => lon).sort((a, b) => a - b);
-  let w = longitudes.at(0);
-  let e = longitudes.at(-1);
-  if (w === undefined || e === undefined) return null;
+  const first = positions[0];
+  if (first === undefined) return null;
+
+  const box = { n: first.lat, s: first.lat, e: first.lon, w: first.lon };
+  for (const { lat, lon } of positions) {
+    if (lat > box.n) box.n = lat;
+    if (lat < box.s) box.s = lat;
+    if (lon > box.e) box.e = lon;
+    if (lon < box.w) box.w = lon;
+  }
 
   // The box is the complement of the widest gap between adjacent longitudes.
-  let widestGapDeg = 360 - (e - w);
-  let previousLon = w;
-  for (const lon of longitudes) {
+  let widestGapDeg = 360 - (box.e - box.w);
+  if (widestGapDeg >= 180) return box;
+
+  let previousLon = box.w;
+  for (const { lon } of [...positions].sort((a, b) => a.lon - b.lon)) {
     if (lon - previousLon > widestGapDeg) {
       widestGapDeg = lon - previousLon;
-      w = lon;
-      e = previousLon;
+      box.w = lon;
+      box.e = previousLon;
     }
     previousLon = lon;
   }
-
-  const n = positions.reduce((max, { lat }) => Math.max(max, lat), -90);
-  const s = positions.reduce((min, { lat }) => Math.min(min, lat), 90);
-  return { n, s, e, w };
+  return box;
 }
 
 export function calculateLongitudeSpanDeg({ e, w }: Bounds): number {

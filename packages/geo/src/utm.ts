@@ -25,12 +25,17 @@ interface UtmCoordinate extends UtmZone {
   readonly northing: number;
 }
 
-const convertersByDefinition = new Map<string, Converter>();
+/** The key of a southern zone is its negated number. */
+const convertersByKey = new Map<number, Converter>();
 
 function getConverter({ zone, isSouthern }: UtmZone): Converter {
+  const key = isSouthern ? -zone : zone;
+  const cachedConverter = convertersByKey.get(key);
+  if (cachedConverter) return cachedConverter;
+
   const definition = `+proj=utm +zone=${zone} +datum=WGS84${isSouthern ? ' +south' : ''}`;
-  const converter = convertersByDefinition.get(definition) ?? proj4(definition);
-  convertersByDefinition.set(definition, converter);
+  const converter = proj4(definition);
+  convertersByKey.set(key, converter);
   return converter;
 }
 

@@ -28,11 +28,13 @@ export function selectLabels(
     )
     .sort((a, b) => a.centerDistanceDp - b.centerDistanceDp);
 
+  // One label too many proves that `distanceDp` is too small.
+  const countLimit = Math.max(1, maxCount) + 1;
   let distanceDp = LABEL_WIDTH_DP;
-  let selected = filterByDistance(candidates, distanceDp);
-  while (selected.length > Math.max(1, maxCount)) {
+  let selected = filterByDistance(candidates, { distanceDp, countLimit });
+  while (selected.length === countLimit) {
     distanceDp *= DISTANCE_GROWTH_FACTOR;
-    selected = filterByDistance(candidates, distanceDp);
+    selected = filterByDistance(candidates, { distanceDp, countLimit });
   }
   return selected.slice(0, maxCount).map(({ label }) => label);
 }
@@ -40,7 +42,7 @@ export function selectLabels(
 /** Keeps each label that is at least `distanceDp` from those kept before it. */
 function filterByDistance(
   candidates: readonly ProjectedLabel[],
-  distanceDp: number
+  { distanceDp, countLimit }: { distanceDp: number; countLimit: number }
 ): ProjectedLabel[] {
   const selected: ProjectedLabel[] = [];
   for (const candidate of candidates) {
@@ -48,6 +50,7 @@ function filterByDistance(
       ({ x, y }) => Math.hypot(x - candidate.x, y - candidate.y) < distanceDp
     );
     if (!hasCollision) selected.push(candidate);
+    if (selected.length === countLimit) break;
   }
   return selected;
 }
