@@ -1,4 +1,4 @@
-import { buildListEntries, sortByDistance } from './list-entries';
+import { createEntryBuilder, sortByDistance } from './list-entries';
 
 const ORIGIN = { lat: 0, lon: 0 };
 
@@ -7,7 +7,7 @@ function buildPoint(name, coords) {
 }
 
 function listNamesByDistance({ objects, routes = [], tracks = [] }) {
-  const entries = buildListEntries({ objects, routes, tracks });
+  const entries = createEntryBuilder()({ objects, routes, tracks });
   return sortByDistance(entries, ORIGIN).map(({ item }) => item.name);
 }
 

@@ -22,6 +22,7 @@ export type TypeFilter = (typeof TYPE_FILTERS)[number];
 export type ListEntry = {
   readonly createdAtMs: number;
   readonly searchText: string;
+  readonly position: LatLon | null;
 } & (
   | { readonly type: MapObject['kind']; readonly item: MapObject }
   | { readonly type: 'route'; readonly item: Route }
@@ -39,34 +40,58 @@ interface ListSources {
   readonly tracks: Iterable<TrackSummary>;
 }
 
-/** Returns one entry for each object, route and track, newest first. */
-export function buildListEntries({
-  objects,
-  routes,
-  tracks,
-}: ListSources): ListEntry[] {
-  return [
-    ...Array.from(objects, (item): ListEntry => ({
-      type: item.kind,
-      item,
-      createdAtMs: Date.parse(item.createdAt),
-      searchText: normalizeSearchText(
-        `${item.name} ${item.note} ${getSymbolLabel(item.symbol)}`
-      ),
-    })),
-    ...Array.from(routes, (item): ListEntry => ({
-      type: 'route',
-      item,
-      createdAtMs: Date.parse(item.createdAt),
-      searchText: normalizeSearchText(item.name),
-    })),
-    ...Array.from(tracks, (item): ListEntry => ({
-      type: 'track',
-      item,
-      createdAtMs: Date.parse(item.startedAt),
-      searchText: normalizeSearchText(item.name),
-    })),
-  ].sort((a, b) => b.createdAtMs - a.createdAtMs);
+/**
+ * Returns a function that lists each object, route and track, newest first. It
+ * builds the entry of each version of an object once.
+ */
+export function createEntryBuilder(): (sources: ListSources) => ListEntry[] {
+  const cache = new WeakMap<MapObject, ListEntry>();
+
+  function getObjectEntry(object: MapObject): ListEntry {
+    const entry = cache.get(object) ?? buildObjectEntry(object);
+    cache.set(object, entry);
+    return entry;
+  }
+
+  return ({ objects, routes, tracks }) =>
+    [
+      ...Array.from(objects, getObjectEntry),
+      ...Array.from(routes, buildRouteEntry),
+      ...Array.from(tracks, buildTrackEntry),
+    ].sort((a, b) => b.createdAtMs - a.createdAtMs);
+}
+
+function buildObjectEntry(item: MapObject): ListEntry {
+  return {
+    type: item.kind,
+    item,
+    createdAtMs: Date.parse(item.createdAt),
+    searchText: normalizeSearchText(
+      `${item.name} ${item.note} ${getSymbolLabel(item.symbol)}`
+    ),
+    position: calculateAnchor(item),
+  };
+}
+
+function buildRouteEntry(item: Route): ListEntry {
+  return {
+    type: 'route',
+    item,
+    createdAtMs: Date.parse(item.createdAt),
+    searchText: normalizeSearchText(item.name),
+    position: item.waypoints[0] ?? null,
+  };
+}
+
+function buildTrackEntry(item: TrackSummary): ListEntry {
+  return {
+    type: 'track',
+    item,
+    createdAtMs: Date.parse(item.startedAt),
+    searchText: normalizeSearchText(item.name),
+    // The points of a track are not loaded.
+    position: null,
+  };
 }
 
 /** Keeps the entries of `type` that contain every word of `text`. */
@@ -86,20 +111,12 @@ export function sortByDistance(
   origin: LatLon
 ): ListEntry[] {
   return entries
-    .map((entry) => {
-      const position = getEntryPosition(entry);
-      const distanceM = position
-        ? calculateDistanceM(origin, position)
-        : Number.MAX_VALUE;
-      return { entry, distanceM };
-    })
+    .map((entry) => ({
+      entry,
+      distanceM: entry.position
+        ? calculateDistanceM(origin, entry.position)
+        : Number.MAX_VALUE,
+    }))
     .sort((a, b) => a.distanceM - b.distanceM)
     .map(({ entry }) => entry);
-}
-
-/** A track has none, because its points are not loaded. */
-function getEntryPosition(entry: ListEntry): LatLon | null {
-  if (entry.type === 'track') return null;
-  if (entry.type === 'route') return entry.item.waypoints[0] ?? null;
-  return calculateAnchor(entry.item);
 }
