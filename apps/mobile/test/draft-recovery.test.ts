@@ -97,6 +97,25 @@ describe('an object draft, after the app is killed', () => {
     ]);
   });
 
+  it('reopens from the format of an earlier version', async () => {
+    await device.keyValueStorage.setItem(
+      'objectDraft.v1',
+      JSON.stringify({
+        originalId: null,
+        changes: { kind: 'point', coords: [OSLO], name: 'Spring' },
+        vertexIndex: 0,
+        coordinateText: null,
+      })
+    );
+
+    services = await restartApp(device);
+
+    expect(services.objects.editor.store.getState().draft).toMatchObject({
+      name: 'Spring',
+      coords: [OSLO],
+    });
+  });
+
   it('stays closed if it was saved', async () => {
     await runAction(() => services.objects.editor.openObject(null));
     await pressMap(OSLO);

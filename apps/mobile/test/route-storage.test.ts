@@ -58,3 +58,50 @@ it.each([
 
   expect(result.error.textKey).toBe(expectedTextKey);
 });
+
+describe('values stored by an earlier version', () => {
+  const { id, name, waypoints, createdAt } = buildRoute();
+
+  async function restartWithValue(key, value) {
+    await routes.saveRoute(buildRoute());
+    await device.keyValueStorage.setItem(key, JSON.stringify(value));
+    return (await createServices(device)).routes;
+  }
+
+  it('resumes the guidance', async () => {
+    const guidance = {
+      name,
+      sourceId: id,
+      waypoints,
+      targetIndex: 1,
+      direction: -1,
+      origin: { lat: 59.9, lon: 10.7 },
+      targetTimeMs: null,
+      status: 'overshot',
+    };
+
+    const { guidanceController } = await restartWithValue(
+      'guidance.v1',
+      guidance
+    );
+
+    expect(guidanceController.store.getState().guidance).toEqual(guidance);
+  });
+
+  it('reopens the draft', async () => {
+    const editedWaypoints = waypoints.slice(1);
+
+    const { planner } = await restartWithValue('routeDraft.v1', {
+      id,
+      name: 'North ridge',
+      waypoints: editedWaypoints.map((item) => ({ ...item, key: item.name })),
+      createdAt,
+    });
+
+    expect(planner.store.getState().draft).toMatchObject({
+      original: buildRoute(),
+      name: 'North ridge',
+      waypoints: editedWaypoints,
+    });
+  });
+});
