@@ -50,3 +50,15 @@ it('delivers nothing after the client has closed the socket', () => {
 
   expect(eventTypes).toEqual([]);
 });
+
+it('does not repeat a frame for which the listener has thrown', () => {
+  const onMessage = vi.fn().mockImplementationOnce(() => {
+    throw new Error('listener failed');
+  });
+  batchPositionFrames(server.openSocket)({ onMessage });
+  expect(() => server.latestSocket.emitHeartbeat()).toThrow();
+
+  server.latestSocket.emitEvent({ type: 'object' });
+
+  expect(onMessage).toHaveBeenCalledTimes(2);
+});

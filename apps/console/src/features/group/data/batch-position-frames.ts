@@ -13,8 +13,7 @@ export function batchPositionFrames(openSocket: OpenSocket): OpenSocket {
     const frames: string[] = [];
 
     function flushFrames(): void {
-      for (const frame of frames) onMessage(frame);
-      frames.length = 0;
+      for (const frame of frames.splice(0)) onMessage(frame);
     }
 
     const socket = openSocket({
