@@ -13,7 +13,8 @@ export function useConsoleReset(userId: string): () => void {
     await fromAsyncThrowable(eraseUserStorage)(userId);
     // This unmounts the map screen, whose unload warning would ask again.
     await queryClient.resetQueries({ queryKey: [MEMBERSHIP_QUERY_KEY] });
-    location.assign('/');
+    // After `location.assign`, the back/forward cache would keep this page.
+    location.replace('/');
   }
   return () => void resetConsole();
 }
