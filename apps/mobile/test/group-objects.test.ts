@@ -122,6 +122,14 @@ describe('raising an emergency', () => {
     await advanceTime(holdDurationMs);
   }
 
+  async function cancelAsTeammate() {
+    const [object] = listPublishedObjects();
+    await app.emitEvents(
+      { ...object, type: 'publish-result', status: 'stored', object },
+      buildObjectEvent({ ...object, deleted: true })
+    );
+  }
+
   it('ignores a hold that is released early', async () => {
     await raiseEmergency(1500);
 
@@ -166,13 +174,28 @@ describe('raising an emergency', () => {
     ]);
   });
 
+  it('says that a cancellation is unsent', async () => {
+    await raiseEmergency();
+
+    await pressControl('Cancel alert');
+    await pressControl('Cancel for everyone');
+
+    expect(screen.getByText(/may still see the alert/)).toBeOnTheScreen();
+  });
+
+  it('shows another alert on the map after its cancellation', async () => {
+    await raiseEmergency();
+    await pressControl('Back');
+    await cancelAsTeammate();
+
+    await app.emitEvents(buildObjectEvent({ name: 'Kim', symbol: 'emergency' }));
+
+    expect(screen.getByText('Kim needs help')).toBeOnTheScreen();
+  });
+
   it('names the teammate who cancels it until the user confirms', async () => {
     await raiseEmergency();
-    const [object] = listPublishedObjects();
-    await app.emitEvents(
-      { ...object, type: 'publish-result', status: 'stored', object },
-      buildObjectEvent({ ...object, deleted: true })
-    );
+    await cancelAsTeammate();
     const reason = screen.getByText(/^Alex cancelled it/);
 
     await pressControl('OK');

@@ -15,18 +15,21 @@ export const emergency = {
     'The server has it. Teammates get it as soon as they are connected.',
   'emergency.own.waiting': 'Your alert is waiting to send',
   'emergency.own.waitingDetail':
-    'Nobody has it yet. Northing keeps trying, and an SMS may get through sooner.',
-  'emergency.end.title': 'Your alert has stopped',
-  'emergency.end.cancelledBy':
-    '{name} cancelled it. Raise it again if you still need help.',
-  'emergency.end.cancelled':
+    'Your group may not have it yet. Northing keeps trying, and an SMS may get through sooner.',
+  'emergency.interruption.cancelled.title': 'Your alert has stopped',
+  'emergency.interruption.cancelled.detail':
     'Your group no longer sees it. Raise it again if you still need help.',
-  'emergency.end.signedOut':
-    'You are signed out, so your group may not have it. Sign in, or call for help.',
-  'emergency.end.noGroup':
-    'You are no longer in the group. Call for help if you still need it.',
-  'emergency.end.notificationBody': 'Open Northing if you still need help.',
-  'emergency.end.confirm': 'OK',
+  'emergency.interruption.cancelledBy':
+    '{name} cancelled it. Raise it again if you still need help.',
+  'emergency.interruption.signed-out.title': 'You are signed out',
+  'emergency.interruption.signed-out.detail':
+    'Your alert may be unsent, or still on. Sign in, or call for help.',
+  'emergency.interruption.no-group.title': 'You are out of the group',
+  'emergency.interruption.no-group.detail':
+    'Your alert may be unsent, or still on. Call for help if you need it.',
+  'emergency.interruption.confirm': 'OK',
+  'emergency.cancellationWaiting':
+    'Your cancellation is waiting to send. Until then, your group may still see the alert.',
   'emergency.sendSms': 'Send by SMS',
   'emergency.smsComment': '# EMERGENCY: {name} needs help',
   'emergency.cancel': 'Cancel alert',
@@ -35,6 +38,7 @@ export const emergency = {
   'emergency.cancelConfirm': 'Cancel for everyone',
   'emergency.keep': 'Keep the alert',
   'emergency.approximate': 'Rough position, ±{distance}',
+  'emergency.unknownAge': 'Last known position, age unknown',
   'emergency.needsHelp': '{name} needs help',
   'emergency.cancelledBy.sender': '{name} cancelled their alert.',
   'emergency.cancelledBy.teammate': '{editor} cancelled the alert for {name}.',

@@ -1,3 +1,4 @@
+import { latLonSchema } from '@northing/protocol';
 import { z } from 'zod';
 
 import {
@@ -6,20 +7,32 @@ import {
   type StoredValue,
 } from '@/core/storage/stored-value';
 
-import type { StoredEmergencyValues } from '../domain/emergency-store';
+import type { OwnEmergency } from '../domain/emergency-state';
 import type { SharingConsent } from '../domain/group-state';
 
+const estimateSchema = z.object({
+  position: latLonSchema,
+  timeMs: z.number(),
+  accuracyM: z.number(),
+  isCurrent: z.boolean(),
+  note: z.string(),
+});
+
+/** The first stored format is one such record, without the defaulted fields. */
 const ownEmergencySchema = z.object({
   id: z.string(),
   isAwaitingFix: z.boolean(),
-  accuracyM: z.number().nullable().default(null),
   generatedNote: z.string(),
-  accuracyNotes: z.array(z.string()).readonly().default([]),
+  userId: z.string().nullable().default(null),
+  estimate: estimateSchema.nullable().default(null),
+  replacedPositions: z.array(latLonSchema).default([]),
+  replacedNotes: z.array(z.string()).default([]),
   isAssumedActive: z.boolean().default(false),
 });
 
-interface StoredGroupValues extends StoredEmergencyValues {
+interface StoredGroupValues {
   readonly storedSharingConsent: StoredValue<SharingConsent | null>;
+  readonly storedOwnEmergencies: StoredValue<readonly OwnEmergency[]>;
 }
 
 export function createStoredGroupValues(
@@ -31,15 +44,13 @@ export function createStoredGroupValues(
       schema: z.object({ userId: z.string(), groupId: z.string() }).nullable(),
       defaultValue: null,
     }),
-    storedOwnEmergencies: createStoredValue(storage, {
-      key: 'ownEmergencies.v1',
-      schema: z.record(z.string(), ownEmergencySchema),
-      defaultValue: {},
-    }),
-    storedLegacyEmergency: createStoredValue(storage, {
+    storedOwnEmergencies: createStoredValue<readonly OwnEmergency[]>(storage, {
       key: 'ownEmergency.v1',
-      schema: ownEmergencySchema.nullable(),
-      defaultValue: null,
+      schema: z.union([
+        z.array(ownEmergencySchema),
+        ownEmergencySchema.transform((ownEmergency) => [ownEmergency]),
+      ]),
+      defaultValue: [],
     }),
   };
 }

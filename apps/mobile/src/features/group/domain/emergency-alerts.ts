@@ -11,11 +11,10 @@ import type {
 } from './emergency-notifier';
 import {
   type EmergencyState,
-  hasUnconfirmedEnd,
   selectOtherEmergencies,
 } from './emergency-state';
 
-const OWN_END_NOTIFICATION_ID = 'own-emergency-end';
+const INTERRUPTION_NOTIFICATION_ID = 'own-emergency-interruption';
 
 interface AlertDependencies {
   readonly emergencyStore: StoreApi<EmergencyState>;
@@ -83,11 +82,11 @@ function buildNotificationsById(
       hasPosition: coords.length > 0,
     })
   );
-  if (hasUnconfirmedEnd(state)) {
+  if (state.interruption !== null) {
     notifications.push({
-      emergencyId: OWN_END_NOTIFICATION_ID,
-      title: t('emergency.end.title'),
-      body: t('emergency.end.notificationBody'),
+      emergencyId: INTERRUPTION_NOTIFICATION_ID,
+      title: t(`emergency.interruption.${state.interruption}.title`),
+      body: t(`emergency.interruption.${state.interruption}.detail`),
       hasPosition: false,
     });
   }

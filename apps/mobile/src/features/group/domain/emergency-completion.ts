@@ -1,37 +1,37 @@
-import { stampEdit } from '@northing/client';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Clock } from '@/core/clock/clock';
+import type { ServerClock } from '@/core/clock/server-clock';
 import type { Database, Transaction } from '@/core/database/database';
-import { catchAsError } from '@/core/errors/app-error';
+import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import type { Toasts } from '@/core/toasts/toasts';
 import type { LocationFeature } from '@/features/location/create-location-feature';
-import { type Fix, isFixFresh } from '@/features/location/domain/fix';
+import type { Fix } from '@/features/location/domain/fix';
 import type {
   ObjectsState,
   ObjectsStore,
 } from '@/features/objects/domain/objects-store';
 
-import {
-  buildAccuracyNote,
-  isFixApproximate,
-  isFixImprovement,
-} from './emergency-accuracy';
+import { type ActiveEmergency, applyEstimate, hasOwnEstimate, isFixMissing, isImprovement, isPositionObsolete } from './emergency-position';
 import { selectOwnObject } from './emergency-state';
 import type { EmergencyStore } from './emergency-store';
+import {
+  buildEstimate,
+  type PositionEstimate,
+} from './position-estimate';
+import { convertToOwnPosition } from './position-sender';
 
 interface CompletionDependencies extends EmergencyStore {
   readonly database: Database;
   readonly objects: ObjectsStore;
   readonly location: LocationFeature;
-  readonly clock: Clock;
+  readonly serverClock: ServerClock;
   readonly toasts: Toasts;
 }
 
 /**
- * Adds fresh fixes to an own emergency until one is precise. Until the server
- * has the emergency with that fix, background location updates are held,
- * because only they make a locked phone reconnect.
+ * Keeps an own emergency at the best position that this phone has measured.
+ * Until the server has it with a final estimate, background location updates
+ * are held, because only they make a locked phone reconnect.
  */
 export function startEmergencyCompletion({
   emergencyStore,
@@ -39,90 +39,82 @@ export function startEmergencyCompletion({
   database,
   objects,
   location,
-  clock,
+  serverClock,
   toasts,
 }: CompletionDependencies): void {
-  function isFixMissing(): boolean {
+  function findActiveEmergency(): ActiveEmergency | null {
     const state = emergencyStore.getState();
     const object = selectOwnObject(state);
-    if (!object || !state.ownEmergency) return false;
-    return state.ownEmergency.isAwaitingFix || object.coords.length === 0;
+    const { ownEmergency } = state;
+    return object && ownEmergency ? { object, ownEmergency } : null;
   }
 
-  async function writeFix(transaction: Transaction, fix: Fix): Promise<void> {
-    const { ownEmergency } = emergencyStore.getState();
-    const object = selectOwnObject(emergencyStore.getState());
-    if (!object || !ownEmergency) return;
-    const { accuracyM, generatedNote, accuracyNotes } = ownEmergency;
-    if (!isFixImprovement(fix, { position: object.coords[0], accuracyM })) {
-      return;
-    }
+  async function writeEstimate(
+    transaction: Transaction,
+    estimate: PositionEstimate
+  ): Promise<void> {
+    const emergency = findActiveEmergency();
+    if (emergency === null || !isImprovement(emergency, estimate)) return;
 
-    const note = buildAccuracyNote(fix);
-    const isNoteGenerated = [generatedNote, ...accuracyNotes].includes(
-      object.note
-    );
-    await objects.writeObjects(transaction, [
-      {
-        ...object,
-        coords: [{ lat: fix.lat, lon: fix.lon }],
-        note: isNoteGenerated ? note : object.note,
-        // The earliest possible stamp loses to a cancellation that this phone
-        // has not received yet.
-        updatedAt: stampEdit(object, 0),
-      },
-    ]);
-    transaction.afterCommit(() =>
-      setOwnEmergency({
-        ...ownEmergency,
-        isAwaitingFix: isFixApproximate(fix),
-        accuracyM: fix.accuracyM,
-        accuracyNotes: [...accuracyNotes, note],
-      })
+    const { object, ownEmergency } = applyEstimate(emergency, estimate);
+    await objects.writeObjects(transaction, [object]);
+    transaction.afterCommit(() => setOwnEmergency(ownEmergency));
+  }
+
+  function saveIfBetter(estimate: PositionEstimate): AppResult {
+    return catchAsError('error.saveFailed', () =>
+      database.runTransaction((transaction) =>
+        writeEstimate(transaction, estimate)
+      )
     );
   }
 
   async function handleFix(fix: Fix): Promise<void> {
-    if (!isFixMissing() || !isFixFresh(fix, clock.now())) return;
+    const emergency = findActiveEmergency();
+    if (emergency === null || !isFixMissing(emergency)) return;
 
     // The next fix repeats a failed write.
-    await catchAsError('error.saveFailed', () =>
-      database.runTransaction((transaction) => writeFix(transaction, fix))
+    await saveIfBetter(
+      buildEstimate(convertToOwnPosition(fix, serverClock.getOffsetMs()), {
+        raisedAtMs: Date.parse(emergency.object.createdAt),
+        nowMs: serverClock.now(),
+      })
     );
   }
 
-  /** A teammate's edit also beats the version with the fix. */
-  function detectSupersededFix(
+  /** An edit replaces the whole object, even if its author lacks the estimate. */
+  function restoreEstimate(
     { pendingById }: ObjectsState,
     previous: ObjectsState
   ): void {
-    const { ownEmergency } = emergencyStore.getState();
-    const object = selectOwnObject(emergencyStore.getState());
-    if (!object || !ownEmergency || pendingById.has(object.id)) return;
+    const emergency = findActiveEmergency();
+    const estimate = emergency?.ownEmergency.estimate;
+    if (!estimate || pendingById.has(emergency.object.id)) return;
 
-    const sentVersion = previous.pendingById.get(object.id);
-    if (sentVersion && !shallow(sentVersion.coords[0], object.coords[0])) {
-      setOwnEmergency({
-        ...ownEmergency,
-        isAwaitingFix: true,
-        accuracyM: null,
-      });
+    const sentVersion = previous.pendingById.get(emergency.object.id);
+    const isSuperseded =
+      shallow(sentVersion?.coords[0], estimate.position) &&
+      !hasOwnEstimate(emergency);
+    if (isSuperseded || isPositionObsolete(emergency)) {
+      toasts.reportFailure(saveIfBetter(estimate));
     }
   }
 
   function updateBackgroundHold(): void {
-    const object = selectOwnObject(emergencyStore.getState());
+    const emergency = findActiveEmergency();
     const { pendingById } = objects.store.getState();
-    const isPending = object !== undefined && pendingById.has(object.id);
+    const isIncomplete =
+      emergency !== null &&
+      (pendingById.has(emergency.object.id) || isFixMissing(emergency));
     toasts.reportFailure(
-      isPending || isFixMissing()
+      isIncomplete
         ? location.holdBackgroundUpdates('emergency')
         : location.releaseBackgroundUpdates('emergency')
     );
   }
 
   location.fixStream.subscribe(handleFix);
-  objects.store.subscribe(detectSupersededFix);
+  objects.store.subscribe(restoreEstimate);
   objects.store.subscribe(updateBackgroundHold);
   emergencyStore.subscribe(updateBackgroundHold);
   updateBackgroundHold();

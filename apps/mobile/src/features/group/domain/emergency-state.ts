@@ -1,24 +1,35 @@
+import type { LatLon } from '@northing/geo';
 import type { MapObject } from '@northing/protocol';
+
+import type { PositionEstimate } from './position-estimate';
 
 export interface OwnEmergency {
   readonly id: string;
-  /** Whether the emergency still lacks a fresh and precise fix. */
+  /** `null` in the first stored format, which belongs to whoever is signed in. */
+  readonly userId: string | null;
+  /** The best position that this phone gave the emergency. */
+  readonly estimate: PositionEstimate | null;
+  /** Whether the emergency still lacks a final estimate. */
   readonly isAwaitingFix: boolean;
-  /** Of the fresh fix that the emergency has, if any. */
-  readonly accuracyM: number | null;
-  /** The initial note about the position, which no user wrote. */
+  /** The latest note about the position that no person wrote. */
   readonly generatedNote: string;
-  /** The notes that later fixes generated. A teammate's edit can restore any. */
-  readonly accuracyNotes: readonly string[];
-  /** Stays `true` until the user cancels the emergency or confirms its end. */
+  /** An edit of an earlier version brings these positions and notes back. */
+  readonly replacedPositions: readonly LatLon[];
+  readonly replacedNotes: readonly string[];
+  /** Stays `true` until the user cancels it or confirms an interruption. */
   readonly isAssumedActive: boolean;
 }
+
+/** Only `cancelled` ends an emergency. Otherwise the group may still have it. */
+export type Interruption = 'cancelled' | 'signed-out' | 'no-group';
 
 export interface EmergencyState {
   /** The active emergencies of the current group, newest first. */
   readonly emergencies: readonly MapObject[];
   /** The latest emergency that the user raised on this phone. */
   readonly ownEmergency: OwnEmergency | null;
+  /** Why `emergencies` lacks the own one, until the user confirms that. */
+  readonly interruption: Interruption | null;
 }
 
 /** Returns the object of the user's emergency while it is active. */
@@ -34,12 +45,4 @@ export function selectOtherEmergencies({
   ownEmergency,
 }: EmergencyState): MapObject[] {
   return emergencies.filter(({ id }) => id !== ownEmergency?.id);
-}
-
-/** Whether a teammate, a removal or a sign-out ended the user's emergency. */
-export function hasUnconfirmedEnd(state: EmergencyState): boolean {
-  return (
-    state.ownEmergency?.isAssumedActive === true &&
-    selectOwnObject(state) === undefined
-  );
 }

@@ -13,58 +13,49 @@ import type { AccountFeature } from '@/features/account/create-account-feature';
 import { selectAccount } from '@/features/account/domain/session';
 import type { ObjectsStore } from '@/features/objects/domain/objects-store';
 
-import type { EmergencyState, OwnEmergency } from './emergency-state';
+import type {
+  EmergencyState,
+  Interruption,
+  OwnEmergency,
+} from './emergency-state';
 
 export interface EmergencyStore {
   readonly emergencyStore: StoreApi<EmergencyState>;
   /** Takes effect at once, and reports a failure to store `ownEmergency`. */
   readonly setOwnEmergency: (ownEmergency: OwnEmergency) => void;
-  readonly confirmEmergencyEnd: () => void;
+  readonly confirmInterruption: () => void;
 }
 
-export interface StoredEmergencyValues {
-  /** By user id, because several users can share a phone. */
-  readonly storedOwnEmergencies: StoredValue<Record<string, OwnEmergency>>;
-  /** The earlier format, which does not name its user. It is only read. */
-  readonly storedLegacyEmergency: StoredValue<OwnEmergency | null>;
-}
-
-interface StoreDependencies extends StoredEmergencyValues {
+interface StoreDependencies {
+  /** One for each user of the phone, the latest change first. */
+  readonly storedOwnEmergencies: StoredValue<readonly OwnEmergency[]>;
   readonly objects: ObjectsStore;
   readonly account: AccountFeature;
   readonly toasts: Toasts;
 }
 
 /** Derives the emergencies from the objects, and tracks the user's own. */
-export async function createEmergencyStore(
-  dependencies: StoreDependencies
-): Promise<EmergencyStore> {
-  const { objects, account, toasts, storedOwnEmergencies } = dependencies;
-  const emergenciesByUserId = { ...(await storedOwnEmergencies.read()) };
-  const legacyEmergency = await dependencies.storedLegacyEmergency.read();
+export async function createEmergencyStore({
+  storedOwnEmergencies,
+  objects,
+  account,
+  toasts,
+}: StoreDependencies): Promise<EmergencyStore> {
+  let ownEmergencies = await storedOwnEmergencies.read();
   const store = createStore<EmergencyState>(() => ({
     emergencies: [],
     ownEmergency: null,
+    interruption: null,
   }));
-  // Outlives the session, so that its end can be reported to its user.
-  let latestUser: Account | null = null;
-
-  function findOwnEmergency({ userId, name }: Account): OwnEmergency | null {
-    const { objectsById } = objects.store.getState();
-    const legacyObject = legacyEmergency && objectsById.get(legacyEmergency.id);
-    return (
-      emergenciesByUserId[userId] ??
-      (legacyObject?.name === name ? legacyEmergency : null)
-    );
-  }
 
   function setOwnEmergency(ownEmergency: OwnEmergency): void {
-    if (latestUser === null) return;
-
-    emergenciesByUserId[latestUser.userId] = ownEmergency;
+    const others = ownEmergencies.filter(
+      ({ userId }) => userId !== null && userId !== ownEmergency.userId
+    );
+    ownEmergencies = [ownEmergency, ...others];
     toasts.reportFailure(
       catchAsError('error.saveFailed', () =>
-        storedOwnEmergencies.write(emergenciesByUserId)
+        storedOwnEmergencies.write(ownEmergencies)
       )
     );
     updateState();
@@ -72,23 +63,26 @@ export async function createEmergencyStore(
 
   function updateState(): void {
     const user = selectAccount(account.store.getState());
-    latestUser = user ?? latestUser;
     const emergencies = listEmergencies(objects, user);
-    const ownEmergency = latestUser && findOwnEmergency(latestUser);
+    const ownEmergency = findOwnEmergency(ownEmergencies, user);
+    const isActive = emergencies.some(({ id }) => id === ownEmergency?.id);
+    const isInterrupted = !isActive && ownEmergency?.isAssumedActive === true;
 
-    if (ownEmergency !== null) {
-      const isAssumedActive =
-        emergencies.some(({ id }) => id === ownEmergency.id) ||
-        (ownEmergency.isAssumedActive && !hasPendingEnd(objects, ownEmergency));
-      if (isAssumedActive !== ownEmergency.isAssumedActive) {
-        return setOwnEmergency({ ...ownEmergency, isAssumedActive });
-      }
+    if (isActive && user && ownEmergency?.isAssumedActive === false) {
+      const { userId } = user;
+      return setOwnEmergency({ ...ownEmergency, userId, isAssumedActive: true });
     }
+    if (isInterrupted && hasPendingEnd(objects, ownEmergency)) {
+      return setOwnEmergency({ ...ownEmergency, isAssumedActive: false });
+    }
+
+    const interruption = isInterrupted ? getInterruption(user) : null;
     const previous = store.getState();
     const isUnchanged =
       ownEmergency === previous.ownEmergency &&
+      interruption === previous.interruption &&
       shallow(emergencies, previous.emergencies);
-    if (!isUnchanged) store.setState({ emergencies, ownEmergency });
+    if (!isUnchanged) store.setState({ emergencies, ownEmergency, interruption });
   }
 
   objects.store.subscribe(updateState);
@@ -98,7 +92,7 @@ export async function createEmergencyStore(
   return {
     emergencyStore: store,
     setOwnEmergency,
-    confirmEmergencyEnd: () => {
+    confirmInterruption: () => {
       const { ownEmergency } = store.getState();
       if (ownEmergency === null) return;
       setOwnEmergency({ ...ownEmergency, isAssumedActive: false });
@@ -116,6 +110,22 @@ function listEmergencies(
   return [...objects.store.getState().objectsById.values()]
     .filter((object) => object.groupId === groupId && isActiveEmergency(object))
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+/** Without a `user`, returns the one that the end of a session interrupted. */
+function findOwnEmergency(
+  ownEmergencies: readonly OwnEmergency[],
+  user: Account | null
+): OwnEmergency | null {
+  const ownEmergency = ownEmergencies.find(({ userId, isAssumedActive }) =>
+    user === null ? isAssumedActive : userId === null || userId === user.userId
+  );
+  return ownEmergency ?? null;
+}
+
+function getInterruption(user: Account | null): Interruption {
+  if (user === null) return 'signed-out';
+  return user.group === null ? 'no-group' : 'cancelled';
 }
 
 /** Only an edit that was made on this phone is pending. */

@@ -36,7 +36,10 @@ export class ObjectBatch {
       this.adoptVersion(result.object ?? edit, result.updatedBy);
     } else if (resolution === 'restamp') {
       const updatedAt = stampEdit(result.object ?? null, this.serverNowMs);
-      this.setLocalVersion({ ...edit, updatedAt });
+      // The same clock dated a new object, and an emergency shows that as its age.
+      const createdAt =
+        Date.parse(edit.createdAt) > Date.parse(updatedAt) ? updatedAt : edit.createdAt;
+      this.setLocalVersion({ ...edit, createdAt, updatedAt });
     } else if (resolution === 'detach') {
       if (!edit.deleted) this.setLocalVersion(buildLocalCopy(edit));
       const storedVersion = result.object ?? { ...edit, deleted: true };

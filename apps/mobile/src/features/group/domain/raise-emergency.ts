@@ -6,18 +6,16 @@ import {
 import { err } from 'neverthrow';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '@/core/clock/clock';
 import type { ServerClock } from '@/core/clock/server-clock';
 import { createId } from '@/core/create-id';
 import type { Database } from '@/core/database/database';
 import { type AppResult, catchAsError } from '@/core/errors/app-error';
 import type { LocationFeature } from '@/features/location/create-location-feature';
-import { isFixFresh } from '@/features/location/domain/fix';
 import type { ObjectsFeature } from '@/features/objects/create-objects-feature';
 
-import { buildAccuracyNote, isFixApproximate } from './emergency-accuracy';
 import type { EmergencyStore } from './emergency-store';
 import type { GroupState } from './group-state';
+import { buildEstimate, isEstimateFinal } from './position-estimate';
 import { convertToOwnPosition } from './position-sender';
 
 /** Queues an emergency of `user` like any other group object. */
@@ -29,14 +27,13 @@ interface EmergencyDependencies {
   readonly database: Database;
   readonly objects: ObjectsFeature;
   readonly location: LocationFeature;
-  readonly clock: Clock;
   readonly serverClock: ServerClock;
 }
 
 export function createRaiseEmergency(
   dependencies: EmergencyDependencies
 ): RaiseEmergency {
-  const { database, objects, location, clock, serverClock } = dependencies;
+  const { database, objects, location, serverClock } = dependencies;
 
   function findLastKnownPosition(userId: string): OwnPosition | null {
     const { fix } = location.store.getState();
@@ -48,24 +45,26 @@ export function createRaiseEmergency(
     if (group === null) return err({ textKey: 'serverError.group-required' });
 
     const id = createId();
+    const nowMs = serverClock.now();
+    const position = findLastKnownPosition(userId);
+    const estimate =
+      position && buildEstimate(position, { raisedAtMs: nowMs, nowMs });
     const emergency = buildEmergency({
       id,
       name,
       groupId: group.id,
-      position: findLastKnownPosition(userId),
-      nowMs: serverClock.now(),
+      position,
+      nowMs,
     });
-    const { fix } = location.store.getState();
-    const isFresh = fix !== null && isFixFresh(fix, clock.now());
-    const note = [emergency.note, fix && buildAccuracyNote(fix)]
-      .filter(Boolean)
-      .join('. ');
+    const note = estimate?.note ?? emergency.note;
     dependencies.setOwnEmergency({
       id,
-      isAwaitingFix: !isFresh || isFixApproximate(fix),
-      accuracyM: isFresh ? fix.accuracyM : null,
+      userId,
+      estimate,
+      isAwaitingFix: estimate === null || !isEstimateFinal(estimate),
       generatedNote: note,
-      accuracyNotes: [],
+      replacedPositions: [],
+      replacedNotes: [],
       // The commit sets this.
       isAssumedActive: false,
     });

@@ -19,9 +19,9 @@ import type { LabeledAction } from '@/core/toasts/toasts';
 import { useAccount } from '@/features/account/presentation/account-context';
 
 import { useEmergencyState, useGroupFeature } from './group-context';
-import { useEmergencyEndReason } from './use-emergency-end-reason';
 import { useEmergencySummary } from './use-emergency-summary';
 import { useGoTo } from './use-go-to';
+import { useInterruptionText } from './use-interruption-text';
 
 /** Opens the Emergency screen from the map, for a user who is in a group. */
 export function EmergencyButton(): ReactNode {
@@ -42,34 +42,28 @@ export function EmergencyButton(): ReactNode {
   );
 }
 
-/**
- * Shows an unconfirmed end of the user's emergency on the map, or else the
- * newest emergency until it is cancelled.
- */
+/** Shows the newest emergency on the map, and an interruption of the own one. */
 export function EmergencyBanner(): ReactNode {
-  const { confirmEmergencyEnd } = useGroupFeature();
-  const { emergencies } = useEmergencyState();
-  const endReason = useEmergencyEndReason();
-  const [newest, ...others] = emergencies;
+  const { confirmInterruption } = useGroupFeature();
+  const [newest, ...others] = useEmergencyState().emergencies;
+  const interruptionText = useInterruptionText();
 
-  if (endReason === null) {
-    return (
-      newest && <ActiveBanner emergency={newest} otherCount={others.length} />
-    );
-  }
   return (
-    <Banner
-      icon={BellOff}
-      color={newest ? 'danger' : 'warning'}
-      title={t('emergency.end.title')}
-      detail={endReason}
-      otherCount={emergencies.length}
-      action={{
-        icon: Check,
-        label: t('emergency.end.confirm'),
-        onPress: confirmEmergencyEnd,
-      }}
-    />
+    <>
+      {newest && <ActiveBanner emergency={newest} otherCount={others.length} />}
+      {interruptionText && (
+        <Banner
+          {...interruptionText}
+          icon={BellOff}
+          color="warning"
+          action={{
+            icon: Check,
+            label: t('emergency.interruption.confirm'),
+            onPress: confirmInterruption,
+          }}
+        />
+      )}
+    </>
   );
 }
 
@@ -86,9 +80,8 @@ function ActiveBanner({ emergency, otherCount }: ActiveBannerProps): ReactNode {
     <Banner
       icon={Siren}
       color="danger"
-      title={title}
+      title={otherCount > 0 ? t('emergency.withOthers', { title, otherCount }) : title}
       detail={detail}
-      otherCount={otherCount}
       action={
         target && {
           icon: Navigation,
@@ -105,8 +98,6 @@ interface BannerProps {
   readonly color: ColorName;
   readonly title: string;
   readonly detail: string;
-  /** The number of emergencies that only the Emergency screen shows. */
-  readonly otherCount: number;
   readonly action: (LabeledAction & { readonly icon: LucideIcon }) | null;
 }
 
@@ -115,17 +106,14 @@ function Banner({
   color,
   title,
   detail,
-  otherCount,
   action,
 }: BannerProps): ReactNode {
   const backgroundColor = usePalette()[color];
-  const heading =
-    otherCount > 0 ? t('emergency.withOthers', { title, otherCount }) : title;
 
   return (
     <Panel isOpaque style={[styles.banner, { backgroundColor }]}>
       <Touchable
-        aria-label={`${heading}, ${detail}`}
+        aria-label={`${title}, ${detail}`}
         style={styles.summary}
         onPress={() => router.navigate('/emergency')}
       >
@@ -137,7 +125,7 @@ function Banner({
             color="onAccent"
             numberOfLines={2}
           >
-            {heading}
+            {title}
           </Text>
           <Text
             variant="secondary"

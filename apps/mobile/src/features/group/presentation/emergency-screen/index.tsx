@@ -11,8 +11,9 @@ import {
 } from '../../domain/emergency-state';
 import { useEmergencyState } from '../group-context';
 import { GroupRequiredState } from '../group-required-state';
+import { CancellationNotice } from './_cancellation-notice';
 import { EmergencyCard } from './_emergency-card';
-import { EndCard } from './_end-card';
+import { InterruptionCard } from './_interruption-card';
 import { RaiseCard } from './_raise-card';
 
 /** The `raise` parameter puts the SOS button above other people's alerts. */
@@ -23,7 +24,7 @@ export function EmergencyScreen(): ReactNode {
   if (!account?.group) {
     return (
       <GroupRequiredState title={t('emergency.title')}>
-        <EndCard />
+        <InterruptionCard />
       </GroupRequiredState>
     );
   }
@@ -36,7 +37,8 @@ export function EmergencyScreen(): ReactNode {
   );
   return (
     <ScrollScreen title={t('emergency.title')}>
-      <EndCard />
+      <InterruptionCard />
+      <CancellationNotice />
       {isRaising && ownCard}
       {selectOtherEmergencies(state).map((emergency) => (
         <EmergencyCard key={emergency.id} emergency={emergency} />

@@ -9,24 +9,24 @@ import { ListRow } from '@/core/components/list-row';
 import { t } from '@/core/i18n/translate';
 
 import { useGroupFeature } from '../group-context';
-import { useEmergencyEndReason } from '../use-emergency-end-reason';
+import { useInterruptionText } from '../use-interruption-text';
 
-export function EndCard(): ReactNode {
-  const { confirmEmergencyEnd } = useGroupFeature();
-  const reason = useEmergencyEndReason();
-  if (reason === null) return null;
+export function InterruptionCard(): ReactNode {
+  const { confirmInterruption } = useGroupFeature();
+  const text = useInterruptionText();
+  if (text === null) return null;
 
   return (
     <Card style={{ paddingVertical: spacing.xs }}>
       <ListRow
         leading={<IconBadge icon={BellOff} color="warning" />}
-        title={t('emergency.end.title')}
-        subtitle={reason}
+        title={text.title}
+        subtitle={text.detail}
       />
       <Button
         variant="plain"
-        label={t('emergency.end.confirm')}
-        onPress={confirmEmergencyEnd}
+        label={t('emergency.interruption.confirm')}
+        onPress={confirmInterruption}
       />
     </Card>
   );
