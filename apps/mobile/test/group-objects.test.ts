@@ -174,6 +174,16 @@ describe('raising an emergency', () => {
     ]);
   });
 
+  it('offers the location permission that its position needs', async () => {
+    app.device.locationProvider.access = 'undetermined';
+    await raiseEmergency();
+
+    await pressControl('Continue');
+    await emitFix(app.device, COORDS[0]);
+
+    expect(listPublishedObjects().at(-1).coords).toEqual([COORDS[0]]);
+  });
+
   it('says that a cancellation is unsent', async () => {
     await raiseEmergency();
 
@@ -188,7 +198,9 @@ describe('raising an emergency', () => {
     await pressControl('Back');
     await cancelAsTeammate();
 
-    await app.emitEvents(buildObjectEvent({ name: 'Kim', symbol: 'emergency' }));
+    await app.emitEvents(
+      buildObjectEvent({ name: 'Kim', symbol: 'emergency' })
+    );
 
     expect(screen.getByText('Kim needs help')).toBeOnTheScreen();
   });

@@ -11,6 +11,7 @@ import {
 } from '../../domain/emergency-state';
 import { useEmergencyState } from '../group-context';
 import { GroupRequiredState } from '../group-required-state';
+import { AccessCard } from './_access-card';
 import { CancellationNotice } from './_cancellation-notice';
 import { EmergencyCard } from './_emergency-card';
 import { InterruptionCard } from './_interruption-card';
@@ -44,6 +45,7 @@ export function EmergencyScreen(): ReactNode {
         <EmergencyCard key={emergency.id} emergency={emergency} />
       ))}
       {!isRaising && ownCard}
+      <AccessCard />
     </ScrollScreen>
   );
 }
