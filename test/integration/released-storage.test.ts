@@ -18,7 +18,10 @@ let device;
 let services;
 
 function readStorageFile(name) {
-  return readFileSync(`${import.meta.dirname}/released-storage/${name}`, 'utf8');
+  return readFileSync(
+    `${import.meta.dirname}/released-storage/${name}`,
+    'utf8'
+  );
 }
 
 function parseStoredValue(key) {
@@ -55,9 +58,18 @@ afterEach(() => services.account.discardRevokedSession());
 it.each([
   ['camera.v1', ({ map }) => map.cameraController.store.getState().idleCamera],
   ['clockOffsetMs.v1', ({ core }) => core.serverClock.getOffsetMs()],
-  ['guidance.v1', ({ routes }) => routes.guidanceController.store.getState().guidance],
-  ['pendingOrder.v1', ({ licence }) => licence.orderStore.getState().pendingOrder],
-  ['rangeDevice', ({ rangeFinder }) => rangeFinder.store.getState().pairedDevice],
+  [
+    'guidance.v1',
+    ({ routes }) => routes.guidanceController.store.getState().guidance,
+  ],
+  [
+    'pendingOrder.v1',
+    ({ licence }) => licence.orderStore.getState().pendingOrder,
+  ],
+  [
+    'rangeDevice',
+    ({ rangeFinder }) => rangeFinder.store.getState().pairedDevice,
+  ],
   ['senderName.v1', ({ sharing }) => sharing.store.getState().senderName],
   ['serverUrl.v1', ({ account }) => account.store.getState().serverUrl],
   ['sharingConsent.v1', ({ group }) => group.store.getState().sharingConsent],
@@ -66,11 +78,15 @@ it.each([
 });
 
 it('keeps the settings', () => {
-  expect(services.settings.store.getState()).toMatchObject(parseStoredValue('settings.v1'));
+  expect(services.settings.store.getState()).toMatchObject(
+    parseStoredValue('settings.v1')
+  );
 });
 
 it('stays signed in', () => {
-  expect(services.account.store.getState().session).toMatchObject(parseStoredValue('serverProfile.v1'));
+  expect(services.account.store.getState().session).toMatchObject(
+    parseStoredValue('serverProfile.v1')
+  );
 });
 
 it('keeps the licence', () => {
@@ -94,7 +110,11 @@ it('keeps the objects', () => {
 
 it('keeps the offline map', () => {
   expect(services.offlineMaps.store.getState().maps).toMatchObject([
-    { name: 'Nordmarka', path: 'maps/8c3a796f-2ab4-45cd-b8d9-7ca71262c2a4', active: true },
+    {
+      name: 'Nordmarka',
+      path: 'maps/8c3a796f-2ab4-45cd-b8d9-7ca71262c2a4',
+      active: true,
+    },
   ]);
 });
 
@@ -177,9 +197,14 @@ describe('the group', () => {
 
 describe('the active own emergency', () => {
   it('gets the next fix', async () => {
-    await services.location.fixStream.publishFixes([buildFix({ lat: 7, timeMs: NOW_MS })]);
+    await services.location.fixStream.publishFixes([
+      buildFix({ lat: 7, timeMs: NOW_MS }),
+    ]);
 
-    expect(listObjects().at(-1)).toMatchObject({ coords: [{ lat: 7 }], note: '' });
+    expect(listObjects().at(-1)).toMatchObject({
+      coords: [{ lat: 7 }],
+      note: '',
+    });
   });
 
   it('stays the own one after it is renamed', async () => {
@@ -188,6 +213,9 @@ describe('the active own emergency', () => {
     await services.objects.updateObject(emergency, { name: 'Casualty' });
 
     const { ownEmergency } = services.group.emergencyStore.getState();
-    expect(ownEmergency).toMatchObject({ id: emergency.id, userId: 'robin-id' });
+    expect(ownEmergency).toMatchObject({
+      id: emergency.id,
+      userId: 'robin-id',
+    });
   });
 });

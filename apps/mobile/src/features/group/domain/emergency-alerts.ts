@@ -9,10 +9,7 @@ import type {
   EmergencyNotification,
   EmergencyNotifier,
 } from './emergency-notifier';
-import {
-  type EmergencyState,
-  selectOtherEmergencies,
-} from './emergency-state';
+import { type EmergencyState, selectOtherEmergencies } from './emergency-state';
 
 const INTERRUPTION_NOTIFICATION_ID = 'own-emergency-interruption';
 

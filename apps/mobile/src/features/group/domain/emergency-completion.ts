@@ -11,13 +11,17 @@ import type {
   ObjectsStore,
 } from '@/features/objects/domain/objects-store';
 
-import { type ActiveEmergency, applyEstimate, hasOwnEstimate, isFixMissing, isImprovement, isPositionObsolete } from './emergency-position';
+import {
+  type ActiveEmergency,
+  applyEstimate,
+  hasOwnEstimate,
+  isFixMissing,
+  isImprovement,
+  isPositionObsolete,
+} from './emergency-position';
 import { selectOwnObject } from './emergency-state';
 import type { EmergencyStore } from './emergency-store';
-import {
-  buildEstimate,
-  type PositionEstimate,
-} from './position-estimate';
+import { buildEstimate, type PositionEstimate } from './position-estimate';
 import { convertToOwnPosition } from './position-sender';
 
 interface CompletionDependencies extends EmergencyStore {

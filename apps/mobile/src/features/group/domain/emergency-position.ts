@@ -16,7 +16,10 @@ export interface ActiveEmergency {
   readonly ownEmergency: OwnEmergency;
 }
 
-export function hasOwnEstimate({ object, ownEmergency }: ActiveEmergency): boolean {
+export function hasOwnEstimate({
+  object,
+  ownEmergency,
+}: ActiveEmergency): boolean {
   const { estimate } = ownEmergency;
   return estimate !== null && shallow(object.coords[0], estimate.position);
 }

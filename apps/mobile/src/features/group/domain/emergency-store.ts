@@ -70,7 +70,11 @@ export async function createEmergencyStore({
 
     if (isActive && user && ownEmergency?.isAssumedActive === false) {
       const { userId } = user;
-      return setOwnEmergency({ ...ownEmergency, userId, isAssumedActive: true });
+      return setOwnEmergency({
+        ...ownEmergency,
+        userId,
+        isAssumedActive: true,
+      });
     }
     if (isInterrupted && hasPendingEnd(objects, ownEmergency)) {
       return setOwnEmergency({ ...ownEmergency, isAssumedActive: false });
@@ -82,7 +86,8 @@ export async function createEmergencyStore({
       ownEmergency === previous.ownEmergency &&
       interruption === previous.interruption &&
       shallow(emergencies, previous.emergencies);
-    if (!isUnchanged) store.setState({ emergencies, ownEmergency, interruption });
+    if (!isUnchanged)
+      store.setState({ emergencies, ownEmergency, interruption });
   }
 
   objects.store.subscribe(updateState);

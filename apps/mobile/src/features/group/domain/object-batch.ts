@@ -38,7 +38,9 @@ export class ObjectBatch {
       const updatedAt = stampEdit(result.object ?? null, this.serverNowMs);
       // The same clock dated a new object, and an emergency shows that as its age.
       const createdAt =
-        Date.parse(edit.createdAt) > Date.parse(updatedAt) ? updatedAt : edit.createdAt;
+        Date.parse(edit.createdAt) > Date.parse(updatedAt)
+          ? updatedAt
+          : edit.createdAt;
       this.setLocalVersion({ ...edit, createdAt, updatedAt });
     } else if (resolution === 'detach') {
       if (!edit.deleted) this.setLocalVersion(buildLocalCopy(edit));

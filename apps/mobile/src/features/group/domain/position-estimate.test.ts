@@ -27,11 +27,17 @@ it.each([
   [{ isCurrent: false }, { accuracyM: 2000 }, false],
   [{ isCurrent: false }, { isCurrent: false }, true],
   [{ isCurrent: false, timeMs: 0 }, { isCurrent: false }, false],
-])('rates %j against the estimate %j as %s', (candidate, estimate, expected) => {
-  expect(
-    isBetterEstimate({ ...CANDIDATE, ...candidate }, { ...ESTIMATE, ...estimate })
-  ).toBe(expected);
-});
+])(
+  'rates %j against the estimate %j as %s',
+  (candidate, estimate, expected) => {
+    expect(
+      isBetterEstimate(
+        { ...CANDIDATE, ...candidate },
+        { ...ESTIMATE, ...estimate }
+      )
+    ).toBe(expected);
+  }
+);
 
 it.each([
   [{ accuracyM: 50 }, true],
@@ -40,6 +46,9 @@ it.each([
   [{ isCurrent: false }, false],
 ])('rates %j against a manual position as %s', (candidate, expected) => {
   expect(
-    isBetterThanManualPosition({ ...CANDIDATE, ...candidate }, ESTIMATE.position)
+    isBetterThanManualPosition(
+      { ...CANDIDATE, ...candidate },
+      ESTIMATE.position
+    )
   ).toBe(expected);
 });

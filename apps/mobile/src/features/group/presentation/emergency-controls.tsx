@@ -80,7 +80,11 @@ function ActiveBanner({ emergency, otherCount }: ActiveBannerProps): ReactNode {
     <Banner
       icon={Siren}
       color="danger"
-      title={otherCount > 0 ? t('emergency.withOthers', { title, otherCount }) : title}
+      title={
+        otherCount > 0
+          ? t('emergency.withOthers', { title, otherCount })
+          : title
+      }
       detail={detail}
       action={
         target && {

@@ -12,7 +12,8 @@ interface InterruptionText {
 export function useInterruptionText(): InterruptionText | null {
   const { ownEmergency, interruption } = useEmergencyState();
   const editorName = useObjectsState(
-    ({ editorNamesById }) => ownEmergency && editorNamesById.get(ownEmergency.id)
+    ({ editorNamesById }) =>
+      ownEmergency && editorNamesById.get(ownEmergency.id)
   );
   if (interruption === null) return null;
 
