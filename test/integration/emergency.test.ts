@@ -194,6 +194,19 @@ it('does not date an emergency by a clock that is ahead', async () => {
   expect(Date.parse(createdAt)).toBeLessThan(Date.now() + 5000);
 });
 
+it.each([
+  ['Alex', /^Alex #\w{4}$/],
+  ['A'.repeat(40), /^A{40}$/],
+])('names a sender who shares the name %s as %s', async (name, expected) => {
+  await leaderPhone.account.renameAccount(name);
+  await phone.account.renameAccount(name);
+  await phone.group.rosterLoader.loadRoster();
+
+  await raiseAndDeliverEmergency();
+
+  expect(leaderPhone.listObjects()[0].name).toMatch(expected);
+});
+
 it('stays cancelled when its acknowledgement was lost', async () => {
   phone.network.isDroppingResults = true;
   await raiseEmergency();

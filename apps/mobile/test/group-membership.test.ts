@@ -104,6 +104,18 @@ describe('the Group screen', () => {
     expect(screen.queryByText('Alex')).toBeNull();
   });
 
+  it('names the tag of the Alex whom it is about to remove', async () => {
+    const roster = buildRoster();
+    roster.members.push({ ...roster.members[1], userId: '3f2a-id' });
+    app.device.httpServer.setResponse('GET /group', roster);
+    await app.emitEvents({ type: 'group-changed' });
+
+    await pressControl(/Alex #3f2a/);
+    await pressControl('Remove from group');
+
+    expect(screen.getByText(/^Remove Alex #3f2a/)).toBeOnTheScreen();
+  });
+
   it('makes a member a leader', async () => {
     await pressControl(/Alex/);
 

@@ -21,7 +21,7 @@ import {
   type EmergencyStore,
 } from './domain/emergency-store';
 import { GroupConnection } from './domain/group-connection';
-import type { GroupState } from './domain/group-state';
+import { buildRosterState, type GroupState } from './domain/group-state';
 import { createMembership, type Membership } from './domain/membership';
 import {
   startNetworkRecovery,
@@ -73,7 +73,7 @@ export async function createGroupFeature(
   const sharingConsent = await storedValues.storedSharingConsent.read();
   const store = createStore<GroupState>(() => ({
     connection: { status: 'disconnected', reason: 'signed-out' },
-    roster: null,
+    ...buildRosterState(null),
     reportsByEntityId: new Map(),
     sharingConsent,
   }));

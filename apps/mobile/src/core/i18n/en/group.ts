@@ -61,6 +61,8 @@ export const group = {
 
   'member.title': 'Member',
   'member.section': 'Members',
+  'member.duplicateName':
+    'This name occurs more than once. Each person sees their own # tag in the member list, beside “you”.',
   'member.lastKnown': 'Last known {distance}',
   'member.battery': '{percent}%',
   'member.currentBattery': 'Battery\u00A0{percent}%',

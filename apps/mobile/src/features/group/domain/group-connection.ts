@@ -10,7 +10,7 @@ import {
 } from '@/features/account/domain/session';
 
 import { GroupSession, type GroupSessionDependencies } from './group-session';
-import { hasSharingConsent } from './group-state';
+import { buildRosterState, hasSharingConsent } from './group-state';
 import { getGroupScope, reconcileScopes } from './reconcile-scopes';
 
 /** Keeps one {@link GroupSession} for as long as the user is in one group. */
@@ -85,7 +85,7 @@ export class GroupConnection {
     this.groupSession = null;
     this.dependencies.positionHistory.eraseAll();
     this.dependencies.store.setState({
-      roster: null,
+      ...buildRosterState(null),
       reportsByEntityId: new Map(),
       connection,
     });
@@ -104,7 +104,7 @@ export class GroupConnection {
     const snapshot = await dependencies.repository.readSnapshot(scope.groupId);
     if (generation !== this.generation) return;
 
-    dependencies.store.setState({ roster: snapshot.roster });
+    dependencies.store.setState(buildRosterState(snapshot.roster));
     this.groupSession = new GroupSession({
       ...dependencies,
       ...scope,

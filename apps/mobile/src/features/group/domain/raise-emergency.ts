@@ -1,6 +1,7 @@
 import {
   type Account,
   buildEmergency,
+  MAX_NAME_LENGTH,
   type OwnPosition,
 } from '@northing/protocol';
 import { err } from 'neverthrow';
@@ -41,6 +42,12 @@ export function createRaiseEmergency(
     return dependencies.store.getState().reportsByEntityId.get(userId) ?? null;
   }
 
+  /** The server would reject a tagged name that exceeds `MAX_NAME_LENGTH`. */
+  function findLabel(userId: string): string | null {
+    const label = dependencies.store.getState().labelsByEntityId.get(userId);
+    return label && label.length <= MAX_NAME_LENGTH ? label : null;
+  }
+
   return async ({ userId, name, group }) => {
     if (group === null) return err({ textKey: 'serverError.group-required' });
 
@@ -51,7 +58,7 @@ export function createRaiseEmergency(
       position && buildEstimate(position, { raisedAtMs: nowMs, nowMs });
     const emergency = buildEmergency({
       id,
-      name,
+      name: findLabel(userId) ?? name,
       groupId: group.id,
       position,
       nowMs,

@@ -15,6 +15,18 @@ it('sorts names regardless of letter case and accents', () => {
   expect(listNames(entries)).toEqual(['alex', 'Émile', 'Zoe']);
 });
 
+it('tags members of the same name, also for the search', () => {
+  const members = [
+    { userId: '3f2a0000', name: 'Alex' },
+    { userId: '9c1b0000', name: 'Alex' },
+  ];
+
+  expect(buildRosterEntries({ members, trackers: [] })).toMatchObject([
+    { label: 'Alex #3f2a', searchText: 'alex #3f2a' },
+    { label: 'Alex #9c1b', searchText: 'alex #9c1b' },
+  ]);
+});
+
 it.each([
   { lastSeenAt: null, reportAt: null, expected: ['Alex'] },
   { lastSeenAt: '2027-01-01T09:54Z', reportAt: null, expected: ['Alex'] },

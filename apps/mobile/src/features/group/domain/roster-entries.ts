@@ -1,12 +1,14 @@
 import { isReporting } from '@northing/client';
 import type { Group, PositionReport } from '@northing/protocol';
-import { normalizeSearchText } from '@northing/text';
+import { buildEntityLabels, normalizeSearchText } from '@northing/text';
 
 /** A member or a tracker. */
 export interface RosterEntry extends Pick<
   PositionReport,
   'entityId' | 'entityType' | 'name' | 'icon'
 > {
+  /** The name, with a tag if another entry has the same. */
+  readonly label: string;
   readonly isLeader: boolean;
   readonly lastSeenAt: string | null;
   readonly searchText: string;
@@ -21,25 +23,31 @@ interface ReportingOptions {
 export function buildRosterEntries(roster: Group | null): RosterEntry[] {
   if (roster === null) return [];
 
-  const members = roster.members.map(
-    ({ userId, name, role, lastSeenAt }): RosterEntry => ({
+  const labelsByEntityId = buildEntityLabels(roster);
+  function addLabel(
+    entry: Omit<RosterEntry, 'label' | 'searchText'>
+  ): RosterEntry {
+    const label = labelsByEntityId.get(entry.entityId) ?? entry.name;
+    return { ...entry, label, searchText: normalizeSearchText(label) };
+  }
+
+  const members = roster.members.map(({ userId, name, role, lastSeenAt }) =>
+    addLabel({
       entityId: userId,
       entityType: 'member',
       name,
       isLeader: role === 'leader',
       lastSeenAt,
-      searchText: normalizeSearchText(name),
     })
   );
-  const trackers = roster.trackers.map(
-    ({ id, name, icon, lastSeenAt }): RosterEntry => ({
+  const trackers = roster.trackers.map(({ id, name, icon, lastSeenAt }) =>
+    addLabel({
       entityId: id,
       entityType: 'tracker',
       name,
       icon,
       isLeader: false,
       lastSeenAt,
-      searchText: normalizeSearchText(name),
     })
   );
   return [...members.sort(compareNames), ...trackers.sort(compareNames)];

@@ -6,7 +6,7 @@ import type { AccountFeature } from '@/features/account/create-account-feature';
 import { selectAccount } from '@/features/account/domain/session';
 
 import type { GroupRepository } from './group-repository';
-import type { GroupState } from './group-state';
+import { buildRosterState, type GroupState } from './group-state';
 
 /** Bounds the requests of each phone while hundreds of people join. */
 const MAX_RELOADS_PER_HEARTBEAT = 3;
@@ -38,7 +38,7 @@ export class RosterLoader {
 
     this.appliedLoadNumber = loadNumber;
     const roster = result.value;
-    store.setState({ roster });
+    store.setState(buildRosterState(roster));
     const self = roster.members.find(({ userId }) => userId === user.userId);
     if (self && self.role !== user.role) await account.refreshAccount();
 

@@ -18,7 +18,7 @@ interface EntityRowProps {
 }
 
 export function EntityRow({ entry, onPress }: EntityRowProps): ReactNode {
-  const { entityId, entityType, name, icon } = entry;
+  const { entityId, entityType, name, label, icon } = entry;
   const isSelf = useAccount()?.userId === entityId;
   const report = useGroupState((state) =>
     state.reportsByEntityId.get(entityId)
@@ -47,7 +47,7 @@ export function EntityRow({ entry, onPress }: EntityRowProps): ReactNode {
           <EntityBadge name={name} icon={icon} freshness={freshness} />
         )
       }
-      title={isSelf ? t('group.ownName', { name }) : name}
+      title={isSelf ? t('group.ownName', { name: label }) : label}
       subtitle={details.filter(Boolean).join(' · ') || t(`${entityType}.title`)}
       trailing={lastSeenAt && <AgeLabel at={lastSeenAt} />}
       onPress={() => onPress(entry)}

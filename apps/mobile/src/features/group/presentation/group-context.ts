@@ -18,6 +18,11 @@ export function useGroupState<T>(selector: (state: GroupState) => T): T {
   return useStore(useGroupFeature().store, selector);
 }
 
+/** Returns `name`, with a tag if the group has another entity of that name. */
+export function useEntityLabel(entityId: string, name: string): string {
+  return useGroupState((state) => state.labelsByEntityId.get(entityId) ?? name);
+}
+
 export function useEmergencyState(): EmergencyState {
   return useStore(useGroupFeature().emergencyStore);
 }

@@ -13,6 +13,7 @@ import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { useSetting } from '@/features/settings/presentation/settings-context';
 
+import { useEntityLabel } from './group-context';
 import { TargetButtons } from './target-buttons';
 import { useLegTo } from './use-leg-to';
 import { useAgeLabel, useReportFreshness } from './use-report-age';
@@ -26,6 +27,7 @@ interface ReportCardProps {
 export function ReportCard({ report, isSelf }: ReportCardProps): ReactNode {
   const isFresh = useReportFreshness(report.at) === 'fresh';
   const coordFormat = useSetting('coordFormat');
+  const label = useEntityLabel(report.entityId, report.name);
 
   return (
     <>
@@ -47,7 +49,7 @@ export function ReportCard({ report, isSelf }: ReportCardProps): ReactNode {
         <TargetButtons
           type="entity"
           targetId={report.entityId}
-          name={report.name}
+          name={label}
           position={report}
         />
       )}

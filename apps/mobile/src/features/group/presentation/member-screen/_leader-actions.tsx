@@ -9,7 +9,7 @@ import { SectionLabel } from '@/core/components/section-label';
 import { useCore } from '@/core/core-context';
 import { t } from '@/core/i18n/translate';
 
-import { useGroupFeature } from '../group-context';
+import { useEntityLabel, useGroupFeature } from '../group-context';
 
 interface LeaderActionsProps {
   readonly member: Member;
@@ -17,9 +17,11 @@ interface LeaderActionsProps {
 }
 
 export function LeaderActions({
-  member: { userId, name, role },
+  member,
   isSelf,
 }: LeaderActionsProps): ReactNode {
+  const { userId, role } = member;
+  const name = useEntityLabel(userId, member.name);
   const { toasts } = useCore();
   const { changeRole, removeMember } = useGroupFeature();
   const isLeader = role === 'leader';

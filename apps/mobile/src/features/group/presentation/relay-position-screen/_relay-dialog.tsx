@@ -17,7 +17,7 @@ interface RelayDialogProps {
 }
 
 export function RelayDialog({
-  sender: { entityId, name },
+  sender: { entityId, label },
   groupName,
   at,
   ...handlers
@@ -28,7 +28,7 @@ export function RelayDialog({
 
   return (
     <ConfirmDialog
-      {...buildRelayQuestion({ name, groupName, at, latestReport })}
+      {...buildRelayQuestion({ name: label, groupName, at, latestReport })}
       confirmLabel={t('relay.confirm')}
       {...handlers}
     />

@@ -53,8 +53,8 @@ export function SenderPicker({
   const { submit: relayPosition, isPending } = useResultMutation({
     run: ({ entityId }: RosterEntry) =>
       callServer((api) => api.relayPosition({ entityId, lat, lon, at })),
-    onSuccess: (_, { entityId, name }) => {
-      toasts.showMessage(t('relay.done', { name }));
+    onSuccess: (_, { entityId, label }) => {
+      toasts.showMessage(t('relay.done', { name: label }));
       showOnMap({
         bounds: { n: lat, s: lat, e: lon, w: lon },
         selection: { type: 'entity', id: entityId },

@@ -3,7 +3,10 @@ import { memo, type ReactNode } from 'react';
 
 import { formatCount, t } from '@/core/i18n/translate';
 import { EntityBadge } from '@/features/group/presentation/entity-badge';
-import { useGroupState } from '@/features/group/presentation/group-context';
+import {
+  useEntityLabel,
+  useGroupState,
+} from '@/features/group/presentation/group-context';
 import {
   useAgeLabel,
   useReportFreshness,
@@ -65,16 +68,13 @@ function ReportMarker({
   const { setSelection } = useMapFeature();
   const pickPosition = useSheetPositionHandler();
   const freshness = useReportFreshness(report.at);
+  const label = useEntityLabel(report.entityId, report.name);
   const ageLabel = useAgeLabel(report.at);
 
   return (
     <LabeledMarker
       position={report}
-      name={
-        report.relayedBy
-          ? t('member.relayedName', { name: report.name })
-          : report.name
-      }
+      name={report.relayedBy ? t('member.relayedName', { name: label }) : label}
       detail={ageLabel}
       zIndex={MARKER_Z_INDEX.entity}
       onPress={() => {

@@ -6,7 +6,11 @@ import { ConfirmedAction } from '@/core/components/confirmed-action';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
-import { useGroupFeature, useGroupState } from '../../group-context';
+import {
+  useEntityLabel,
+  useGroupFeature,
+  useGroupState,
+} from '../../group-context';
 import { ReportCard } from '../../report-card';
 import { SetupSection } from './_setup-section';
 import { StatusCard } from './_status-card';
@@ -16,7 +20,8 @@ export function TrackerDetails({
 }: {
   readonly tracker: Tracker;
 }): ReactNode {
-  const { id, name, imei } = tracker;
+  const { id, imei } = tracker;
+  const name = useEntityLabel(id, tracker.name);
   const { removeTracker } = useGroupFeature();
   const report = useGroupState((state) => state.reportsByEntityId.get(id));
   const isLeader = useAccount()?.role === 'leader';

@@ -7,6 +7,7 @@ import { ScrollScreen } from '@/core/components/screen';
 import { t } from '@/core/i18n/translate';
 import { useAccount } from '@/features/account/presentation/account-context';
 
+import { useEntityLabel } from '../../group-context';
 import { GroupRequiredState } from '../../group-required-state';
 import { QueryStatus } from '../../query-status';
 import { useGroupQuery } from '../../use-group-query';
@@ -29,9 +30,10 @@ function GroupTrackerScreen({
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGroupQuery(groupId, REFETCH_INTERVAL_MS);
   const tracker = query.data?.trackers.find((entry) => entry.id === id);
+  const title = useEntityLabel(id, tracker?.name ?? t('tracker.title'));
 
   return (
-    <ScrollScreen title={tracker?.name ?? t('tracker.title')}>
+    <ScrollScreen title={title}>
       <QueryStatus query={query} />
       {tracker && <TrackerDetails tracker={tracker} />}
       {query.data && !tracker && (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Divider } from '@/core/components/divider';
 import { t } from '@/core/i18n/translate';
 import { EntityBadge } from '@/features/group/presentation/entity-badge';
+import { useEntityLabel } from '@/features/group/presentation/group-context';
 import {
   useAgeLabel,
   useReportFreshness,
@@ -56,6 +57,7 @@ function EntitySummary({
   readonly report: PositionReport;
 }): ReactNode {
   const { name, icon, at, entityType, relayedBy } = report;
+  const label = useEntityLabel(report.entityId, name);
   const freshness = useReportFreshness(at);
   const age = useAgeLabel(at);
   const lines = [
@@ -65,7 +67,7 @@ function EntitySummary({
   return (
     <SelectionSummary
       badge={<EntityBadge name={name} icon={icon} freshness={freshness} />}
-      name={name}
+      name={label}
       detail={lines.filter(Boolean).join('\n')}
       position={report}
     />
