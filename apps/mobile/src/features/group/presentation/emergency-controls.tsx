@@ -23,6 +23,9 @@ import { useEmergencySummary } from './use-emergency-summary';
 import { useGoTo } from './use-go-to';
 import { useInterruptionText } from './use-interruption-text';
 
+/** Fits the age and the accuracy of a position at 320 dp with large text. */
+const MAX_DETAIL_LINE_COUNT = 7;
+
 /** Opens the Emergency screen from the map, for a user who is in a group. */
 export function EmergencyButton(): ReactNode {
   if (!useAccount()?.group) return null;
@@ -123,18 +126,13 @@ function Banner({
       >
         <Icon icon={icon} color="onAccent" />
         <View style={styles.texts}>
-          <Text
-            role="alert"
-            variant="heading"
-            color="onAccent"
-            numberOfLines={2}
-          >
+          <Text role="alert" variant="heading" color="onAccent">
             {title}
           </Text>
           <Text
             variant="secondary"
             color="onAccent"
-            numberOfLines={3}
+            numberOfLines={MAX_DETAIL_LINE_COUNT}
             isTabular
           >
             {detail}

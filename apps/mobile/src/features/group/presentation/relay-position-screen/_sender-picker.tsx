@@ -15,6 +15,7 @@ import { LoadingIndicator } from '@/core/components/loading-indicator';
 import { SectionLabel } from '@/core/components/section-label';
 import { Text } from '@/core/components/text';
 import { useCore } from '@/core/core-context';
+import { preventAngleWrapping } from '@/core/i18n/prevent-angle-wrapping';
 import { t } from '@/core/i18n/translate';
 import { showOnMap } from '@/core/navigation/show-on-map';
 import { useResultMutation } from '@/core/server-calls/use-result-mutation';
@@ -104,7 +105,9 @@ export function SenderPicker({
 function MessageCard({
   position,
 }: Pick<SenderPickerProps, 'position'>): ReactNode {
-  const coordinate = formatCoordinate(position, useSetting('coordFormat'));
+  const coordinate = preventAngleWrapping(
+    formatCoordinate(position, useSetting('coordFormat'))
+  );
   const age = useAgeLabel(position.at);
   return (
     <Card>
