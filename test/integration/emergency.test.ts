@@ -142,6 +142,16 @@ describe('an emergency without coverage, a fix or position sharing', () => {
     ]);
   });
 
+  it('gets a fix after the clock is set back', async () => {
+    phone.clockErrorMs = -3600_000;
+
+    await emitFixWithScreenOff({ timeMs: phone.device.clock.now() });
+
+    expect(phone.listObjects()).toMatchObject([
+      { coords: [{ lat: 7 }], note: '' },
+    ]);
+  });
+
   it('gets a fix that is dated before it, with the age', async () => {
     await emitFixWithScreenOff({ timeMs: Date.now() - 9.9 * 60_000 });
 
@@ -247,6 +257,19 @@ describe('an emergency whose approximate position was made precise', () => {
     await expect
       .poll(leaderPhone.listObjects)
       .toMatchObject([{ name: 'Casualty', coords: [{ lat: 7 }], note: '' }]);
+  });
+
+  it('gets that position back after a kill between the edit and its repair', async () => {
+    await phone.killProcess();
+    await phone.device.sqlConnection.runAsync('UPDATE objects SET coords = ?', [
+      JSON.stringify(leaderPhone.listObjects()[0].coords),
+    ]);
+
+    await phone.restart();
+
+    await expect
+      .poll(phone.listObjects)
+      .toMatchObject([{ coords: [{ lat: 7 }] }]);
   });
 
   it('stays where a teammate moves it', async () => {

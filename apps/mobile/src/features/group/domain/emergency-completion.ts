@@ -121,5 +121,7 @@ export function startEmergencyCompletion({
   objects.store.subscribe(restoreEstimate);
   objects.store.subscribe(updateBackgroundHold);
   emergencyStore.subscribe(updateBackgroundHold);
+  // The previous process may have ended before its restoration was committed.
+  restoreEstimate(objects.store.getState(), objects.store.getState());
   updateBackgroundHold();
 }
