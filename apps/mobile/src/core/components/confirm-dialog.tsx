@@ -47,6 +47,7 @@ export function ConfirmDialog({
           <Scrim onPress={onClose} />
           <Card style={styles.dialog}>
             <ScrollView
+              persistentScrollbar
               alwaysBounceVertical={false}
               style={styles.scrollView}
               contentContainerStyle={styles.content}
@@ -55,24 +56,25 @@ export function ConfirmDialog({
                 {title}
               </Text>
               <Text color="secondaryText">{message}</Text>
-            </ScrollView>
-            <View style={styles.buttons}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={() => {
-                  onClose();
-                  onConfirm();
-                }}
-              />
-              {cancelLabel !== null && (
+              {/* They scroll too, so large text hides no part of the question. */}
+              <View style={styles.buttons}>
                 <Button
-                  label={cancelLabel}
-                  variant="secondary"
-                  onPress={onClose}
+                  label={confirmLabel}
+                  variant={isDestructive ? 'destructive' : 'primary'}
+                  onPress={() => {
+                    onClose();
+                    onConfirm();
+                  }}
                 />
-              )}
-            </View>
+                {cancelLabel !== null && (
+                  <Button
+                    label={cancelLabel}
+                    variant="secondary"
+                    onPress={onClose}
+                  />
+                )}
+              </View>
+            </ScrollView>
           </Card>
         </View>
       </MaxFontScaleContext>
@@ -95,6 +97,6 @@ const styles = StyleSheet.create({
   },
   // Yoga, unlike a browser, would grow it and the dialog to `maxHeight`.
   scrollView: { flexGrow: 0 },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  buttons: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 export const location = {
   'location.undetermined.message': 'Use location to see where you are.',
   'location.denied.message':
-    'Location is off for Northing. You can still look at the map.',
+    'Location is off for Northing, so it has no position.',
   'location.services-off.message': 'Location is switched off on this phone.',
   'location.approximate.message':
     'Your position is only approximate. Turn on precise location.',
