@@ -67,6 +67,17 @@ it.each([
   }
 );
 
+it('frees a new connection that stalls after its login', async () => {
+  useFakeTimers(['setTimeout', 'clearTimeout']);
+
+  await Promise.allSettled([
+    database.$client.query('select 1'),
+    proxy.stallAtNextQuery().then(() => vi.advanceTimersByTimeAsync(60_000)),
+  ]);
+
+  expect(database.$client.totalCount).toBe(0);
+});
+
 it('lets PostgreSQL end an abandoned transaction after 30 s', async () => {
   const { rows } = await database.execute(
     sql`show idle_in_transaction_session_timeout`

@@ -6,6 +6,9 @@ import { onTestFinished } from 'vitest';
 
 const DEFAULT_POSTGRESQL_PORT = 5432;
 
+/** The first byte of PostgreSQL's simple query message. */
+const QUERY_MESSAGE_TYPE = 'Q'.charCodeAt(0);
+
 /** Forwards a loopback port to `targetUrl` for the current test, with faults. */
 export async function startTcpProxy(targetUrl) {
   const sockets = new Set();
@@ -22,6 +25,9 @@ export async function startTcpProxy(targetUrl) {
     sockets.add(client).add(upstream);
     pipeline(client, upstream, () => sockets.delete(client));
     pipeline(upstream, client, () => sockets.delete(upstream));
+    client.on('data', ([messageType]) => {
+      if (messageType === QUERY_MESSAGE_TYPE) server.emit('query');
+    });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = new URL(targetUrl);
@@ -32,6 +38,12 @@ export async function startTcpProxy(targetUrl) {
     isRefusing = true;
     for (const socket of sockets) socket.destroy();
   }
+
+  /** The open connections stay open, and deliver nothing. */
+  function stallConnections() {
+    for (const socket of sockets) socket.unpipe().pause();
+  }
+
   onTestFinished(() => {
     disconnect();
     server.close();
@@ -40,10 +52,9 @@ export async function startTcpProxy(targetUrl) {
   return {
     url: url.href.replace(/\/$/, ''),
     disconnect,
-    /** The open connections stay open, and deliver nothing. */
-    stallConnections: () => {
-      for (const socket of sockets) socket.unpipe().pause();
-    },
+    stallConnections,
+    /** Lets a login succeed first, as a pooler before a hung database does. */
+    stallAtNextQuery: () => once(server, 'query').then(stallConnections),
     restore: () => {
       isRefusing = false;
     },

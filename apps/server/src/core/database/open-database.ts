@@ -10,16 +10,11 @@ import pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../../paths';
 import { describeError } from '../errors/describe-error';
 import type { Logger } from '../logger';
+import { configureSession } from './configure-session';
 import { limitCheckoutTime } from './limit-checkout-time';
 import { createTransactionRunner } from './run-transaction';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
-
-/**
- * A process that loses power or its network in a transaction would keep its
- * group locked, emergencies included, for the two hours of TCP keepalive.
- */
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** An arbitrary advisory lock key that every server process agrees on. */
 const MIGRATION_LOCK_KEY = 66_784_464;
@@ -46,11 +41,7 @@ export async function openDatabase(
 
   const pool = new pg.Pool({
     ...options,
-    // A session pooler refuses this setting as a connection parameter.
-    onConnect: (client) =>
-      client.query(
-        `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`
-      ),
+    onConnect: (client) => configureSession(client, CONNECTION_TIMEOUT_MS),
   });
   limitCheckoutTime(pool, logger);
   pool.on('error', logError);
