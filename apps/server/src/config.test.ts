@@ -18,6 +18,8 @@ it.each([
   ['PORT', 'eighty'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', 'proxy.example.org'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['TRUST_PROXY', '10.0.0.0/33'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => parseWithOverrides({ [name]: value })).toThrow(name);
 });

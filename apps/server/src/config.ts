@@ -13,20 +13,26 @@ const portSchema = z.coerce
   .min(0)
   .max(65_535);
 
-const proxyAddressSchema = z.union([
-  z.ipv4(),
-  z.ipv6(),
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-]);
+const proxyRangeSchema = z
+  .union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.templateLiteral([z.ipv4(), '/', z.ipv4()]),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  ])
+  .refine((range) => !range.endsWith('/0'));
 
-const proxyListSchema = z.string().refine(
-  (list) =>
-    list
-      .split(',')
-      .map((range) => range.trim().replace(/\/[\d.]+$/, ''))
-      .every((address) => proxyAddressSchema.safeParse(address).success),
-  'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal'
-);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) =>
+      list
+        .split(',')
+        .every((range) => proxyRangeSchema.safeParse(range.trim()).success),
+    'must list IP addresses, CIDR ranges other than /0, loopback, linklocal or uniquelocal'
+  );
 
 export const serverConfigSchema = databaseConfigSchema.extend({
   SMTP_URL: z.url({
