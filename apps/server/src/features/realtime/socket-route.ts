@@ -20,10 +20,6 @@ export function registerSocketRoute(
       preValidation: async (request) => {
         requireSubscription(getCaller(request));
       },
-      // The socket would retain the HTTP request, half of a connection's memory.
-      preHandler: async (request, reply) => {
-        if (request.ws) reply.raw.detachSocket(request.socket);
-      },
     },
     async (webSocket, request) => {
       const caller = getCaller(request);
@@ -38,9 +34,6 @@ export function registerSocketRoute(
         caller
       );
       const handler = new ClientEventHandler({ connection, database, hub });
-      // The plugin's listener retains the request too.
-      webSocket.removeAllListeners('error');
-      webSocket.on('error', () => connection.terminate());
       webSocket.on('close', () => hub.removeConnection(connection));
       // `ws` buffers a pong for each ping, whether or not the client reads.
       webSocket.on('ping', (data) => handler.admitEvent(data.length));
