@@ -88,6 +88,28 @@ describe('last write wins', () => {
   });
 });
 
+describe('upper-case UUIDs, as Swift formats them', () => {
+  it('name the same group', async () => {
+    const object = buildMapObject({ groupId: leader.groupId.toUpperCase() });
+
+    expect((await publishObject(socket, object)).status).toBe('stored');
+  });
+
+  it('delete an object under the id that other clients know', async () => {
+    const object = buildMapObject();
+    await publishObject(socket, object);
+
+    const result = await publishObject(socket, {
+      ...object,
+      id: object.id.toUpperCase(),
+      deleted: true,
+      updatedAt: addSecondsToNow(0),
+    });
+
+    expect(result.object).toMatchObject({ id: object.id, deleted: true });
+  });
+});
+
 it.each([
   ['timestamp-in-future', { updatedAt: '2099-01-01T00:00:00Z' }],
   ['wrong-group', { groupId: randomUUID() }],

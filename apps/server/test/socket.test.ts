@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { WebSocket } from 'ws';
 
 import { grantSubscription } from '../src/features/groups/subscriptions';
 import { positions } from '../src/features/positions/position-tables';
@@ -31,6 +34,19 @@ describe('access', () => {
     await endSubscription(leader);
 
     await expect(openTestSocket(server, leader)).rejects.toThrow('403');
+  });
+
+  it('accepts the groupId in upper case', async () => {
+    const { token, groupId } = await server.signInLeader();
+
+    const webSocket = new WebSocket(
+      `${server.baseUrl}/ws?groupId=${groupId.toUpperCase()}`,
+      { headers: { authorization: `Bearer ${token}` } }
+    );
+    onTestFinished(() => webSocket.terminate());
+
+    const [frame] = await once(webSocket, 'message');
+    expect(JSON.parse(frame).type).toBe('heartbeat');
   });
 
   it('closes with 4403 when the subscription is ended', async () => {

@@ -15,7 +15,7 @@ export const SOCKET_CLOSE_CODES = {
 export const socketQuerySchema = z.object({
   cursor: z.string().optional(),
   /** The group that the client expects. The socket closes for any other. */
-  groupId: z.string().optional(),
+  groupId: z.string().toLowerCase().optional(),
 });
 
 export const clientEventSchema = z.discriminatedUnion('type', [

@@ -37,12 +37,14 @@ export function storeObject(
   edit: ObjectEdit
 ): Promise<StoreOutcome> {
   const { groupId, updatedBy } = edit;
-  const object = { ...edit.object, groupId };
+  const { id } = edit.object;
 
   return database.transaction(async (transaction) => {
     // The lock makes the commit order equal to the revision order.
     const group = await lockGroup(transaction, groupId);
-    const stored = await findStoredObject(transaction, object);
+    const stored = await findStoredObject(transaction, { groupId, id });
+    // PostgreSQL ignores the letter case of a UUID, but clients compare text.
+    const object = { ...edit.object, groupId, id: stored?.object.id ?? id };
 
     const code = findRejectionCode(edit);
     if (code !== null) return { status: 'rejected', code, ...stored };
@@ -72,7 +74,8 @@ function findRejectionCode({
   groupId,
   object,
 }: ObjectEdit): PublishRejectionCode | null {
-  if ((object.groupId ?? groupId) !== groupId) return 'wrong-group';
+  if ((object.groupId?.toLowerCase() ?? groupId) !== groupId)
+    return 'wrong-group';
 
   const clockLeadMs = Date.parse(object.updatedAt) - Date.now();
   return clockLeadMs > MAX_CLOCK_LEAD_MS ? 'timestamp-in-future' : null;
