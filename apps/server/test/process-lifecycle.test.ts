@@ -58,6 +58,7 @@ it('logs JSON without tokens, codes, device ids or coordinates', async () => {
   await postText('/group/join', JSON.stringify({ code }));
   await postText('/group/positions', `{"lat":${LATITUDE},`);
   await postText(`/unknown?lat=${LATITUDE}`, '{}');
+  await postText(`/%zz?lat=${LATITUDE}`, '{}');
   await fetch(
     `${serverProcess.baseUrl}/trackers/osmand?id=${IMEI}&lat=${LATITUDE}&lon=1`
   );

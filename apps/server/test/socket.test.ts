@@ -36,6 +36,17 @@ describe('access', () => {
     await expect(openTestSocket(server, leader)).rejects.toThrow('403');
   });
 
+  it('names the missing upgrade when a proxy drops it', async () => {
+    const leader = await server.signInLeader();
+
+    const { body } = await server.sendRequest('GET /ws', leader);
+
+    expect(body).toEqual({
+      code: 'invalid-request',
+      message: 'the Upgrade header must be websocket',
+    });
+  });
+
   it('accepts the groupId in upper case', async () => {
     const { token, groupId } = await server.signInLeader();
 

@@ -15,15 +15,30 @@ export function handleError(error: FastifyError, reply: FastifyReply): void {
 
 function convertToRequestError(
   error: FastifyError,
-  { routeOptions }: FastifyRequest
+  { routeOptions, headers }: FastifyRequest
 ): RequestError {
   if (error instanceof RequestError) return error;
+
+  // Fastify's message lists every issue: 5,000 for one upload of positions.
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    return new RequestError(
+      'invalid-request',
+      `${error.validationContext}${issue.instancePath} ${issue.message}`
+    );
+  }
 
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
     return new RequestError(
       'request-too-large',
       `body must be at most ${routeOptions.bodyLimit} bytes`
+    );
+  }
+  if (statusCode === 415) {
+    return new RequestError(
+      'invalid-request',
+      `this route does not accept the Content-Type "${headers['content-type'] ?? ''}"`
     );
   }
   if (statusCode < 500) return new RequestError('invalid-request', message);

@@ -20,6 +20,7 @@ import {
 
 import type { ServerConfig } from '../../config';
 import { RequestError } from '../errors/request-error';
+import { DEFAULT_HEADERS } from './default-headers';
 import { handleError } from './handle-error';
 
 export type HttpServer = FastifyInstance<
@@ -32,19 +33,6 @@ export type HttpServer = FastifyInstance<
 
 /** Closing waits this long for requests, as a map transfer can take an hour. */
 const CLOSE_GRACE_PERIOD_MS = 5000;
-
-/**
- * Helmet adds the headers of a page to the console's files only, because its
- * plugin keeps each request in memory until a major garbage collection.
- */
-const DEFAULT_HEADERS = {
-  // iOS writes a cacheable response, with the request's token, to disk.
-  'Cache-Control': 'no-store',
-  'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
-  'Cross-Origin-Resource-Policy': 'same-origin',
-  'Strict-Transport-Security': 'max-age=31536000; includeSubDomains',
-  'X-Content-Type-Options': 'nosniff',
-};
 
 const SOCKET_OPTIONS = {
   maxPayload: MAX_MESSAGE_SIZE_BYTES,
@@ -59,6 +47,9 @@ export async function createHttpServer(
   const server = Fastify({
     trustProxy: config.TRUST_PROXY,
     bodyLimit: MAX_MESSAGE_SIZE_BYTES,
+    // The router refuses a malformed URL before any hook runs.
+    frameworkErrors: (error, _request, reply) =>
+      handleError(error, reply.headers(DEFAULT_HEADERS)),
     logger: {
       level: config.LOG_LEVEL,
       // @fastify/websocket logs the URL of an upgrade to another route.
@@ -70,6 +61,7 @@ export async function createHttpServer(
     },
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyJsonBody(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler<FastifyError>((error, _request, reply) =>
@@ -90,9 +82,25 @@ export async function createHttpServer(
   await server.register(rateLimit, { global: false });
   await server.register(websocket, { options: SOCKET_OPTIONS });
   await server.register(swagger, {
-    openapi: { info: { title: 'Northing', version: '1' } },
+    openapi: {
+      info: { title: 'Northing', version: '1' },
+      components: {
+        securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
+      },
+    },
     transform: jsonSchemaTransform,
   });
   server.get('/openapi.json', () => server.swagger());
   return server;
+}
+
+/** Many clients send the JSON content type with every request. */
+function acceptEmptyJsonBody(server: HttpServer): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parseJson(request, body, done)
+  );
 }

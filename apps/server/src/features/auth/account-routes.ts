@@ -6,6 +6,7 @@ import {
 
 import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { getCaller } from './authentication';
 import { type Caller, hasActiveSubscription } from './caller';
 import { deleteAccount } from './delete-account';
@@ -32,15 +33,23 @@ export function registerAccountRoutes(
     }
   );
 
-  server.delete('/me', async (request, reply) => {
-    await deleteAccount(database, getCaller(request));
-    return reply.code(204).send();
-  });
+  server.delete(
+    '/me',
+    { schema: { response: NO_CONTENT_RESPONSE } },
+    async (request, reply) => {
+      await deleteAccount(database, getCaller(request));
+      return reply.code(204).send();
+    }
+  );
 
-  server.post('/auth/logout', async (request, reply) => {
-    await revokeSession(database, getCaller(request));
-    return reply.code(204).send();
-  });
+  server.post(
+    '/auth/logout',
+    { schema: { response: NO_CONTENT_RESPONSE } },
+    async (request, reply) => {
+      await revokeSession(database, getCaller(request));
+      return reply.code(204).send();
+    }
+  );
 }
 
 function convertToAccount(caller: Caller): Account {

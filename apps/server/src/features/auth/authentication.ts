@@ -45,6 +45,9 @@ export function requireAuthentication(
 
   const runAdmitted = createAdmissionQueue(scope);
 
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ bearerToken: [] }] };
+  });
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
     const { authorization = '' } = request.headers;

@@ -11,6 +11,7 @@ import type { Database } from '../../core/database/open-database';
 import { describeError } from '../../core/errors/describe-error';
 import { RequestError } from '../../core/errors/request-error';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import {
   createFailedAttemptLimiter,
   createRateLimiter,
@@ -69,7 +70,7 @@ export function registerSignInRoutes(
 
   server.post(
     '/auth/code',
-    { schema: { body: codeRequestSchema } },
+    { schema: { body: codeRequestSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       await limitCodesByEmail(request);
       await limitCodesByIp(request);
@@ -101,7 +102,7 @@ export function registerSignInRoutes(
 
   server.post(
     '/auth/cookie',
-    { schema: { body: verifyRequestSchema } },
+    { schema: { body: verifyRequestSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       sessionCookie.requireOwnOrigin(request);
       sessionCookie.writeToken(reply, await startSession(request));

@@ -8,6 +8,7 @@ import {
 
 import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { createFailedAttemptLimiter } from '../../core/http/rate-limiter';
 import { getCaller } from '../auth/authentication';
 import { requireGroup, requireLeader } from '../auth/caller';
@@ -54,10 +55,14 @@ export function registerGroupRoutes(
     (request) => createInvite(database, requireLeader(getCaller(request)).id)
   );
 
-  server.delete('/group/invites', async (request, reply) => {
-    await revokeInvites(database, requireLeader(getCaller(request)).id);
-    return reply.code(204).send();
-  });
+  server.delete(
+    '/group/invites',
+    { schema: { response: NO_CONTENT_RESPONSE } },
+    async (request, reply) => {
+      await revokeInvites(database, requireLeader(getCaller(request)).id);
+      return reply.code(204).send();
+    }
+  );
 
   server.post(
     '/group/join',

@@ -2,6 +2,7 @@ import { memberParamsSchema, memberUpdateSchema } from '@northing/protocol';
 
 import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { getCaller } from '../auth/authentication';
 import { requireGroup } from '../auth/caller';
 import {
@@ -17,7 +18,13 @@ export function registerMemberRoutes(
 ): void {
   server.patch(
     '/group/members/:userId',
-    { schema: { params: memberParamsSchema, body: memberUpdateSchema } },
+    {
+      schema: {
+        params: memberParamsSchema,
+        body: memberUpdateSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
     async (request, reply) => {
       const caller = getCaller(request);
       await runAsLeader({ database, caller }, (transaction) =>
@@ -33,7 +40,7 @@ export function registerMemberRoutes(
 
   server.delete(
     '/group/members/:userId',
-    { schema: { params: memberParamsSchema } },
+    { schema: { params: memberParamsSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       const caller = getCaller(request);
       const { userId } = request.params;

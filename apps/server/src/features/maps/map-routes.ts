@@ -8,6 +8,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { getCaller } from '../auth/authentication';
 import { requireLeader, requireSubscription } from '../auth/caller';
 import {
@@ -146,7 +147,7 @@ function registerLeaderRoutes(server: HttpServer, storage: MapStorage): void {
 
   server.delete(
     '/group/maps/:mapId',
-    { schema: { params: mapParamsSchema } },
+    { schema: { params: mapParamsSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       const key = { ...request.params, groupId: getGroupId(request) };
       await deleteMap(storage.database, key);

@@ -12,6 +12,7 @@ import type { Database } from '../../core/database/open-database';
 import { describeError } from '../../core/errors/describe-error';
 import { RequestError } from '../../core/errors/request-error';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { createRateLimiter } from '../../core/http/rate-limiter';
 import type { Logger } from '../../core/logger';
 import type { Mail, Mailer } from '../../core/mailer';
@@ -76,7 +77,7 @@ export function registerLicenceRoutes(
 
   server.post(
     '/licence-resends',
-    { schema: { body: licenceRequestSchema } },
+    { schema: { body: licenceRequestSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       const { email } = request.body;
       if (config.LICENCE_PRIVATE_KEY === undefined) {

@@ -9,6 +9,7 @@ import {
 import type { Database } from '../../core/database/open-database';
 import { RequestError } from '../../core/errors/request-error';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { getCaller } from '../auth/authentication';
 import { requireSubscription } from '../auth/caller';
 import { requireMember } from '../groups/membership';
@@ -35,7 +36,7 @@ export function registerPositionRoutes(
 
   server.post(
     '/group/positions',
-    { schema: { body: positionUploadSchema } },
+    { schema: { body: positionUploadSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       const caller = getCaller(request);
       const groupId = requireSubscription(caller).id;
@@ -50,7 +51,7 @@ export function registerPositionRoutes(
 
   server.post(
     '/group/relayed-positions',
-    { schema: { body: relayedPositionSchema } },
+    { schema: { body: relayedPositionSchema, response: NO_CONTENT_RESPONSE } },
     async (request, reply) => {
       const caller = getCaller(request);
       const groupId = requireSubscription(caller).id;

@@ -1,6 +1,7 @@
 import { SOCKET_CLOSE_CODES, socketQuerySchema } from '@northing/protocol';
 
 import type { Database } from '../../core/database/open-database';
+import { RequestError } from '../../core/errors/request-error';
 import type { HttpServer } from '../../core/http/http-server';
 import { getCaller } from '../auth/authentication';
 import { requireSubscription } from '../auth/caller';
@@ -19,6 +20,12 @@ export function registerSocketRoute(
       schema: { querystring: socketQuerySchema },
       preValidation: async (request) => {
         requireSubscription(getCaller(request));
+        if (!request.ws) {
+          throw new RequestError(
+            'invalid-request',
+            'the Upgrade header must be websocket'
+          );
+        }
       },
     },
     async (webSocket, request) => {

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import type { Database } from '../../core/database/open-database';
 import type { HttpServer } from '../../core/http/http-server';
+import { NO_CONTENT_RESPONSE } from '../../core/http/no-content-response';
 import { getCaller } from '../auth/authentication';
 import { requireLeader, requireSubscription } from '../auth/caller';
 import { addTracker, removeTracker } from './tracker-management';
@@ -37,7 +38,12 @@ export function registerTrackerRoutes(
   // Removal needs no subscription, so that a lapsed group can free its devices.
   server.delete(
     '/group/trackers/:id',
-    { schema: { params: z.object({ id: z.guid() }) } },
+    {
+      schema: {
+        params: z.object({ id: z.guid() }),
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
     async (request, reply) => {
       const groupId = requireLeader(getCaller(request)).id;
       await removeTracker(database, { groupId, id: request.params.id });
