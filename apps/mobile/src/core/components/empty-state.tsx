@@ -1,8 +1,9 @@
-import { radius, sizes, spacing } from '@northing/design';
+import { maxFontScales, radius, sizes, spacing } from '@northing/design';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext } from '../theme/font-scale';
 import { usePalette } from '../theme/theme-context';
 import type { LabeledAction } from '../toasts/toasts';
 import { Button } from './button';
@@ -32,9 +33,11 @@ export function EmptyState({
       <Text role="heading" variant="heading" style={styles.text}>
         {title}
       </Text>
-      <Text color="secondaryText" style={styles.text}>
-        {message}
-      </Text>
+      <MaxFontScaleContext value={maxFontScales.heading}>
+        <Text color="secondaryText" style={styles.text}>
+          {message}
+        </Text>
+      </MaxFontScaleContext>
       {action && <Button style={styles.action} {...action} />}
     </View>
   );

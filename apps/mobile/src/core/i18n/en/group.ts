@@ -41,7 +41,7 @@ export const group = {
   'group.filter.non-reporting': 'Not reporting ({count})',
   'group.invite': 'Invite people',
   'group.inviteInstructions':
-    'Scan it in Northing, under Menu → Group. It works for any number of people for 24 hours.',
+    'Scan it in Northing, under Menu → Group. Your whole team can use it for 24 hours.',
   'group.memberCount.one': 'Nobody else has joined yet',
   'group.memberCount.other': '{count} members so far',
   'group.shareInvite': 'Share',
