@@ -39,7 +39,7 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
   const config: ExpoConfig = {
     name: 'Northing',
     slug: 'northing',
-    version: '0.1.0',
+    version: '0.2.0',
     scheme: 'northing',
     platforms: ['android', 'ios'],
     icon: `${assetsDirectory}/icon.png`,
