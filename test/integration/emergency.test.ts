@@ -346,6 +346,16 @@ describe('a delivered emergency whose sender has no fix and is offline', () => {
       .toEqual(['You are out of the group']);
   });
 
+  it('keeps the warning of a removed sender who enters another group', async () => {
+    await leaderPhone.group.removeMember(member.userId);
+    phone.restoreNetwork();
+    await waitUntil(() => getEmergencyState().interruption === 'no-group');
+
+    (await phone.group.createGroup('Valley Search'))._unsafeUnwrap();
+
+    expect(getEmergencyState().interruption).toBe('no-group');
+  });
+
   it('keeps a cancellation unconfirmed through a restart', async () => {
     await editAsLeader({ deleted: true });
     phone.restoreNetwork();

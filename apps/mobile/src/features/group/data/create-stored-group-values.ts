@@ -24,6 +24,7 @@ const ownEmergencySchema = z.object({
   isAwaitingFix: z.boolean(),
   generatedNote: z.string(),
   userId: z.string().nullable().default(null),
+  groupId: z.string().nullable().default(null),
   estimate: estimateSchema.nullable().default(null),
   replacedPositions: z.array(latLonSchema).default([]),
   replacedNotes: z.array(z.string()).default([]),

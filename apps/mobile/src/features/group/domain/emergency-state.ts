@@ -7,6 +7,8 @@ export interface OwnEmergency {
   readonly id: string;
   /** `null` in the first stored format, which belongs to whoever is signed in. */
   readonly userId: string | null;
+  /** `null` in the first stored format. */
+  readonly groupId: string | null;
   /** The best position that this phone gave the emergency. */
   readonly estimate: PositionEstimate | null;
   /** Whether the emergency still lacks a final estimate. */

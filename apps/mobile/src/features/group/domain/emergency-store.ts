@@ -68,11 +68,11 @@ export async function createEmergencyStore({
     const isActive = emergencies.some(({ id }) => id === ownEmergency?.id);
     const isInterrupted = !isActive && ownEmergency?.isAssumedActive === true;
 
-    if (isActive && user && ownEmergency?.isAssumedActive === false) {
-      const { userId } = user;
+    if (isActive && user?.group && ownEmergency?.isAssumedActive === false) {
       return setOwnEmergency({
         ...ownEmergency,
-        userId,
+        userId: user.userId,
+        groupId: user.group.id,
         isAssumedActive: true,
       });
     }
@@ -80,7 +80,9 @@ export async function createEmergencyStore({
       return setOwnEmergency({ ...ownEmergency, isAssumedActive: false });
     }
 
-    const interruption = isInterrupted ? getInterruption(user) : null;
+    const interruption = isInterrupted
+      ? getInterruption(ownEmergency, user)
+      : null;
     const previous = store.getState();
     const isUnchanged =
       ownEmergency === previous.ownEmergency &&
@@ -128,9 +130,15 @@ function findOwnEmergency(
   return ownEmergency ?? null;
 }
 
-function getInterruption(user: Account | null): Interruption {
+function getInterruption(
+  { groupId }: OwnEmergency,
+  user: Account | null
+): Interruption {
   if (user === null) return 'signed-out';
-  return user.group === null ? 'no-group' : 'cancelled';
+  if (user.group === null) return 'no-group';
+
+  const isInOtherGroup = groupId !== null && groupId !== user.group.id;
+  return isInOtherGroup ? 'no-group' : 'cancelled';
 }
 
 /** Only an edit that was made on this phone is pending. */

@@ -67,6 +67,7 @@ export function createRaiseEmergency(
     dependencies.setOwnEmergency({
       id,
       userId,
+      groupId: group.id,
       estimate,
       isAwaitingFix: estimate === null || !isEstimateFinal(estimate),
       generatedNote: note,
