@@ -238,6 +238,15 @@ describe('receiving an emergency', () => {
     expect(screen.getByText('Alex needs help')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['At the ford', /ago · Position unknown · At the ford$/],
+    ['Position unknown', /ago · Position unknown$/],
+  ])('shows the note %j without a position', async (note, expected) => {
+    await app.emitEvents(buildObjectEvent({ ...FIELDS, coords: [], note }));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('notifies once, even after an edit', async () => {
     await app.emitEvents(buildObjectEvent({ ...FIELDS, note: 'Broken leg' }));
 

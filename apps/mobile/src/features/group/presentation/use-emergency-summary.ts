@@ -26,19 +26,20 @@ export function getEmergencyTarget({
 }
 
 export function useEmergencySummary(emergency: MapObject): EmergencySummary {
-  const { id, name, coords, createdAt } = emergency;
+  const { id, name, note, coords, createdAt } = emergency;
   const isOwn = useEmergencyState().ownEmergency?.id === id;
   const status = useObjectsState(({ pendingById }) =>
     pendingById.has(id) ? 'waiting' : 'sent'
   );
   const target = isOwn ? null : getEmergencyTarget(emergency);
   const leg = useLegTo(target?.position);
+  const positionUnknown = t('objects.positionUnknown');
   const details = [
     t('emergency.raisedAgo', { age: useAgeLabel(createdAt) }),
-    coords.length === 0 && t('objects.positionUnknown'),
+    coords.length === 0 && !note.includes(positionUnknown) && positionUnknown,
     leg?.distance,
     leg?.bearing,
-    coords.length > 0 && emergency.note,
+    note,
   ];
 
   return {
