@@ -11,6 +11,12 @@ it.each([
   expect(replaceGeneratedNote(note, REPLACEMENT)).toBe(expected);
 });
 
+it('removes the whole of an earlier note that contains another', () => {
+  const replacement = { earlierNotes: ['Old', 'Old. Rough'], nextNote: '' };
+
+  expect(replaceGeneratedNote('Old. Rough', replacement)).toBe('');
+});
+
 it('does not exceed the length that the server accepts', () => {
   const note = 'x'.repeat(500);
 

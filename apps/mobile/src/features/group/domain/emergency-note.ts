@@ -16,8 +16,12 @@ export function replaceGeneratedNote(
   note: string,
   { earlierNotes, nextNote }: NoteReplacement
 ): string {
+  // One earlier note can be part of another, so the longest is removed first.
+  const sortedNotes = earlierNotes
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length);
   let writtenNote = note;
-  for (const earlierNote of earlierNotes.filter(Boolean)) {
+  for (const earlierNote of sortedNotes) {
     writtenNote = writtenNote
       .replace(earlierNote + SEPARATOR, '')
       .replace(earlierNote, '')
