@@ -9,7 +9,6 @@ export const sharing = {
   'sharing.pointCount.other': '{count} points',
   'sharing.route': 'Route',
   'sharing.track': 'Track',
-  'sharing.positionUnknown': 'Position unknown',
 
   'share.title': 'Share',
   'share.menuStatus': 'SMS, e-mail or file',

@@ -52,7 +52,7 @@ function ObjectRow({
   const { kind, name, symbol, colour, coords } = item;
   const position = coords[0]
     ? preventAngleWrapping(formatCoordinate(coords[0], coordFormat))
-    : t('sharing.positionUnknown');
+    : t('objects.positionUnknown');
   const shape = `${t(`objects.kind.${kind}`)} · ${formatCount('sharing.pointCount', coords.length)}`;
 
   return (
