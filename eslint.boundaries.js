@@ -48,6 +48,11 @@ function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+/** A feature imports its own `data/` by a path without its name. */
+function listDataPatterns(rows) {
+  return rows.flat().map((name) => `**/${name}/data/*`);
+}
+
 export const importBoundaries = [
   {
     plugins: { boundaries },
@@ -92,7 +97,14 @@ export const importBoundaries = [
     },
   },
   restrictImports(['packages/**'], [...UI_MODULES, 'node:*']),
-  restrictImports(['apps/mobile/src/features/**'], ['@/features/*/data/*']),
+  restrictImports(
+    ['apps/mobile/src/features/**'],
+    listDataPatterns(FEATURE_ROWS)
+  ),
+  restrictImports(
+    ['apps/console/src/features/**'],
+    listDataPatterns(CONSOLE_FEATURE_ROWS)
+  ),
   restrictImports(
     ['apps/mobile/src/features/*/presentation/**'],
     ['**/data/*']
