@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 
 import { describeError } from '@northing/server/core/errors/describe-error';
 import pg from 'pg';
@@ -19,11 +20,20 @@ interface QueryOptions {
   readonly url?: string;
 }
 
-/** Reads `DATABASE_URL` from the environment or the root `.env` file. */
+/**
+ * Reads `DATABASE_URL` from the environment or the root `.env` file. That file's
+ * other variables, such as `HOST` and `MAP_DIRECTORY`, are for production.
+ */
 function getDatabaseUrl(): string {
   const environmentFile = new URL('../../.env', import.meta.url);
-  if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const fileVariables: { DATABASE_URL?: string } = existsSync(environmentFile)
+    ? parseEnv(readFileSync(environmentFile, 'utf8'))
+    : {};
+  return (
+    process.env.DATABASE_URL ||
+    fileVariables.DATABASE_URL ||
+    DEFAULT_DATABASE_URL
+  );
 }
 
 function getSiblingUrl(databaseName: string): string {
