@@ -4,9 +4,9 @@ const BATCH_DELAY_MS = 30;
 const POSITION_TYPE_JSON = '"type":"position"';
 
 /**
- * Delivers a burst of position frames in one task, which takes less
- * CPU time than a task for each. Any other frame flushes the batch, so frames
- * keep their order and only positions are delayed.
+ * Delivers a burst of position frames in one task, which takes less CPU time
+ * than a task for each. Any other frame flushes the batch, so frames keep their
+ * order and only positions are delayed.
  */
 export function batchPositionFrames(openSocket: OpenSocket): OpenSocket {
   return ({ onMessage, onClose, ...request }) => {
