@@ -1,6 +1,5 @@
-import type { ApiClient, ApiResult, ServerEndpoint } from '@northing/client';
-import { type Account, nameSchema } from '@northing/protocol';
-import { err, ok } from 'neverthrow';
+import type { ApiClient, ServerEndpoint } from '@northing/client';
+import { err } from 'neverthrow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/core/create-task-queue';
@@ -9,16 +8,15 @@ import { convertApiError } from '@/core/server-calls/convert-api-error';
 import type { LicenceFeature } from '@/features/licence/create-licence-feature';
 import { createLimitError } from '@/features/licence/domain/tier-limits';
 
-import {
-  type AccountState,
-  omitGroup,
-  type Session,
-  type SessionRepository,
+import { type AccountUpdater, createAccountUpdater } from './account-updater';
+import type {
+  AccountState,
+  ServerCall,
+  Session,
+  SessionRepository,
 } from './session';
 
-type ServerCall<T> = (api: ApiClient) => ApiResult<T>;
-
-export interface SessionManager {
+export interface SessionManager extends AccountUpdater {
   /**
    * Loads the stored session if there is none yet. A failure deletes nothing.
    * On the free tier the session stays in storage, so nothing can use it.
@@ -27,10 +25,6 @@ export interface SessionManager {
   readonly startSession: (session: Session) => AppResult;
   /** Calls the server as the signed-in user. A 401 ends the session. */
   readonly callServer: <T>(call: ServerCall<T>) => AppResult<T>;
-  readonly refreshAccount: () => AppResult<Account>;
-  /** Records that the membership has ended, without needing the server. */
-  readonly clearGroup: () => AppResult;
-  readonly renameAccount: (text: string) => AppResult<Account>;
   /** Ends the session on this phone, and on the server if it is reachable. */
   readonly signOut: () => AppResult;
   /** Ends a session that the server no longer accepts. */
@@ -51,10 +45,6 @@ export function createSessionManager({
   createApiClient,
 }: SessionDependencies): SessionManager {
   const enqueue = createTaskQueue();
-  // Account updates are numbered by their start, so that a late response cannot
-  // undo a join or a removal.
-  let startedUpdateNumber = 0;
-  let savedUpdateNumber = 0;
 
   function getSession(): Session | null {
     const { session } = store.getState();
@@ -90,24 +80,9 @@ export function createSessionManager({
     return result.mapErr(convertApiError);
   }
 
-  function saveAccount(session: Session, updateNumber: number): AppResult {
-    savedUpdateNumber = updateNumber;
+  function writeAccount(session: Session): AppResult {
     setSession(session);
     return runWrite(() => repository.writeAccount(session));
-  }
-
-  async function updateAccount(call: ServerCall<Account>): AppResult<Account> {
-    const updateNumber = ++startedUpdateNumber;
-    const result = await callServer(call);
-    const session = getSession();
-    if (result.isErr() || session === null) return result;
-    if (updateNumber < savedUpdateNumber) return ok(session.account);
-
-    const writeResult = await saveAccount(
-      { ...session, account: result.value },
-      updateNumber
-    );
-    return writeResult.andThen(() => result);
   }
 
   function restoreSession(): AppResult {
@@ -127,6 +102,7 @@ export function createSessionManager({
   });
 
   return {
+    ...createAccountUpdater({ getSession, callServer, writeAccount }),
     callServer,
     restoreSession,
     startSession: (session) =>
@@ -134,18 +110,6 @@ export function createSessionManager({
         await repository.writeSession(session);
         setSession(session);
       }),
-    refreshAccount: () => updateAccount((api) => api.getAccount()),
-    clearGroup: async () => {
-      const session = getSession();
-      return session === null
-        ? ok()
-        : saveAccount(omitGroup(session), ++startedUpdateNumber);
-    },
-    renameAccount: async (text) => {
-      const name = nameSchema.safeParse(text);
-      if (!name.success) return err({ textKey: 'account.error.invalidName' });
-      return updateAccount((api) => api.renameAccount(name.data));
-    },
     signOut: () => {
       void callServer((api) => api.signOut());
       return endSession({ wasRevoked: false });

@@ -1,4 +1,7 @@
+import type { ApiClient, ApiResult } from '@northing/client';
 import type { Account } from '@northing/protocol';
+
+export type ServerCall<T> = (api: ApiClient) => ApiResult<T>;
 
 export interface Session {
   /** The server that issued `token`, and the only one that receives it. */
