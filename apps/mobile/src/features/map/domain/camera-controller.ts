@@ -1,28 +1,18 @@
-import {
-  calculateDistanceM,
-  calculateMetersPerDp,
-  fitCameraToBounds,
-  type ViewportSize,
-} from '@northing/geo';
+import { fitCameraToBounds, type ViewportSize } from '@northing/geo';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MapFocus } from '@/core/navigation/show-on-map';
 import type { LocationFeature } from '@/features/location/create-location-feature';
 
 import type { Camera } from '../map-engine';
-import { calculateTurnDeg, createHeadingFollower } from './heading-follower';
+import { classifyGesture } from './classify-gesture';
+import { createHeadingFollower } from './heading-follower';
 
 /** About 1:25,000, the scale of a walking map. */
 const DETAIL_ZOOM = 15;
 
 /** Centring from a wider view than this also zooms in. */
 const MIN_FOLLOW_ZOOM = 8;
-
-/** A pinch shifts the centre by less than this, and keeps following. */
-const PAN_THRESHOLD_DP = 40;
-
-/** A pinch turns the map by less than this, and keeps heading-up. */
-const ROTATION_THRESHOLD_DEG = 15;
 
 /** Applies until the first layout. */
 const INITIAL_VIEWPORT_SIZE: ViewportSize = { width: 390, height: 844 };
@@ -99,19 +89,13 @@ export function createCameraController(
     if (gestureOrigin === null) return;
 
     targetCamera = camera;
-    // Measured from the fix, so that short pans add up.
-    const panOrigin = location.store.getState().fix ?? gestureOrigin.center;
-    const panDistanceDp =
-      calculateDistanceM(panOrigin, camera.center) /
-      calculateMetersPerDp(camera);
-    const rotationDeg = calculateTurnDeg(
-      gestureOrigin.headingDeg,
-      camera.headingDeg
-    );
-    if (panDistanceDp > PAN_THRESHOLD_DP)
-      store.setState({ isFollowing: false });
-    if (rotationDeg > ROTATION_THRESHOLD_DEG)
-      store.setState({ isHeadingUp: false });
+    const { isPan, isRotation } = classifyGesture({
+      startCamera: gestureOrigin,
+      camera,
+      ownPosition: location.store.getState().fix,
+    });
+    if (isPan) store.setState({ isFollowing: false });
+    if (isRotation) store.setState({ isHeadingUp: false });
   }
 
   function canFollow(): boolean {
