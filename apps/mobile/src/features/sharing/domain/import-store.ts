@@ -1,51 +1,23 @@
-import { containsSmsPart } from '@northing/formats';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError, AppResult } from '@/core/errors/app-error';
 
+import { EMPTY_DRAFT, isDraftEmpty, isMessageIncomplete } from './import-draft';
+import type { ImportPreview } from './import-preview';
 import {
-  EMPTY_DRAFT,
-  isDraftEmpty,
-  isMessageIncomplete,
-  parseTextDraft,
-} from './import-draft';
-import { buildPreview, type ImportPreview } from './import-preview';
-import type { IncomingFile } from './import-reader';
-import { readFileDraft } from './read-file-draft';
+  createImportPreviewer,
+  type ImportPreviewer,
+} from './import-previewer';
+import type { ImportState, ImportStep } from './import-state';
 import {
   type ImportTargets,
   writeImport,
   type WrittenImport,
 } from './write-import';
 
-type ImportStep =
-  | { readonly status: 'input'; readonly error: AppError | null }
-  | {
-      readonly status: 'reading';
-      readonly fileName: string;
-      readonly percent: number;
-    }
-  | { readonly status: 'preview'; readonly preview: ImportPreview }
-  | { readonly status: 'saving' };
-
-/** The SMS parts so far, to which the next part is added. */
-interface IncompleteMessage {
-  readonly text: string;
-  readonly missingParts: readonly number[];
-}
-
-/** Outlives the screen, because the user leaves it to copy the next part. */
-export interface ImportState {
-  readonly step: ImportStep;
-  readonly fieldText: string;
-  readonly incompleteMessage: IncompleteMessage | null;
-}
-
-export interface ImportStore {
+export interface ImportStore extends ImportPreviewer {
   readonly store: StoreApi<ImportState>;
   readonly setFieldText: (fieldText: string) => void;
-  readonly previewText: (text: string) => Promise<void>;
-  readonly previewFile: (file: IncomingFile) => Promise<void>;
   readonly showError: (error: AppError) => void;
   readonly requestNextPart: () => void;
   readonly discardIncompleteMessage: () => void;
@@ -73,56 +45,6 @@ export function createImportStore(targets: ImportTargets): ImportStore {
     readController.abort();
     readController = new AbortController();
     return readController.signal;
-  }
-
-  async function previewText(newText: string): Promise<void> {
-    const signal = restartRead();
-    const { incompleteMessage } = store.getState();
-    const isNextPart = incompleteMessage !== null && containsSmsPart(newText);
-    // `newText` is first, so that the numbers of its skipped lines are right.
-    const text = isNextPart ? `${newText}\n${incompleteMessage.text}` : newText;
-
-    const draft = parseTextDraft(text);
-    if (draft.isErr()) return showError(draft.error);
-
-    const step = await buildPreviewStep(
-      { draft: draft.value, fileName: null },
-      targets
-    );
-    if (signal.aborted) return;
-    setStep(step);
-
-    const { missingParts } = draft.value;
-    if (missingParts.length > 0) {
-      store.setState({ incompleteMessage: { text, missingParts } });
-    } else if (isNextPart) {
-      discardIncompleteMessage();
-    }
-  }
-
-  async function previewFile(file: IncomingFile): Promise<void> {
-    const signal = restartRead();
-    const onProgress = (fraction: number) => {
-      const percent = Math.floor(fraction * 100);
-      if (!signal.aborted)
-        setStep({ status: 'reading', fileName: file.name, percent });
-    };
-
-    onProgress(0);
-    const result = await readFileDraft(file, { signal, onProgress });
-    if (signal.aborted) return;
-
-    if (result.isErr()) {
-      showError(result.error);
-    } else if (typeof result.value === 'string') {
-      await previewText(result.value);
-    } else if (result.value !== null) {
-      const step = await buildPreviewStep(
-        { draft: result.value, fileName: file.name },
-        targets
-      );
-      if (!signal.aborted) setStep(step);
-    }
   }
 
   async function acceptImport(
@@ -155,9 +77,8 @@ export function createImportStore(targets: ImportTargets): ImportStore {
   }
 
   return {
+    ...createImportPreviewer({ store, targets, restartRead, showError }),
     store,
-    previewText,
-    previewFile,
     acceptImport,
     showError,
     rejectImport,
@@ -166,16 +87,6 @@ export function createImportStore(targets: ImportTargets): ImportStore {
       store.setState({ fieldText, step: INPUT_STEP }),
     requestNextPart: () => store.setState({ fieldText: '', step: INPUT_STEP }),
   };
-}
-
-async function buildPreviewStep(
-  source: Omit<ImportPreview, 'sameNameTracks'>,
-  { tracks }: ImportTargets
-): Promise<ImportStep> {
-  const preview = await buildPreview(source, tracks);
-  return preview.isOk()
-    ? { status: 'preview', preview: preview.value }
-    : { status: 'input', error: preview.error };
 }
 
 /** Accepting writes no position, so positions remain to be saved or relayed. */

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useRequiredContext } from '@/core/use-required-context';
 
 import type { SharingFeature, SharingState } from '../create-sharing-feature';
-import type { ImportState } from '../domain/import-store';
+import type { ImportState } from '../domain/import-state';
 
 export const SharingContext = createContext<SharingFeature | null>(null);
 
