@@ -61,6 +61,17 @@ it.each([
   expect(screen.getByText('Next: Gate')).toBeOnTheScreen();
 });
 
+it('resumes guidance when the deletion of its route is undone', async () => {
+  const { followRoute, store } = services.routes.guidanceController;
+  await runAction(() => followRoute(buildRoute()));
+  await emitFixAt(0, 0);
+  await pressControl('Delete Ridge');
+
+  await pressControl('Undo');
+
+  expect(store.getState().guidance).toMatchObject({ targetIndex: 1 });
+});
+
 it('lets the screen sleep without guidance', () => {
   expect(useKeepAwake).not.toHaveBeenCalled();
 });

@@ -148,6 +148,13 @@ describe('with the screen off, between Gate and Saddle', () => {
 
     expect(device.locationProvider.hasBackgroundUpdates).toBe(false);
   });
+});
+
+describe('guidance whose route is edited, restarted or deleted', () => {
+  beforeEach(async () => {
+    await followRoute(buildRoute());
+    await emitFixAt(0, 0);
+  });
 
   it('follows a saved edit of the route', async () => {
     await routes.saveRoute(
