@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { OSLO } from './support/builders';
 import { pressMap } from './support/map-actions';
-import { listObjects, OSLO, storeObjects } from './support/object-actions';
+import { listObjects, storeObjects } from './support/object-actions';
 import {
   enterText,
   pressControl,

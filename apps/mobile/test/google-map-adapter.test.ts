@@ -8,7 +8,7 @@ import { createGoogleMapEngine } from '@/features/map/data/google-map-engine';
 import { GoogleArea } from '@/features/map/data/google-shapes';
 import { useNativeCamera } from '@/features/map/data/use-native-camera';
 
-import { buildPositionEvent, buildTileArchive } from './support/builders';
+import { buildPositionEvent, buildTileArchive, OSLO } from './support/builders';
 import { getMapCenter, getMapProps, panMap } from './support/map-actions';
 import { storeObjects } from './support/object-actions';
 import {
@@ -20,7 +20,6 @@ import {
 import { renderGroupApp } from './support/render-group-app';
 import { createTestDevice } from './support/test-device';
 
-const OSLO = { lat: 59.91273, lon: 10.74609 };
 const BERGEN = { lat: 60.39, lon: 5.32 };
 
 let device;

@@ -4,8 +4,8 @@ import { screen } from 'expo-router/testing-library';
 import {
   buildAccount,
   buildPositionEvent,
+  buildTimeMinutesAgo,
   GROUP,
-  subtractMinutes,
 } from './support/builders';
 import {
   emitFix,
@@ -84,7 +84,7 @@ describe('the Group screen', () => {
     [0, '837 m · 015° T · Battery 82%'],
     [48, 'Last known 837 m · 015° T · Battery was at 82%'],
   ])('describes a position of %d minutes ago', async (minutes, text) => {
-    const at = subtractMinutes(minutes);
+    const at = buildTimeMinutesAgo(minutes);
     await emitFix(app.device);
 
     await app.emitEvents(buildPositionEvent({ at, batteryPercent: 82 }));

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import {
   buildFix,
   buildPositionEvent,
-  subtractMinutes,
+  buildTimeMinutesAgo,
 } from './support/builders';
 import {
   advanceTime,
@@ -22,7 +22,7 @@ function buildEntityEvents(count) {
       name: `Unit ${index}`,
       lat: 59.91 + (index % 50) * 0.0001,
       lon: 10.743 + Math.floor(index / 50) * 0.00015,
-      at: subtractMinutes(2.1),
+      at: buildTimeMinutesAgo(2.1),
     })
   );
 }
@@ -53,7 +53,7 @@ describe('the entity layer', () => {
     await app.emitEvents({
       ...buildEntityEvents(1)[0],
       lat: 59.9111,
-      at: subtractMinutes(2),
+      at: buildTimeMinutesAgo(2),
     });
     await advanceTime(1000);
 
@@ -91,7 +91,7 @@ it('draws stored and live positions as lines that end at a gap', async () => {
     positions: [22, 21, 20, 1].map((minutes) =>
       buildPositionEvent({
         lat: 59.9 + minutes / 1000,
-        at: subtractMinutes(minutes),
+        at: buildTimeMinutesAgo(minutes),
       })
     ),
     nextCursor: null,
@@ -102,7 +102,7 @@ it('draws stored and live positions as lines that end at a gap', async () => {
       height: 844,
     })
   );
-  await app.emitEvents(buildPositionEvent({ at: subtractMinutes(1) }));
+  await app.emitEvents(buildPositionEvent({ at: buildTimeMinutesAgo(1) }));
   await pressControl('Layers');
   await pressControl(/trails/i, 'switch');
 
@@ -159,7 +159,7 @@ describe('with the screen off', () => {
 
 describe('relaying a position', () => {
   it('sends it for the member that the user confirms', async () => {
-    const at = subtractMinutes(3);
+    const at = buildTimeMinutesAgo(3);
     const app = await renderGroupApp(
       `/relay-position?name=Al&lat=59.9&lon=10.7&at=${at}`
     );
@@ -177,7 +177,7 @@ describe('relaying a position', () => {
 
   it('refuses a missing coordinate', async () => {
     await renderGroupApp(
-      `/relay-position?name=Al&lat=&lon=10.7&at=${subtractMinutes(3)}`
+      `/relay-position?name=Al&lat=&lon=10.7&at=${buildTimeMinutesAgo(3)}`
     );
 
     expect(screen.getByText('This position cannot be read')).toBeOnTheScreen();

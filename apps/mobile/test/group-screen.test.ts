@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildAccount, GROUP, subtractMinutes } from './support/builders';
+import { buildAccount, buildTimeMinutesAgo, GROUP } from './support/builders';
 import {
   advanceTime,
   emitFix,
@@ -66,7 +66,7 @@ describe('in a group', () => {
 
   beforeEach(async () => {
     device = await createSignedInDevice();
-    const lastSeenAt = subtractMinutes(48.5);
+    const lastSeenAt = buildTimeMinutesAgo(48.5);
     device.httpServer.setResponse('GET /group', {
       ...GROUP,
       members: [{ userId: 'sam-id', name: 'Sam', role: 'member', lastSeenAt }],

@@ -5,6 +5,7 @@ import { strToU8 } from 'fflate';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 
+import { listObjects } from './support/object-actions';
 import {
   advanceTime,
   pressControl,
@@ -15,7 +16,6 @@ import {
 import {
   buildPointLines,
   CAMP_LINE,
-  listStoredObjects,
   previewFile,
   storeItems,
   TRIP_GPX,
@@ -87,7 +87,7 @@ describe('a picked file', () => {
 
     await pressControl('Accept');
 
-    expect(listStoredObjects(await restartApp(device))).toEqual([]);
+    expect(listObjects(await restartApp(device))).toEqual([]);
   });
 
   it('keeps its preview if a write fails', async () => {
@@ -169,7 +169,7 @@ describe('a URL from the system', () => {
     expect(
       screen.getByText('1 object, 1 route, 1 track will be added')
     ).toBeVisible();
-    expect(listStoredObjects(services)).toEqual([]);
+    expect(listObjects(services)).toEqual([]);
   });
 
   it('previews the exact text of an import link', async () => {

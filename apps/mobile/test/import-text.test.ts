@@ -2,6 +2,7 @@ import { splitSmsParts } from '@northing/formats';
 import { screen } from 'expo-router/testing-library';
 
 import { getMapCenter } from './support/map-actions';
+import { listObjects } from './support/object-actions';
 import {
   pressControl,
   renderApp,
@@ -11,7 +12,6 @@ import {
 import {
   buildPointLines,
   CAMP_LINE,
-  listStoredObjects,
   previewText,
   storeItems,
 } from './support/sharing-actions';
@@ -28,7 +28,7 @@ async function openImport(options) {
   services = await renderApp(device, '/import');
 }
 
-const listNames = () => listStoredObjects(services).map(({ name }) => name);
+const listNames = () => listObjects(services).map(({ name }) => name);
 
 describe('acceptance check 5: a message with two valid lines and a bad one', () => {
   beforeEach(async () => {
@@ -52,7 +52,7 @@ describe('acceptance check 5: a message with two valid lines and a bad one', () 
   it('stores the objects as imported on Accept', async () => {
     await pressControl('Accept');
 
-    expect(listStoredObjects(await restartApp(device))).toMatchObject([
+    expect(listObjects(await restartApp(device))).toMatchObject([
       { source: 'imported' },
       { source: 'imported' },
     ]);
@@ -71,7 +71,7 @@ describe('acceptance check 5: a message with two valid lines and a bad one', () 
   it('stores nothing on Reject', async () => {
     await pressControl('Reject');
 
-    expect(listStoredObjects(await restartApp(device))).toEqual([]);
+    expect(listObjects(await restartApp(device))).toEqual([]);
   });
 });
 
@@ -254,7 +254,7 @@ describe('a position message', () => {
   it('is saved as a point that is named with its time', async () => {
     await pressControl('Save as point');
 
-    expect(listStoredObjects(services)).toMatchObject([
+    expect(listObjects(services)).toMatchObject([
       {
         name: expect.stringMatching(/^Alex \d\d:\d\d$/),
         source: 'imported',

@@ -14,7 +14,7 @@ import {
   getPositionAt,
   readStoredPoints,
   readStoredTracks,
-} from './support/track-helpers';
+} from './support/track-fixtures';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-notifications', () => ({

@@ -1,7 +1,7 @@
 import { palettes } from '@northing/design';
 import { screen } from 'expo-router/testing-library';
 
-import { buildPositionEvent } from './support/builders';
+import { buildPositionEvent, OSLO } from './support/builders';
 import { getMapProps, longPressMap } from './support/map-actions';
 import {
   advanceTime,
@@ -13,8 +13,6 @@ import {
 } from './support/render-app';
 import { createSignedInDevice, renderLiveApp } from './support/render-live-app';
 import { createTestDevice } from './support/test-device';
-
-const OSLO = { lat: 59.91273, lon: 10.74609 };
 
 let device;
 let services;

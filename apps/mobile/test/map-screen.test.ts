@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Linking, Platform } from 'react-native';
 
-import { buildPositionEvent } from './support/builders';
+import { buildPositionEvent, OSLO } from './support/builders';
 import { getMapCenter, longPressMap, panMap } from './support/map-actions';
 import {
   advanceTime,
@@ -14,7 +14,6 @@ import {
 import { renderGroupApp } from './support/render-group-app';
 import { createTestDevice } from './support/test-device';
 
-const OSLO = { lat: 59.91273, lon: 10.74609 };
 const ONE_KM_EAST = { lat: 59.912729, lon: 10.764029 };
 
 let device;

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { OSLO } from './support/builders';
 import { pressMap } from './support/map-actions';
-import { listObjects, OSLO } from './support/object-actions';
+import { listObjects } from './support/object-actions';
 import {
   emitFix,
   enterText,

@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { Keyboard } from 'react-native';
 
-import { GROUP } from './support/builders';
+import { GROUP, OSLO } from './support/builders';
 import { pressMap } from './support/map-actions';
-import { listObjects, OSLO, storeObjects } from './support/object-actions';
+import { listObjects, storeObjects } from './support/object-actions';
 import {
   enterText,
   pressControl,

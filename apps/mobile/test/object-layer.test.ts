@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { OSLO } from './support/builders';
 import { getMapProps } from './support/map-actions';
-import { buildPointGrid, OSLO, storeObjects } from './support/object-actions';
+import { buildPointGrid, storeObjects } from './support/object-actions';
 import {
   advanceTime,
   emitFix,

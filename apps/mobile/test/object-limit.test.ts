@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
+import { OSLO } from './support/builders';
 import { longPressMap } from './support/map-actions';
 import {
   buildPointGrid,
   listObjects,
-  OSLO,
   storeObjects,
 } from './support/object-actions';
 import {

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { screen } from 'expo-router/testing-library';
 
+import { OSLO } from './support/builders';
 import { getMapCenter } from './support/map-actions';
-import { OSLO, storeObjects } from './support/object-actions';
+import { storeObjects } from './support/object-actions';
 import {
   advanceTime,
   emitFix,

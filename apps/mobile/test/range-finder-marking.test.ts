@@ -2,6 +2,7 @@ import { calculateBearingDeg, calculateDistanceM } from '@northing/geo';
 import { screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
+import { listObjects } from './support/object-actions';
 import {
   emitFix,
   enterText,
@@ -15,10 +16,6 @@ import {
 } from './support/render-range-finder';
 
 const OBSERVER = { lat: 60, lon: 10 };
-
-function listObjects({ objects }) {
-  return [...objects.store.getState().objectsById.values()];
-}
 
 /** Marks the target, and returns where it lies from `OBSERVER`. */
 async function markTarget(services) {

@@ -1,7 +1,7 @@
 import { useNetworkState } from 'expo-network';
 import { screen } from 'expo-router/testing-library';
 
-import { buildTileArchive } from './support/builders';
+import { buildTileArchive, OSLO } from './support/builders';
 import { getMapProps } from './support/map-actions';
 import {
   advanceTime,
@@ -13,7 +13,6 @@ import {
 } from './support/render-app';
 import { createTestDevice } from './support/test-device';
 
-const OSLO = { lat: 59.91273, lon: 10.74609 };
 const OSLO_TILE = '8/135/74.png';
 const POLL_INTERVAL_MS = 2000;
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { OSLO } from './support/builders';
 import {
   emitFix,
   pressControl,
@@ -8,8 +9,6 @@ import {
   runAction,
 } from './support/render-app';
 import { createTestDevice } from './support/test-device';
-
-const OSLO = { lat: 59.91273, lon: 10.74609 };
 
 let device;
 

@@ -1,6 +1,7 @@
 import { parseShareText } from '@northing/formats';
 import { screen } from 'expo-router/testing-library';
 
+import { listObjects } from './support/object-actions';
 import {
   advanceTime,
   emitFix,
@@ -13,7 +14,6 @@ import {
 import {
   buildPointLines,
   CAMP_LINE,
-  listStoredObjects,
   storeItems,
   TRIP_GPX,
 } from './support/sharing-actions';
@@ -246,7 +246,7 @@ describe('Send my position on the free tier', () => {
 
     await pressControl('Open SMS');
 
-    expect(listStoredObjects(services)).toEqual([]);
+    expect(listObjects(services)).toEqual([]);
   });
 
   it('states the age of an old fix in the message', async () => {

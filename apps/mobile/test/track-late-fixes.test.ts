@@ -6,7 +6,7 @@ import {
   getPositionAt,
   readStoredPoints,
   readStoredTracks,
-} from './support/track-helpers';
+} from './support/track-fixtures';
 
 const START_MS = Date.parse('2027-01-01T10:00:00Z');
 

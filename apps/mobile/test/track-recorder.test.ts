@@ -15,7 +15,7 @@ import {
   getPositionAt,
   readStoredPoints,
   readStoredTracks,
-} from './support/track-helpers';
+} from './support/track-fixtures';
 
 const MINUTE_MS = 60_000;
 

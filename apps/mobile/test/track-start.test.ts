@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { pressControl, renderApp, runAction } from './support/render-app';
 import { createTestDevice } from './support/test-device';
-import { readStoredTracks } from './support/track-helpers';
+import { readStoredTracks } from './support/track-fixtures';
 
 let device;
 let services;

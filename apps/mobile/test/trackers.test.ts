@@ -1,7 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 import Dog from 'lucide-react-native/icons/dog';
 
-import { buildPositionEvent, GROUP, subtractMinutes } from './support/builders';
+import {
+  buildPositionEvent,
+  buildTimeMinutesAgo,
+  GROUP,
+} from './support/builders';
 import {
   advanceTime,
   enterText,
@@ -136,8 +140,8 @@ it('shows the last contact separately from the last fix', async () => {
   await renderGroup({
     trackers: [
       buildTracker({
-        lastSeenAt: subtractMinutes(10.2),
-        lastContactAt: subtractMinutes(1.2),
+        lastSeenAt: buildTimeMinutesAgo(10.2),
+        lastContactAt: buildTimeMinutesAgo(1.2),
       }),
     ],
   });

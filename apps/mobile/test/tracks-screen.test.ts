@@ -14,7 +14,7 @@ import {
   getPositionAt,
   readStoredPoints,
   readStoredTracks,
-} from './support/track-helpers';
+} from './support/track-fixtures';
 
 const RIDGE_WALK = {
   name: 'Ridge walk',

@@ -13,10 +13,11 @@ export function buildTileArchive(paths, otherFiles = {}) {
   return zipSync({ ...tiles, ...otherFiles });
 }
 
+export const OSLO = { lat: 59.91273, lon: 10.74609 };
+
 export function buildFix(overrides = {}) {
   return {
-    lat: 59.91273,
-    lon: 10.74609,
+    ...OSLO,
     timeMs: Date.now(),
     accuracyM: 5,
     altitudeM: null,
@@ -59,6 +60,6 @@ export function buildPositionEvent(overrides = {}) {
   };
 }
 
-export function subtractMinutes(minutes) {
+export function buildTimeMinutesAgo(minutes) {
   return new Date(Date.now() - minutes * 60_000).toISOString();
 }

@@ -1,8 +1,7 @@
 import { buildObject } from '@/features/objects/domain/build-object';
 
+import { OSLO } from './builders';
 import { runAction } from './render-app';
-
-export const OSLO = { lat: 59.91273, lon: 10.74609 };
 
 /** Stores one object for each entry of `overrides`, ignoring the tier. */
 export async function storeObjects(services, overrides) {

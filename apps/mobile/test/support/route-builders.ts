@@ -1,16 +1,16 @@
 import { calculateDestination } from '@northing/geo';
 
-const ORIGIN = { lat: 59.91273, lon: 10.74609 };
+import { OSLO } from './builders';
 
-/** Returns the position `eastM` east and `northM` north of a fixed origin. */
+/** Returns the position `eastM` east and `northM` north of `OSLO`. */
 export function buildPosition(eastM, northM) {
   return calculateDestination(
-    calculateDestination(ORIGIN, { bearingDeg: 0, distanceM: northM }),
+    calculateDestination(OSLO, { bearingDeg: 0, distanceM: northM }),
     { bearingDeg: 90, distanceM: eastM }
   );
 }
 
-/** Runs 1 km north from the origin, and then 1 km east. */
+/** Runs 1 km north from `OSLO`, and then 1 km east. */
 export function buildRoute(overrides = {}) {
   return {
     id: 'ridge-id',

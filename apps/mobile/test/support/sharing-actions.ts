@@ -38,7 +38,3 @@ export async function storeItems({ sharing: { importer } }, text) {
   });
   await importer.acceptImport(importer.store.getState().step.preview);
 }
-
-export function listStoredObjects({ objects }) {
-  return [...objects.store.getState().objectsById.values()];
-}

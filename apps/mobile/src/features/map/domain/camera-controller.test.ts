@@ -1,9 +1,8 @@
 import { calculateDestination, calculateMetersPerDp } from '@northing/geo';
 import { createStore } from 'zustand/vanilla';
 
+import { OSLO } from '../../../../test/support/builders';
 import { createCameraController } from './camera-controller';
-
-const OSLO = { lat: 59.91273, lon: 10.74609 };
 
 let locationStore;
 let controller;

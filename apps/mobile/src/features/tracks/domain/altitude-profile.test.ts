@@ -1,4 +1,4 @@
-import { buildTrackPoint } from '../../../../test/support/track-helpers';
+import { buildTrackPoint } from '../../../../test/support/track-fixtures';
 import { buildAltitudeProfile } from './altitude-profile';
 
 function buildPoints(altitudesM, segmentIndex = 0) {

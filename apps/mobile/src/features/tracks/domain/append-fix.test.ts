@@ -1,5 +1,5 @@
 import { buildFix } from '../../../../test/support/builders';
-import { getPositionAt } from '../../../../test/support/track-helpers';
+import { getPositionAt } from '../../../../test/support/track-fixtures';
 import { appendFix } from './append-fix';
 import { buildRecording } from './recording';
 

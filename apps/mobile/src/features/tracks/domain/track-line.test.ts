@@ -1,4 +1,4 @@
-import { buildTrackPoint } from '../../../../test/support/track-helpers';
+import { buildTrackPoint } from '../../../../test/support/track-fixtures';
 import { buildTrackLine, extendTrackLine } from './track-line';
 
 const POINTS = Array.from({ length: 1200 }, (_, index) =>

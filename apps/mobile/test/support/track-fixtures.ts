@@ -1,10 +1,10 @@
 import { calculateDestination } from '@northing/geo';
 
-const ORIGIN = { lat: 59.91273, lon: 10.74609 };
+import { OSLO } from './builders';
 
 /** Returns the position `distanceM` north of the default fix. */
 export function getPositionAt(distanceM) {
-  return calculateDestination(ORIGIN, { bearingDeg: 0, distanceM });
+  return calculateDestination(OSLO, { bearingDeg: 0, distanceM });
 }
 
 export function buildTrackPoint(distanceM, overrides = {}) {
