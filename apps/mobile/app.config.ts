@@ -19,6 +19,7 @@ const config: ExpoConfig = {
     // Firebase's Swift package refuses the static linkage that the map needs.
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
+    './config/with-ios-source-map.ts',
     // The last plugin runs first.
     './config/with-required-variables.ts',
   ],

@@ -174,6 +174,7 @@ it('has no push entitlement', () => {
 it.each([
   ['android/app/build.gradle', 'com.google.firebase.crashlytics'],
   ['android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml', '<monochrome'],
+  ['ios/Northing.xcodeproj/project.pbxproj', 'SOURCEMAP_FILE'],
   ['ios/Northing/AppDelegate.swift', 'FirebaseApp.configure()'],
   ['ios/Northing/AppDelegate.swift', 'provideAPIKey("ios-map-key")'],
   ['ios/Northing/PrivacyInfo.xcprivacy', 'DataTypePreciseLocation'],
